@@ -19,8 +19,9 @@ export function createBundledGeoService(dataDirectory: string): GeoService {
       const [nearest] = (await loadPlaces()).sort(
         (first, second) => calculateDistanceM(first, point) - calculateDistanceM(second, point),
       );
-      return `Near ${nearest?.name}`;
+      return { label: `Near ${nearest?.name}`, localityLabel: 'Bengaluru' };
     },
+    findLocality: async () => 'Bengaluru',
     estimateRoute,
   };
 }
