@@ -1,0 +1,63 @@
+import type { ComponentType, ReactNode } from 'react';
+
+import type { MapColors } from '@/constants/theme';
+
+export interface MapPoint {
+  lat: number;
+  lng: number;
+}
+
+/** `zoom` is a Web Mercator zoom level: 12 shows a city district and 17 a street corner. */
+export type MapCamera = { center: MapPoint; zoom?: number } | { fitPoints: readonly MapPoint[] };
+
+/** The strips, in points, that other views cover. The camera uses the remaining area. */
+export interface MapEdgePadding {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface MapSurfaceProps {
+  /** Applied on mount and whenever its object identity changes. */
+  camera: MapCamera;
+  edgePadding: MapEdgePadding;
+  colors: MapColors;
+  isInteractive: boolean;
+  isAnimated: boolean;
+  accessibilityLabel: string;
+  /** Called when the user starts to pan or zoom. */
+  onGestureStart: () => void;
+  /** Called with the centre of the padded area when a user's gesture comes to rest. */
+  onGestureEnd: (center: MapPoint) => void;
+  children?: ReactNode;
+}
+
+export type MapMarkerKind = 'pickup' | 'drop' | 'ownPosition' | 'bike' | 'auto' | 'cab';
+
+export interface MapMarkerProps {
+  kind: MapMarkerKind;
+  lat: number;
+  lng: number;
+  /** Degrees clockwise from north. */
+  heading: number;
+  /** Duration of the movement to a new position; 0 moves the marker at once. */
+  transitionMs: number;
+  accessibilityLabel: string;
+  testID?: string;
+}
+
+export interface MapPolylineProps {
+  points: readonly MapPoint[];
+  color: string;
+  width: number;
+  isDashed: boolean;
+}
+
+/** The map primitives that an entry point supplies. Features use components/ui/map instead. */
+export interface MapComponents {
+  /** Fills its parent. Its children are `Marker` and `Polyline` elements. */
+  Surface: ComponentType<MapSurfaceProps>;
+  Marker: ComponentType<MapMarkerProps>;
+  Polyline: ComponentType<MapPolylineProps>;
+}
