@@ -1,0 +1,14 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth, type Auth } from 'firebase-admin/auth';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+
+import { DEV_PROJECT_ID } from '@/dev/ports';
+
+import { setEmulatorEnvironment } from './environment';
+
+/** Returns Admin SDK clients for the emulators at PORT_OFFSET. They bypass the security rules. */
+export function getEmulatorAdmin(projectId = DEV_PROJECT_ID): { auth: Auth; firestore: Firestore } {
+  setEmulatorEnvironment();
+  const app = initializeApp({ projectId }, projectId);
+  return { auth: getAuth(app), firestore: getFirestore(app) };
+}

@@ -1,0 +1,43 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { startEmulators } from '@/dev/backend/emulators';
+import { getPortOffset } from '@/dev/backend/environment';
+import { runProcess, runSupervised } from '@/dev/cli/supervisor';
+import { TEST_PORT_OFFSET } from '@/dev/ports';
+
+const SUITES = ['unit', 'native', 'release', 'rules', 'integration', 'e2e'] as const;
+type Suite = (typeof SUITES)[number];
+
+function getSuite(testPath: string): Suite {
+  const [directory] = path.relative(__dirname, testPath).split(path.sep);
+  const suite = SUITES.find((name) => name === directory);
+  if (!suite || !existsSync(testPath)) {
+    throw new Error(`Expected a file or directory in test/{${SUITES.join(',')}}, received "${testPath}"`);
+  }
+  return suite;
+}
+
+runSupervised(async () => {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { title: { type: 'string', short: 't' } },
+  });
+  const testPaths = positionals.length > 0 ? positionals : SUITES.map((suite) => `test/${suite}`);
+  const selectPaths = (...suites: Suite[]) => testPaths.filter((item) => suites.includes(getSuite(item)));
+  const isSelected = (suite: Suite) => selectPaths(suite).length > 0;
+
+  async function runJest(...suites: Suite[]) {
+    if (!suites.some(isSelected)) return;
+    const titleFilter = values.title ? ['--testNamePattern', values.title] : [];
+    await runProcess({ name: 'Jest', command: ['jest', ...selectPaths(...suites), ...titleFilter] });
+  }
+
+  process.env.PORT_OFFSET = String(getPortOffset() + TEST_PORT_OFFSET);
+  await runJest('unit', 'native', 'release');
+
+  if (isSelected('integration')) await startEmulators({ names: ['auth', 'firestore'] });
+  else if (isSelected('rules')) await startEmulators({ names: ['firestore'] });
+  await runJest('rules', 'integration');
+});
