@@ -1,0 +1,13 @@
+import { NativeModules } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+// jest-expo mocks the native side of Expo's modules only; these libraries need their own.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+NativeModules.RNMapsAirModule = {};
+setUpTests();
