@@ -1,5 +1,5 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { withDangerousMod } from 'expo/config-plugins';
+import { withDangerousMod, withInfoPlist } from 'expo/config-plugins';
 
 const COMMON_SETTINGS = ['APPLICATION_ID', 'FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID', 'FIREBASE_APP_ID'];
 const REQUIRED_SETTINGS = {
@@ -27,6 +27,15 @@ function withRequiredSettings(config: ExpoConfig, platform: 'android' | 'ios'): 
       return modConfig;
     },
   ]);
+}
+
+/** Removes the background mode that expo-task-manager adds for periodic tasks, of which the app has none. */
+function withoutBackgroundFetch(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (modConfig) => {
+    const modes = modConfig.modResults.UIBackgroundModes as string[];
+    modConfig.modResults.UIBackgroundModes = modes.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
 }
 
 function getPlugins(env: NodeJS.ProcessEnv): ExpoConfig['plugins'] {
@@ -107,5 +116,5 @@ export default function createAppConfig({ config: baseConfig }: ConfigContext): 
       eas: { projectId: env.EAS_PROJECT_ID || undefined },
     },
   };
-  return withRequiredSettings(withRequiredSettings(config, 'android'), 'ios');
+  return withRequiredSettings(withRequiredSettings(withoutBackgroundFetch(config), 'android'), 'ios');
 }
