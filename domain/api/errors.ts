@@ -1,0 +1,32 @@
+/** Maps each refusal, in alphabetical order, to its callable status. `errors` in locales/ holds the text. */
+export const ERROR_STATUSES = {
+  forbidden: 'permission-denied',
+  invalid_input: 'invalid-argument',
+  invalid_ride_status: 'failed-precondition',
+  not_found: 'not-found',
+  profile_required: 'failed-precondition',
+  rate_limited: 'resource-exhausted',
+  unauthenticated: 'unauthenticated',
+  unknown_operation: 'invalid-argument',
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+export type ErrorParams = Record<string, string | number>;
+
+/** A refusal. `message` is for logs; the app translates `code` with `params`. */
+export class OperationError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly params: ErrorParams = {},
+  ) {
+    super(message);
+    this.name = 'OperationError';
+  }
+}
+
+/** A failure as the app sees it. After `network` or `unexpected`, the request may still have taken effect. */
+export interface ApiError {
+  code: ErrorCode | 'network' | 'unexpected';
+  params: ErrorParams;
+}

@@ -1,0 +1,38 @@
+import type { InferType } from 'yup';
+
+import { placeOperations } from '@/domain/api/placeOperations';
+import { statusOperations } from '@/domain/api/statusOperations';
+
+export const FUNCTIONS_REGION = 'asia-south1';
+
+/** Operations share three callables, so that a ride needs one pool of warm instances. */
+export const CALLABLE_OPERATIONS = {
+  handleAuthRequest: {},
+  handlePlacesRequest: placeOperations,
+  handleAppRequest: {
+    ...statusOperations,
+  },
+};
+
+export const OPERATIONS = {
+  ...CALLABLE_OPERATIONS.handleAuthRequest,
+  ...CALLABLE_OPERATIONS.handlePlacesRequest,
+  ...CALLABLE_OPERATIONS.handleAppRequest,
+};
+
+type Operations = typeof OPERATIONS;
+export type CallableName = keyof typeof CALLABLE_OPERATIONS;
+export type OperationName = keyof Operations;
+export type OperationAccess<Name extends OperationName> = Operations[Name]['access'];
+export type OperationInput<Name extends OperationName> = InferType<Operations[Name]['inputSchema']>;
+export type OperationResult<Name extends OperationName> = Required<Operations[Name]>['result'];
+
+/** Every response carries the server's clock, from which the app derives its clock offset. */
+export type OperationResponse<Name extends OperationName> = (OperationResult<Name> extends object
+  ? OperationResult<Name>
+  : unknown) & { serverTime: number };
+
+export function getCallableName(operation: OperationName): CallableName {
+  if (operation in CALLABLE_OPERATIONS.handleAuthRequest) return 'handleAuthRequest';
+  return operation in CALLABLE_OPERATIONS.handlePlacesRequest ? 'handlePlacesRequest' : 'handleAppRequest';
+}

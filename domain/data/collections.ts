@@ -1,0 +1,23 @@
+import type { User } from '@/domain/account/user';
+import type { DriverProfile } from '@/domain/driver/driverProfile';
+import type { FareRule, Wallet } from '@/domain/money/types';
+import type { AppNotification } from '@/domain/notification/notification';
+import type { Offer } from '@/domain/ride/offer';
+import type { Ping } from '@/domain/ride/ping';
+import type { Ride, RideOtp } from '@/domain/ride/ride';
+
+/** Every Firestore collection, in alphabetical order, with the type of its documents. */
+interface Collections {
+  driverProfiles: DriverProfile;
+  fareRules: FareRule;
+  notifications: AppNotification;
+  offers: Offer;
+  pings: Ping;
+  rideOtps: RideOtp;
+  rides: Ride;
+  users: User;
+  wallets: Wallet;
+}
+
+export type CollectionName = keyof Collections;
+export type DocumentOf<Name extends CollectionName> = Collections[Name] & { id: string };

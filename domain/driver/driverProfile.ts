@@ -1,0 +1,25 @@
+import type { Vehicle } from '@/domain/account/vehicle';
+
+export const DRIVER_STATUSES = ['pending', 'approved', 'suspended'] as const;
+export type DriverStatus = (typeof DRIVER_STATUSES)[number];
+
+export interface DriverProfile extends Vehicle {
+  id: string;
+  userId: string;
+  status: DriverStatus;
+  statusReason: string | null;
+  online: boolean;
+  activeDeviceId: string | null;
+  activeOfferId: string | null;
+  /** Mirrors `users.activeRideId`, so that matching reads one document for each candidate. */
+  activeRideId: string | null;
+  lastLat: number | null;
+  lastLng: number | null;
+  geoCell: string | null;
+  lastSeenAt: number | null;
+  ratingAvg: number | null;
+  ratingSum: number;
+  ratingCount: number;
+  photoId: string | null;
+  createdAt: number;
+}

@@ -1,0 +1,28 @@
+/** Maps each `messageKey` to its kind. `notificationMessages` in locales/ holds the text. */
+export const NOTIFICATION_KINDS = {
+  driverAssigned: 'booking',
+  noDriverFound: 'booking',
+  driverArrived: 'ride',
+  rideStarted: 'ride',
+  rideCompleted: 'ride',
+  cancelledByDriver: 'ride',
+  cancelledByRider: 'ride',
+  cancelledBySystem: 'ride',
+  ridePaid: 'payment',
+} as const;
+
+export type NotificationKey = keyof typeof NOTIFICATION_KINDS;
+
+export interface AppNotification {
+  id: string;
+  userId: string;
+  kind: (typeof NOTIFICATION_KINDS)[NotificationKey];
+  messageKey: NotificationKey;
+  messageParams: Record<string, string | number>;
+  /** English text. The app translates messageKey instead when it knows the key. */
+  title: string;
+  body: string;
+  rideId: string | null;
+  read: boolean;
+  createdAt: number;
+}

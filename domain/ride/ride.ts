@@ -1,0 +1,99 @@
+import type { Role } from '@/domain/account/user';
+import type { VehicleType } from '@/domain/account/vehicle';
+import type { Place, Point } from '@/domain/geo/point';
+import type {
+  CancelFeeDue,
+  FareLineItem,
+  FareRule,
+  PaymentMethod,
+  PaymentStatus,
+} from '@/domain/money/types';
+import type { RideStatus } from '@/domain/ride/stateMachine';
+
+export const OTP_LENGTH = 4;
+export const MAX_OTP_FAILURE_COUNT = 5;
+export const MAX_PICKUP_NOTE_LENGTH = 120;
+
+export interface DriverSnapshot {
+  name: string;
+  regNumber: string;
+  makeModel: string;
+  ratingAvg: number | null;
+  photoId: string | null;
+}
+
+export interface Ride {
+  id: string;
+  status: RideStatus;
+  vehicleType: VehicleType;
+  riderId: string;
+  riderFirstName: string;
+  driverId: string | null;
+  driver: DriverSnapshot | null;
+  /** The driver's position at acceptance. */
+  acceptPoint: Point | null;
+
+  pickupLat: number;
+  pickupLng: number;
+  pickupLabel: string;
+  pickupLocality: string;
+  pickupNote: string | null;
+  dropLat: number;
+  dropLng: number;
+  dropLabel: string;
+  dropLocality: string;
+
+  fareRule: FareRule;
+  estDistanceM: number;
+  estDurationS: number;
+  estFare: number;
+  actualDistanceM: number | null;
+  /** The part of actualDistanceM that was estimated across gaps in the pings. */
+  gapDistanceM: number | null;
+  actualDurationS: number | null;
+  path: Point[];
+  finalFare: number | null;
+  /** Fees for earlier cancellations that are reserved to this ride. */
+  carriedCancelFees: CancelFeeDue[];
+  fareLineItems: FareLineItem[];
+  /** finalFare plus carriedCancelFees, and the sum of fareLineItems. */
+  amountDue: number | null;
+  paymentMethod: PaymentMethod;
+  paymentStatus: PaymentStatus;
+
+  otpVerified: boolean;
+  otpFailureCount: number;
+  cancelledBy: Role | 'system' | null;
+  cancelReason: string | null;
+  /** The fee charged for cancelling this ride. */
+  cancelFee: number;
+  rating: number | null;
+
+  requestedAt: number;
+  acceptedAt: number | null;
+  arrivedAt: number | null;
+  startedAt: number | null;
+  completedAt: number | null;
+  /** When the ride reached a final status. */
+  endedAt: number | null;
+  /** When the current status times out; null in a final status. */
+  deadlineAt: number | null;
+}
+
+export interface RideOtp {
+  id: string;
+  riderId: string;
+  otp: string;
+}
+
+export function getPickup(ride: Ride): Place {
+  return { lat: ride.pickupLat, lng: ride.pickupLng, label: ride.pickupLabel };
+}
+
+export function getDrop(ride: Ride): Place {
+  return { lat: ride.dropLat, lng: ride.dropLng, label: ride.dropLabel };
+}
+
+export function isOtpLocked(ride: Ride): boolean {
+  return ride.otpFailureCount >= MAX_OTP_FAILURE_COUNT;
+}

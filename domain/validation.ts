@@ -1,0 +1,40 @@
+import { boolean, number, object, string, type NumberSchema, type StringSchema } from 'yup';
+
+// Messages that a form can show are translation keys.
+
+/** A trimmed string. Unlike `string()`, it does not cast other types. */
+export const textSchema = string().transform((_cast: unknown, original: unknown) =>
+  typeof original === 'string' ? original.trim() : original,
+);
+
+/** A string that `normalize` rewrites to its canonical form before the other rules run. */
+export function createNormalizedSchema(normalize: (text: string) => string): StringSchema {
+  return textSchema.transform((value: unknown) => (typeof value === 'string' ? normalize(value) : value));
+}
+
+export function createEnumSchema<Value extends string>(values: readonly Value[]): StringSchema<Value> {
+  return string<Value>().strict().oneOf(values).required() as StringSchema<Value>;
+}
+
+export function createIntegerSchema(min: number, max: number): NumberSchema<number> {
+  return number().strict().integer().min(min).max(max).required();
+}
+
+export const idSchema = string()
+  .strict()
+  .matches(/^[A-Za-z0-9][\w-]{0,127}$/)
+  .required();
+export const booleanSchema = boolean().strict().required();
+export const epochMsSchema = number().strict().min(0).max(Date.UTC(2200, 0)).required();
+export const paiseSchema = createIntegerSchema(0, 1_000_000_000);
+export const emptyInputSchema = object({}).exact();
+export const rideIdInputSchema = object({ rideId: idSchema }).exact();
+
+export const MAX_LABEL_LENGTH = 200;
+
+export const pointSchema = object({
+  lat: number().strict().min(-90).max(90).required(),
+  lng: number().strict().min(-180).max(180).required(),
+}).exact();
+export const optionalPointSchema = pointSchema.default(undefined).nullable().optional();
+export const placeSchema = pointSchema.shape({ label: textSchema.max(MAX_LABEL_LENGTH).required() });

@@ -1,0 +1,26 @@
+rules_version = '2';
+
+// Clients read and write only what a rule below allows. The server bypasses these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    match /driverProfiles/{uid} {
+      allow get: if isUser(uid);
+    }
+
+    match /fareRules/{vehicleType} {
+      allow read: if request.auth != null;
+    }
+
+    match /users/{uid} {
+      allow get: if isUser(uid);
+    }
+
+    match /wallets/{uid} {
+      allow get: if isUser(uid);
+    }
+  }
+}

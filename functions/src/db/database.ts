@@ -1,0 +1,42 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { error as logError } from 'firebase-functions/logger';
+
+import type { CollectionName, DocumentOf } from '@/domain/data/collections';
+import type { QuerySpec } from '@/domain/data/query';
+import { decodeSnapshot } from '@/domain/data/timestamps';
+import { buildQuery } from '@/functions/src/db/buildQuery';
+import { Transaction } from '@/functions/src/db/transaction';
+
+/** Typed access to Firestore, with times in epoch milliseconds. */
+export class Database {
+  constructor(private readonly firestore: Firestore) {}
+
+  async get<Name extends CollectionName>(collection: Name, id: string): Promise<DocumentOf<Name> | null> {
+    const snapshot = await this.firestore.collection(collection).doc(id).get();
+    return snapshot.exists ? decodeSnapshot(snapshot) : null;
+  }
+
+  async query<Name extends CollectionName>(spec: QuerySpec<Name>): Promise<DocumentOf<Name>[]> {
+    const { docs } = await buildQuery(this.firestore, spec).get();
+    return docs.map(decodeSnapshot<DocumentOf<Name>>);
+  }
+
+  /** `body` can run more than once, so it defers every external call with `runAfterCommit`. */
+  async runTransaction<Result>(
+    body: (transaction: Transaction) => Promise<Result> | Result,
+  ): Promise<Result> {
+    const { result, effects } = await this.firestore.runTransaction(async (firestoreTransaction) => {
+      const transaction = new Transaction(this.firestore, firestoreTransaction);
+      const bodyResult = await body(transaction);
+      transaction.flushWrites();
+      return { result: bodyResult, effects: transaction.effects };
+    });
+    // The commit stands whether or not an effect succeeds, so the caller must not see a failure.
+    await Promise.all(
+      effects.map((effect) =>
+        effect().catch((error: unknown) => logError('post-commit effect failed', error)),
+      ),
+    );
+    return result;
+  }
+}

@@ -1,0 +1,24 @@
+import type {
+  OperationAccess,
+  OperationInput,
+  OperationName,
+  OperationResult,
+} from '@/domain/api/operations';
+import type { ServerContext, UserContext } from '@/functions/src/context';
+
+export type OperationHandlers = {
+  [Name in OperationName]: (
+    context: OperationAccess<Name> extends 'public' ? ServerContext : UserContext,
+    input: OperationInput<Name>,
+  ) => Promise<OperationResult<Name>> | OperationResult<Name>;
+};
+
+/** One handler for each entry of the operation map, in alphabetical order. */
+export const OPERATION_HANDLERS: OperationHandlers = {
+  getServiceStatus: ({ paymentGateway, callMasking }) => ({
+    isPaymentAvailable: paymentGateway !== null,
+    isCallAvailable: callMasking !== null,
+  }),
+  reverseGeocodePoint: ({ geo }, point) => geo.reverseGeocode(point),
+  searchPlaces: ({ geo }, { query, biasPoint }) => geo.searchPlaces(query, biasPoint ?? undefined),
+};

@@ -1,0 +1,31 @@
+import type { Role, User } from '@/domain/account/user';
+import { OperationError } from '@/domain/api/errors';
+import type { Ride } from '@/domain/ride/ride';
+import type { Database } from '@/functions/src/db/database';
+
+/** A Database or a Transaction. */
+type DocumentReader = Pick<Database, 'get'>;
+
+/** Also refuses a deleted account, whose ID token can stay valid for an hour. */
+export async function requireUser(reader: DocumentReader, uid: string): Promise<User> {
+  const user = await reader.get('users', uid);
+  if (!user) throw new OperationError('profile_required', 'the caller has no users document');
+  return user;
+}
+
+/** Returns a ride of which `uid` is the given party, or either party if `role` is omitted. */
+export async function requireRide(
+  reader: DocumentReader,
+  rideId: string,
+  uid: string,
+  role?: Role,
+): Promise<Ride> {
+  const ride = await reader.get('rides', rideId);
+  if (!ride || (ride.riderId !== uid && ride.driverId !== uid)) {
+    throw new OperationError('not_found', `the caller has no ride with rideId ${rideId}`);
+  }
+  if (role && ride[`${role}Id`] !== uid) {
+    throw new OperationError('forbidden', `the caller is not the ${role} of ride ${rideId}`);
+  }
+  return ride;
+}
