@@ -1,0 +1,115 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { PLACE_KINDS } from '../placeKinds';
+import { listNames, type PlaceRecord } from '../placeList';
+import { getConsonantKey, getPhoneticKey } from './phoneticKeys';
+import { hasIndicScript, tokenize } from './tokenize';
+import { STOP_WORDS } from './wordLists';
+
+/** Word positions are stored as bits of a 16-bit mask. */
+const MAX_NAME_WORD_COUNT = 16;
+const MAX_INITIALISM_LENGTH = 6;
+const STOP_WORD_WEIGHT = 0.5;
+const BASE_WORD_WEIGHT = 3;
+
+/** Parallel arrays: the names that contain a term, and the word positions that it covers in each. */
+export interface Postings {
+  nameIds: number[];
+  wordMasks: number[];
+}
+
+export interface IndexedWord extends Postings {
+  spelling: string;
+  /** Lists of name ids whose place has this word in its locality or among the keywords of its kind. */
+  contextGroups: number[][];
+  weight: number;
+}
+
+/** A place's name or one of its aliases. Its id is its index in PlaceIndex.names. */
+export interface IndexedName {
+  place: PlaceRecord;
+  words: IndexedWord[];
+}
+
+/**
+ * An inverted index on MiniSearch's radix tree, which provides the prefix and edit-distance lookups.
+ * Ranking needs the word positions of each match, which MiniSearch's document index does not keep.
+ */
+export interface PlaceIndex {
+  names: IndexedName[];
+  wordBySpelling: SearchableMap<IndexedWord>;
+  wordsByPhoneticKey: SearchableMap<IndexedWord[]>;
+  wordsByConsonantKey: Map<string, IndexedWord[]>;
+  postingsByInitialism: Map<string, Postings>;
+}
+
+function getOrInsert<Value>(map: Map<string, Value>, key: string, createValue: (key: string) => Value): Value {
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = createValue(key)));
+  return value;
+}
+
+function createWord(spelling: string): IndexedWord {
+  return { spelling, nameIds: [], wordMasks: [], contextGroups: [], weight: 0 };
+}
+
+function addPosting(postings: Postings, nameId: number, wordMask: number): void {
+  postings.nameIds.push(nameId);
+  postings.wordMasks.push(wordMask);
+}
+
+/** Indexes "Mahatma Gandhi Road" under mg and mgr. */
+function addInitialisms(index: PlaceIndex, tokens: readonly string[], nameId: number): void {
+  let initialism = '';
+  tokens.forEach((token, position) => {
+    if (STOP_WORDS.has(token)) return;
+    initialism += token.charAt(0);
+    if (initialism.length < 2 || initialism.length > MAX_INITIALISM_LENGTH) return;
+    const postings = getOrInsert(index.postingsByInitialism, initialism, () => ({ nameIds: [], wordMasks: [] }));
+    addPosting(postings, nameId, (2 << position) - 1);
+  });
+}
+
+/** Returns the importance of a word that occurs in `frequency` names: a constant plus its inverse document frequency. */
+export function calculateWordWeight(index: PlaceIndex, spelling: string, frequency: number): number {
+  if (STOP_WORDS.has(spelling)) return STOP_WORD_WEIGHT;
+  return BASE_WORD_WEIGHT + Math.log1p(index.names.length / (frequency + 5));
+}
+
+export function buildPlaceIndex(places: readonly PlaceRecord[]): PlaceIndex {
+  const index: PlaceIndex = {
+    names: [],
+    wordBySpelling: new SearchableMap(),
+    wordsByPhoneticKey: new SearchableMap(),
+    wordsByConsonantKey: new Map(),
+    postingsByInitialism: new Map(),
+  };
+  const vocabulary = new Map<string, IndexedWord>();
+  const nameIdsByContext = new Map<string, number[]>();
+
+  for (const place of places) {
+    for (const name of listNames(place)) {
+      const nameId = index.names.length;
+      const tokens = tokenize(name).slice(0, MAX_NAME_WORD_COUNT);
+      const words = tokens.map((token) => getOrInsert(vocabulary, token, createWord));
+      words.forEach((word, position) => addPosting(word, nameId, 1 << position));
+      if (tokens.length > 2 && !hasIndicScript(name)) addInitialisms(index, tokens, nameId);
+      getOrInsert(nameIdsByContext, PLACE_KINDS[place.kind].keywords, () => []).push(nameId);
+      if (place.locality) getOrInsert(nameIdsByContext, place.locality, () => []).push(nameId);
+      index.names.push({ place, words });
+    }
+  }
+
+  for (const [context, nameIds] of nameIdsByContext) {
+    for (const token of tokenize(context)) getOrInsert(vocabulary, token, createWord).contextGroups.push(nameIds);
+  }
+
+  for (const word of vocabulary.values()) {
+    const phoneticKey = getPhoneticKey(word.spelling);
+    word.weight = calculateWordWeight(index, word.spelling, word.nameIds.length);
+    index.wordBySpelling.set(word.spelling, word);
+    index.wordsByPhoneticKey.fetch(phoneticKey, () => []).push(word);
+    getOrInsert(index.wordsByConsonantKey, getConsonantKey(phoneticKey), () => []).push(word);
+  }
+  return index;
+}
