@@ -58,7 +58,8 @@ export function getLocalityLabel(areas: readonly PlaceRecord[], place: PlaceReco
   }
   const town = findClosest(areas, place, ({ kind }) => Number(kind === 'town'));
   if (place.kind === 'town' || place.kind === 'city') return town?.locality ?? place.name;
-  const parentName = place.kind === 'neighbourhood' && place.locality !== place.name ? place.locality : undefined;
+  const parentName =
+    place.kind === 'neighbourhood' && place.locality !== place.name ? place.locality : undefined;
   return appendCityName(areas, place, parentName) || (town ?? place).name;
 }
 
@@ -69,5 +70,8 @@ export function describePoint(
 ): PointDescription {
   const landmark = findClosest(places, point, getLandmarkRadiusM, 1);
   const locality = findLocalityName(areas, point);
-  return { label: `Near ${landmark?.name ?? locality}`, localityLabel: appendCityName(areas, point, locality) };
+  return {
+    label: `Near ${landmark?.name ?? locality}`,
+    localityLabel: appendCityName(areas, point, locality),
+  };
 }

@@ -22,7 +22,9 @@ async function loadWithBundledLists(dataDirectory: string, importedFile: string)
     .filter((fileName) => fileName.endsWith('.json'))
     .map((fileName) => path.join(BUNDLED_PLACES_DIRECTORY, fileName));
   return mergePlaceLists(
-    await Promise.all([...bundledFiles, importedFile].map((file) => readPlaceList(path.join(dataDirectory, file)))),
+    await Promise.all(
+      [...bundledFiles, importedFile].map((file) => readPlaceList(path.join(dataDirectory, file))),
+    ),
   );
 }
 

@@ -33,7 +33,10 @@ function listTranspositions(spelling: string): string[] {
   return Array.from(
     { length: spelling.length - 1 },
     (_, offset) =>
-      spelling.slice(0, offset) + spelling.charAt(offset + 1) + spelling.charAt(offset) + spelling.slice(offset + 2),
+      spelling.slice(0, offset) +
+      spelling.charAt(offset + 1) +
+      spelling.charAt(offset) +
+      spelling.slice(offset + 2),
   );
 }
 
@@ -60,7 +63,10 @@ export function findSimilarWords(index: PlaceIndex, term: QueryTerm): Map<Indexe
 
   function addCompletion(word: IndexedWord, factor: number): void {
     const typedFraction = Math.min(1, spelling.length / word.spelling.length);
-    addWord(word, factor * (isLast ? 1 : INNER_PREFIX_FACTOR) * (SIMILARITY.prefix - 0.12 * (1 - typedFraction)));
+    addWord(
+      word,
+      factor * (isLast ? 1 : INNER_PREFIX_FACTOR) * (SIMILARITY.prefix - 0.12 * (1 - typedFraction)),
+    );
   }
 
   function addCompletions(): void {
@@ -76,11 +82,14 @@ export function findSimilarWords(index: PlaceIndex, term: QueryTerm): Map<Indexe
     if (spelling.length < MIN_LENGTH_FOR_ONE_EDIT - 1) return;
     const similarity = SIMILARITY.typingError - 1 / spelling.length;
     for (const [word] of wordBySpelling.fuzzyGet(spelling, 1).values()) addWord(word, similarity);
-    for (const transposition of listTranspositions(spelling)) addWord(wordBySpelling.get(transposition), similarity);
+    for (const transposition of listTranspositions(spelling))
+      addWord(wordBySpelling.get(transposition), similarity);
     if (phoneticKey.length < MIN_LENGTH_FOR_ONE_EDIT) return;
     const maxEditCount = phoneticKey.length >= MIN_LENGTH_FOR_TWO_EDITS && !isJoined ? 2 : 1;
     for (const [words, editCount] of wordsByPhoneticKey.fuzzyGet(phoneticKey, maxEditCount).values()) {
-      words.forEach((word) => addWord(word, SIMILARITY.phoneticTypingError - (1.1 * editCount) / phoneticKey.length));
+      words.forEach((word) =>
+        addWord(word, SIMILARITY.phoneticTypingError - (1.1 * editCount) / phoneticKey.length),
+      );
     }
   }
 

@@ -1,5 +1,11 @@
 import { findSimilarWords } from './findSimilarWords';
-import { calculateWordWeight, type IndexedName, type IndexedWord, type PlaceIndex, type Postings } from './placeIndex';
+import {
+  calculateWordWeight,
+  type IndexedName,
+  type IndexedWord,
+  type PlaceIndex,
+  type Postings,
+} from './placeIndex';
 import { isNumber } from './tokenize';
 
 const MAX_JOINED_TOKEN_COUNT = 3;
@@ -42,7 +48,12 @@ export function sumTokenWeights(tokenWeights: readonly number[], tokenMask: numb
   return tokenWeights.reduce((sum, weight, position) => sum + (tokenMask & (1 << position) ? weight : 0), 0);
 }
 
-function listSpans(index: PlaceIndex, tokens: readonly string[], tokenCount: number, isTransliterated: boolean): Span[] {
+function listSpans(
+  index: PlaceIndex,
+  tokens: readonly string[],
+  tokenCount: number,
+  isTransliterated: boolean,
+): Span[] {
   return tokens.flatMap((_, start) => {
     const parts = tokens.slice(start, start + tokenCount);
     const isJoined = tokenCount > 1;
@@ -91,7 +102,11 @@ function listScoredPostings(index: PlaceIndex, span: Span, weight: number): Scor
 }
 
 /** Aligns `tokens` with every name greedily, best score first, using each token and each name word once. */
-export function matchNames(index: PlaceIndex, tokens: readonly string[], isTransliterated: boolean): QueryMatches {
+export function matchNames(
+  index: PlaceIndex,
+  tokens: readonly string[],
+  isTransliterated: boolean,
+): QueryMatches {
   const spans = listSpans(index, tokens, 1, isTransliterated);
   const tokenWeights = calculateTokenWeights(index, spans);
   for (let tokenCount = 2; tokenCount <= MAX_JOINED_TOKEN_COUNT; tokenCount++) {

@@ -43,7 +43,11 @@ export interface PlaceIndex {
   postingsByInitialism: Map<string, Postings>;
 }
 
-function getOrInsert<Value>(map: Map<string, Value>, key: string, createValue: (key: string) => Value): Value {
+function getOrInsert<Value>(
+  map: Map<string, Value>,
+  key: string,
+  createValue: (key: string) => Value,
+): Value {
   let value = map.get(key);
   if (value === undefined) map.set(key, (value = createValue(key)));
   return value;
@@ -65,7 +69,10 @@ function addInitialisms(index: PlaceIndex, tokens: readonly string[], nameId: nu
     if (STOP_WORDS.has(token)) return;
     initialism += token.charAt(0);
     if (initialism.length < 2 || initialism.length > MAX_INITIALISM_LENGTH) return;
-    const postings = getOrInsert(index.postingsByInitialism, initialism, () => ({ nameIds: [], wordMasks: [] }));
+    const postings = getOrInsert(index.postingsByInitialism, initialism, () => ({
+      nameIds: [],
+      wordMasks: [],
+    }));
     addPosting(postings, nameId, (2 << position) - 1);
   });
 }
@@ -101,7 +108,8 @@ export function buildPlaceIndex(places: readonly PlaceRecord[]): PlaceIndex {
   }
 
   for (const [context, nameIds] of nameIdsByContext) {
-    for (const token of tokenize(context)) getOrInsert(vocabulary, token, createWord).contextGroups.push(nameIds);
+    for (const token of tokenize(context))
+      getOrInsert(vocabulary, token, createWord).contextGroups.push(nameIds);
   }
 
   for (const word of vocabulary.values()) {

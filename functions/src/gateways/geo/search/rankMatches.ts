@@ -93,7 +93,9 @@ function addAnchorScores({ matches, tokenWeights }: QueryMatches, biasPoint: Poi
       (match.name.place.isCurated || isAreaKind(match.name.place.kind)) &&
       match.score >= MIN_ANCHOR_SIMILARITY * sumTokenWeights(tokenWeights, match.tokenMask),
   );
-  const anchors = selectBestMatches(candidates, MAX_ANCHOR_COUNT, biasPoint).map(({ match }) => ({ ...match }));
+  const anchors = selectBestMatches(candidates, MAX_ANCHOR_COUNT, biasPoint).map(({ match }) => ({
+    ...match,
+  }));
   for (const anchor of anchors) {
     const radiusM = getAnchorRadiusM(anchor.name.place);
     for (const match of matches) {
@@ -107,7 +109,11 @@ function addAnchorScores({ matches, tokenWeights }: QueryMatches, biasPoint: Poi
 }
 
 /** Ranks the matches that score at least `minScore` by match quality, prominence and distance. */
-export function rankMatches(queryMatches: QueryMatches, minScore: number, biasPoint: Point | undefined): RankedPlace[] {
+export function rankMatches(
+  queryMatches: QueryMatches,
+  minScore: number,
+  biasPoint: Point | undefined,
+): RankedPlace[] {
   addAnchorScores(queryMatches, biasPoint);
   const bestScore = queryMatches.matches.reduce((best, { score }) => Math.max(best, score), 0);
   const scoreThreshold = Math.max(minScore, bestScore - MAX_SCORE_DEFICIT);

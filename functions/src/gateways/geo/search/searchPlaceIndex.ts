@@ -31,9 +31,11 @@ interface Suggestion {
 /** A bus stop, junction or second centre that is named after an area duplicates that area. */
 function isDuplicate(listed: Suggestion, { place, nameKeys }: Suggestion): boolean {
   const isAreaNamesake =
-    isAreaKind(listed.place.kind) && (isAreaKind(place.kind) || place.kind === 'bus_stop' || place.kind === 'junction');
+    isAreaKind(listed.place.kind) &&
+    (isAreaKind(place.kind) || place.kind === 'bus_stop' || place.kind === 'junction');
   return (
-    calculateDistanceM(listed.place, place) < (isAreaNamesake ? AREA_DUPLICATE_DISTANCE_M : DUPLICATE_DISTANCE_M) &&
+    calculateDistanceM(listed.place, place) <
+      (isAreaNamesake ? AREA_DUPLICATE_DISTANCE_M : DUPLICATE_DISTANCE_M) &&
     nameKeys.some((key) => listed.nameKeys.includes(key))
   );
 }

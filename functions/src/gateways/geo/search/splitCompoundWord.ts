@@ -17,7 +17,8 @@ interface Segmentation {
 /** Returns the negative log probability of `part` as a word, or Infinity if no name contains it. */
 function calculatePartCost(index: PlaceIndex, part: string): number {
   const costs = (index.wordsByPhoneticKey.get(getPhoneticKey(part)) ?? []).map(
-    ({ spelling, nameIds }) => Math.log(index.names.length / nameIds.length) + (spelling === part ? 0 : RESPELLING_COST),
+    ({ spelling, nameIds }) =>
+      Math.log(index.names.length / nameIds.length) + (spelling === part ? 0 : RESPELLING_COST),
   );
   return Math.min(...costs);
 }
@@ -35,9 +36,11 @@ export function splitCompoundWord(index: PlaceIndex, token: string): string[] {
     const maxEnd = Math.min(start + MAX_PART_LENGTH, start === 0 ? token.length - 1 : token.length);
     for (let end = Math.min(start + MIN_PART_LENGTH, maxEnd); end <= maxEnd; end++) {
       const part = token.slice(start, end);
-      const unknownCost = end === token.length ? UNKNOWN_PART_COST + UNKNOWN_LETTER_COST * part.length : Infinity;
+      const unknownCost =
+        end === token.length ? UNKNOWN_PART_COST + UNKNOWN_LETTER_COST * part.length : Infinity;
       const cost = head.cost + Math.min(calculatePartCost(index, part), unknownCost);
-      if (cost < (bestByLength.get(end)?.cost ?? Infinity)) bestByLength.set(end, { parts: [...head.parts, part], cost });
+      if (cost < (bestByLength.get(end)?.cost ?? Infinity))
+        bestByLength.set(end, { parts: [...head.parts, part], cost });
     }
   }
   return bestByLength.get(token.length)?.parts ?? [token];

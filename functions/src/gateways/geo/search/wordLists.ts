@@ -96,9 +96,32 @@ export function listSynonyms(phoneticKey: string): readonly string[] {
 
 /** How each Latin letter is pronounced, transliterated from an Indian script. The anusvara makes "m" read "en". */
 const LETTER_NAMES = Object.entries({
-  a: /^e/, b: /^bi/, c: /^si/, d: /^di/, e: /^i/, f: /^epha?/, g: /^ji/, h: /^h?echa?/, i: /^ai/,
-  j: /^je/, k: /^ke/, l: /^ela?/, m: /^(?:ema?|en)/, n: /^ena?/, o: /^o/, p: /^pi/, q: /^kyu/,
-  r: /^ara?/, s: /^esa?/, t: /^ti/, u: /^yu/, v: /^vi/, w: /^dablyu/, x: /^eksa?/, y: /^vai/, z: /^jeda?/,
+  a: /^e/,
+  b: /^bi/,
+  c: /^si/,
+  d: /^di/,
+  e: /^i/,
+  f: /^epha?/,
+  g: /^ji/,
+  h: /^h?echa?/,
+  i: /^ai/,
+  j: /^je/,
+  k: /^ke/,
+  l: /^ela?/,
+  m: /^(?:ema?|en)/,
+  n: /^ena?/,
+  o: /^o/,
+  p: /^pi/,
+  q: /^kyu/,
+  r: /^ara?/,
+  s: /^esa?/,
+  t: /^ti/,
+  u: /^yu/,
+  v: /^vi/,
+  w: /^dablyu/,
+  x: /^eksa?/,
+  y: /^vai/,
+  z: /^jeda?/,
 });
 
 /** Returns the initialisms that `token` spells out: "jepi", from ಜೆಪಿ or जेपी, gives "jp". */
