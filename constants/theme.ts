@@ -62,7 +62,6 @@ const lightMapColors = {
   highway: '#FCEFD2',
   label: '#5F655C',
   route: '#E65A2E',
-  routeOutline: '#FFFFFF',
 };
 
 export type MapColors = Record<keyof typeof lightMapColors, string>;
@@ -77,7 +76,6 @@ const darkMapColors: MapColors = {
   highway: '#4D493C',
   label: '#A9B0A4',
   route: '#FF7A4D',
-  routeOutline: '#171412',
 };
 
 /** Colours of real objects, which are the same in both colour schemes. */
@@ -110,7 +108,7 @@ export const sizes = {
   button: 52,
   largeButton: 58,
   input: 52,
-  header: 56,
+  header: 64,
   /** Width of the centred column on tablets and desktop browsers. */
   contentMaxWidth: 600,
 } as const;

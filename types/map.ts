@@ -19,8 +19,11 @@ export interface MapEdgePadding {
 }
 
 export interface MapSurfaceProps {
-  /** Applied on mount and whenever its object identity changes. */
-  camera: MapCamera;
+  /**
+   * Applied whenever its identity or `edgePadding` changes. A centre without `zoom` keeps the current zoom,
+   * and null leaves the map where it is.
+   */
+  camera: MapCamera | null;
   edgePadding: MapEdgePadding;
   colors: MapColors;
   isInteractive: boolean;
@@ -39,10 +42,10 @@ export interface MapMarkerProps {
   kind: MapMarkerKind;
   lat: number;
   lng: number;
-  /** Degrees clockwise from north. */
-  heading: number;
-  /** Duration of the movement to a new position; 0 moves the marker at once. */
-  transitionMs: number;
+  /** Degrees clockwise from north, unwrapped: the value can lie outside 0 to 360. */
+  heading?: number;
+  /** Duration of the movement to a new position; the default, 0, moves the marker at once. */
+  transitionMs?: number;
   accessibilityLabel: string;
   testID?: string;
 }

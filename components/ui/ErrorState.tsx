@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  onRetry: () => void;
+  title?: string;
+  message?: string;
+  isRetrying?: boolean;
+  isCompact?: boolean;
+}
+
+export function ErrorState({
+  onRetry,
+  title,
+  message,
+  isRetrying,
+  isCompact,
+}: ErrorStateProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      illustration="error"
+      title={title ?? t('common.loadErrorTitle')}
+      message={message ?? t('common.loadErrorMessage')}
+      action={{
+        label: t('common.retry'),
+        icon: 'refresh',
+        variant: 'outline',
+        isLoading: isRetrying,
+        onPress: onRetry,
+      }}
+      isCompact={isCompact}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View, type ListRenderItem } from 'react-native';
+
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Divider } from './Divider';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { ErrorState } from './ErrorState';
+import { SkeletonList } from './SkeletonList';
+import { createThemedStyles } from './theme';
+
+interface PagedListProps<Item> {
+  items: readonly Item[];
+  renderItem: ListRenderItem<Item>;
+  keyExtractor: (item: Item) => string;
+  emptyState: EmptyStateProps;
+  /** True while the first page loads. */
+  isLoading: boolean;
+  /** Replaces an empty list with an ErrorState; loaded items stay, with a retry banner under them. */
+  isError?: boolean;
+  errorMessage?: string;
+  onRetry: () => void;
+  hasMore?: boolean;
+  isLoadingMore?: boolean;
+  onLoadMore?: () => void;
+  /** Enables pull to refresh. */
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  /** Scrolls with the items and is shown in every state. */
+  header?: ReactElement;
+  /** `divider` suits ListRows and `gap` suits Cards. */
+  separator?: 'divider' | 'gap';
+  testID?: string;
+}
+
+/** A padded FlatList with loading, empty, error and load-more states. Use it in `<Screen isScrollable={false}>`. */
+export function PagedList<Item>({
+  items,
+  emptyState,
+  isLoading,
+  isError = false,
+  errorMessage,
+  onRetry,
+  hasMore = false,
+  isLoadingMore = false,
+  onLoadMore,
+  isRefreshing = false,
+  header,
+  separator = 'divider',
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const loadNextPage = hasMore && !isLoading && !isLoadingMore && !isError ? onLoadMore : undefined;
+
+  function renderPlaceholder(): ReactElement {
+    if (isLoading) return <SkeletonList />;
+    return isError ? <ErrorState message={errorMessage} onRetry={onRetry} /> : <EmptyState {...emptyState} />;
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (items.length === 0) return null;
+    if (isLoadingMore) return <SkeletonList rowCount={1} />;
+    if (isError) {
+      return (
+        <Banner
+          tone="warning"
+          message={errorMessage ?? t('common.loadMoreError')}
+          action={{ label: t('common.retry'), onPress: onRetry }}
+        />
+      );
+    }
+    return loadNextPage ? (
+      <Button variant="text" label={t('common.loadMore')} onPress={loadNextPage} />
+    ) : null;
+  }
+
+  return (
+    <FlatList
+      {...listProps}
+      tabIndex={0}
+      data={items}
+      refreshing={isRefreshing}
+      onEndReached={() => loadNextPage?.()}
+      onEndReachedThreshold={0.5}
+      keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={separator === 'divider' ? Divider : ItemGap}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={renderFooter()}
+      ListFooterComponentStyle={styles.footer}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+function ItemGap(): ReactElement {
+  return <View style={useStyles().itemGap} />;
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.sm },
+  header: { gap: spacing.lg, marginBottom: spacing.md },
+  footer: { marginTop: spacing.md },
+  itemGap: { height: spacing.md },
+}));

@@ -1,0 +1,115 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+
+import { FieldMessage } from './FieldMessage';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { createThemedStyles, useTheme } from './theme';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Keeps `label` for screen readers only, as in a search box or a chat composer. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string;
+  icon?: IconName;
+  /** Fixed text before the value, such as `+91` or `₹`. */
+  prefix?: string;
+  leading?: ReactNode;
+  /** Usually an IconButton. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  icon,
+  prefix,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="label">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          inputProps.editable === false && styles.readOnlyBox,
+          isFocused && styles.focusedBox,
+          Boolean(error) && styles.invalidBox,
+        ]}
+      >
+        {leading}
+        {icon && <Icon name={icon} size={20} tone="muted" />}
+        {prefix ? <Text variant="bodyStrong">{prefix}</Text> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+        />
+        {trailing}
+      </View>
+      <FieldMessage error={error} hint={hint} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, typography }) => ({
+  field: { gap: spacing.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.card,
+  },
+  readOnlyBox: { borderColor: colors.border, backgroundColor: colors.chip },
+  focusedBox: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
+  invalidBox: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input - 2,
+    paddingLeft: 0,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.md,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { maxHeight: 132, textAlignVertical: 'top' },
+}));

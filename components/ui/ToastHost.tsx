@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { spacing } from '@/constants/theme';
+
+import { ToastCard } from './ToastCard';
+
+const toastConfig: ToastConfig = {
+  success: (params) => <ToastCard {...params} tone="success" icon="checkmark-circle" />,
+  error: (params) => <ToastCard {...params} tone="danger" icon="alert-circle" />,
+  info: (params) => <ToastCard {...params} tone="info" icon="information-circle" />,
+};
+
+/** Displays `Toast.show({ type: 'success' | 'error' | 'info', text1, text2 })`. Mount it last at the root. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}

@@ -1,0 +1,4 @@
+export { MapProvider } from './MapProvider';
+export { MapView } from './MapView';
+export { DropMarker, OwnPositionMarker, PickupMarker, VehicleMarker } from './markers';
+export { RouteLine } from './RouteLine';

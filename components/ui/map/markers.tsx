@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { MapPoint } from '@/types/map';
+
+import { useMapComponents } from './MapProvider';
+import { useContinuousHeading } from './useContinuousHeading';
+
+/** Just under the 4 s between a driver's positions on a ride, so the marker moves almost continuously. */
+const VEHICLE_TRANSITION_MS = 3500;
+
+interface PointMarkerProps {
+  point: MapPoint;
+}
+
+interface VehicleMarkerProps extends PointMarkerProps {
+  vehicleType: 'bike' | 'auto' | 'cab';
+  /** Degrees clockwise from north. A missing or negative value keeps the last heading. */
+  heading?: number | null;
+  accessibilityLabel?: string;
+  /** In the browser the element also carries `data-lat` and `data-lng`. */
+  testID?: string;
+}
+
+export function PickupMarker({ point: { lat, lng } }: PointMarkerProps): ReactElement {
+  const { t } = useTranslation();
+  const { Marker } = useMapComponents();
+
+  return (
+    <Marker
+      kind="pickup"
+      lat={lat}
+      lng={lng}
+      accessibilityLabel={t('common.map.pickupMarker')}
+      testID="pickup-marker"
+    />
+  );
+}
+
+export function DropMarker({ point: { lat, lng } }: PointMarkerProps): ReactElement {
+  const { t } = useTranslation();
+  const { Marker } = useMapComponents();
+
+  return (
+    <Marker
+      kind="drop"
+      lat={lat}
+      lng={lng}
+      accessibilityLabel={t('common.map.dropMarker')}
+      testID="drop-marker"
+    />
+  );
+}
+
+export function OwnPositionMarker({ point: { lat, lng } }: PointMarkerProps): ReactElement {
+  const { t } = useTranslation();
+  const { Marker } = useMapComponents();
+
+  return (
+    <Marker
+      kind="ownPosition"
+      lat={lat}
+      lng={lng}
+      accessibilityLabel={t('common.map.ownPosition')}
+      testID="own-position-marker"
+    />
+  );
+}
+
+/** A top view of a vehicle that moves and turns smoothly to each new position. */
+export function VehicleMarker({
+  point: { lat, lng },
+  vehicleType,
+  heading,
+  accessibilityLabel,
+  testID = 'vehicle-marker',
+}: VehicleMarkerProps): ReactElement {
+  const { t } = useTranslation();
+  const { Marker } = useMapComponents();
+  const isMotionReduced = useReducedMotion();
+  const continuousHeading = useContinuousHeading(heading);
+
+  return (
+    <Marker
+      kind={vehicleType}
+      lat={lat}
+      lng={lng}
+      heading={continuousHeading}
+      transitionMs={isMotionReduced ? 0 : VEHICLE_TRANSITION_MS}
+      accessibilityLabel={
+        accessibilityLabel ??
+        t('common.map.vehicleMarker', { vehicle: t(`common.vehicleTypes.${vehicleType}`) })
+      }
+      testID={testID}
+    />
+  );
+}
