@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
@@ -41,11 +41,13 @@ export function Dialog({
   isVisible,
   ...panelProps
 }: DialogPanelProps & { isVisible: boolean }): ReactElement | null {
+  const dialogId = useId();
   if (!isVisible) return null;
 
+  // PortalHost renders its nodes as an array, so the panel needs a key.
   return (
     <Portal>
-      <DialogPanel {...panelProps} />
+      <DialogPanel key={dialogId} {...panelProps} />
     </Portal>
   );
 }
