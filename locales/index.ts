@@ -4,14 +4,17 @@ import { formatRupees } from '@/domain/money/rupees';
 import * as en from '@/locales/en';
 import { formatDistance, formatDuration } from '@/locales/formatters';
 
+type FormatName = 'rupees' | 'distance' | 'duration';
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
+    interpolationFormatTypeMap: Record<FormatName, number>;
   }
 }
 
 /** Formats that a message can name, as in `{{amount, rupees}}`. */
-const FORMATTERS: Record<string, (t: TFunction, value: number) => string> = {
+const FORMATTERS: Record<FormatName, (t: TFunction, value: number) => string> = {
   rupees: (_t, paise) => formatRupees(paise),
   distance: formatDistance,
   duration: formatDuration,

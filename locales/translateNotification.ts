@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import type { AppNotification } from '@/domain/notification/notification';
+import { translateMessage } from '@/locales/translateMessage';
 
 export function translateNotification(
   t: TFunction,
   { messageKey, messageParams }: Pick<AppNotification, 'messageKey' | 'messageParams'>,
 ): Pick<AppNotification, 'title' | 'body'> {
   return {
-    title: t(`notificationMessages.${messageKey}.title`, messageParams),
-    body: t(`notificationMessages.${messageKey}.body`, messageParams),
+    title: translateMessage(t, `notificationMessages.${messageKey}.title`, messageParams),
+    body: translateMessage(t, `notificationMessages.${messageKey}.body`, messageParams),
   };
 }

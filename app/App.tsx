@@ -1,0 +1,20 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+
+import { RootNavigator } from '@/app/navigation/RootNavigator';
+import { DialogHost } from '@/components/ui/DialogHost';
+import { useNavigationTheme } from '@/components/ui/theme';
+import { ToastHost } from '@/components/ui/ToastHost';
+
+export function App(): ReactElement {
+  return (
+    <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
+      <StatusBar style="auto" />
+      <DialogHost>
+        <RootNavigator />
+      </DialogHost>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ComponentType, ReactElement } from 'react';
+
+import { LoadingScreen } from '@/app/LoadingScreen';
+import { TabNavigator } from '@/app/navigation/TabNavigator';
+import { useActiveScreen } from '@/hooks/useSession';
+import type { ActiveScreen } from '@/types/routes';
+
+const SCREEN_COMPONENTS: Partial<Record<ActiveScreen, ComponentType>> = {
+  Loading: LoadingScreen,
+  Tabs: TabNavigator,
+};
+
+export function MainScreen(): ReactElement {
+  const ScreenComponent = SCREEN_COMPONENTS[useActiveScreen()] ?? LoadingScreen;
+  return <ScreenComponent />;
+}

@@ -1,0 +1,35 @@
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+
+import { App } from '@/app/App';
+import { MapProvider } from '@/components/ui/map';
+import { i18n } from '@/locales';
+import { ServicesContext, type AppServices } from '@/services/appServices';
+import { createAppStore } from '@/store/createAppStore';
+
+/** Creates the store outside React, so that it works while nothing is rendered. Returns the root component. */
+export function registerApp(services: AppServices): () => ReactElement {
+  const store = createAppStore(services);
+
+  function Root(): ReactElement {
+    return (
+      <ServicesContext value={services}>
+        <StoreProvider store={store}>
+          <I18nextProvider i18n={i18n}>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+              <MapProvider components={services.map}>
+                <App />
+              </MapProvider>
+            </SafeAreaProvider>
+          </I18nextProvider>
+        </StoreProvider>
+      </ServicesContext>
+    );
+  }
+
+  registerRootComponent(Root);
+  return Root;
+}

@@ -1,0 +1,22 @@
+import type { User } from '@/domain/account/user';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectActiveScreen } from '@/store/selectors/activeScreen';
+import { selectUser } from '@/store/selectors/session';
+import { selectIsConnected } from '@/store/slices/sessionSlice';
+import type { ActiveScreen } from '@/types/routes';
+
+export function useActiveScreen(): ActiveScreen {
+  return useAppSelector(selectActiveScreen);
+}
+
+export function useUser(): User | null | undefined {
+  return useAppSelector(selectUser);
+}
+
+export function useIsConnected(): boolean {
+  return useAppSelector(selectIsConnected);
+}
+
+export function useHasProfile(): boolean {
+  return useAppSelector((state) => Boolean(selectUser(state)));
+}

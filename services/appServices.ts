@@ -1,0 +1,18 @@
+import { createContext } from 'react';
+
+import type { BackendClient } from '@/services/backend/client';
+import type { LocationService } from '@/services/device/location';
+import type { NetworkService } from '@/services/device/network';
+import type { SystemService } from '@/services/device/system';
+import type { MapComponents } from '@/types/map';
+
+/** What an entry hands to `registerApp`, in alphabetical order. */
+export interface AppServices {
+  backend: BackendClient;
+  location: LocationService;
+  map: MapComponents;
+  network: NetworkService;
+  system: SystemService;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { FirebaseOptions } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import type { AppServices } from '@/services/appServices';
+import { createBackendClient } from '@/services/backend/client';
+import { createFirebaseConnection, type FirebaseConnection } from '@/services/backend/connection';
+import { deviceLocation } from '@/services/device/location';
+import { nativeMapComponents } from '@/services/device/map';
+import { deviceNetwork } from '@/services/device/network';
+import { deviceSystem } from '@/services/device/system';
+
+export function createDeviceConnection(options: FirebaseOptions): FirebaseConnection {
+  return createFirebaseConnection(options, getReactNativePersistence(AsyncStorage));
+}
+
+export function createProductionServices(connection: FirebaseConnection): AppServices {
+  return {
+    backend: createBackendClient(connection),
+    location: deviceLocation,
+    map: nativeMapComponents,
+    network: deviceNetwork,
+    system: deviceSystem,
+  };
+}

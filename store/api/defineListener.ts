@@ -1,0 +1,79 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+
+import type { ApiError } from '@/domain/api/errors';
+import type { AppServices } from '@/services/appServices';
+import type { BackendClient } from '@/services/backend/client';
+import { convertToApiError } from '@/services/backend/errors';
+import type { Observer, Unsubscribe } from '@/services/subscription';
+import {
+  selectSnapshot,
+  snapshotReceived,
+  type SnapshotName,
+  type Snapshots,
+  type SnapshotState,
+} from '@/store/slices/snapshotsSlice';
+
+const MIN_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+export interface ListenerState<Value> {
+  /** Undefined until the first snapshot arrives, unless one is stored on the device. */
+  value: Value | undefined;
+  error: ApiError | null;
+}
+
+interface CacheEntryApi<Value> {
+  dispatch: Dispatch;
+  extra: unknown;
+  cacheDataLoaded: Promise<unknown>;
+  cacheEntryRemoved: Promise<void>;
+  updateCachedData: (recipe: (state: ListenerState<Value>) => void) => unknown;
+}
+
+interface ListenerDefinition<Value> {
+  keepUnusedDataFor: number;
+  queryFn: (id: string, api: { getState: () => unknown }) => { data: ListenerState<Value> };
+  onCacheEntryAdded: (id: string, api: CacheEntryApi<Value>) => Promise<void>;
+}
+
+/**
+ * Defines a query endpoint that holds a Firestore listener open while it has subscribers. Its argument is
+ * a uid or a ride id. With `snapshotName`, the latest value is also stored on the device.
+ */
+export function defineListener<Value>(
+  subscribe: (backend: BackendClient, id: string, observer: Observer<Value>) => Unsubscribe,
+  snapshotName?: { [Name in SnapshotName]: Value extends Snapshots[Name] ? Name : never }[SnapshotName],
+): ListenerDefinition<Value> {
+  return {
+    keepUnusedDataFor: 5,
+    queryFn(id, { getState }) {
+      const state = getState() as { snapshots: SnapshotState };
+      const value = snapshotName && selectSnapshot(state, snapshotName, id);
+      return { data: { value: value as Value | undefined, error: null } };
+    },
+    async onCacheEntryAdded(id, { dispatch, extra, cacheDataLoaded, cacheEntryRemoved, updateCachedData }) {
+      let retryDelayMs = MIN_RETRY_DELAY_MS;
+      let retryTimer: ReturnType<typeof setTimeout> | undefined;
+      const startListener = (): Unsubscribe =>
+        subscribe((extra as AppServices).backend, id, {
+          next(value) {
+            retryDelayMs = MIN_RETRY_DELAY_MS;
+            updateCachedData((state) => void Object.assign(state, { value, error: null }));
+            if (snapshotName) dispatch(snapshotReceived({ [snapshotName]: { id, value } }));
+          },
+          // Firestore never restarts a listener that has failed.
+          error(error) {
+            updateCachedData((state) => void (state.error = convertToApiError(error)));
+            retryTimer = setTimeout(() => (unsubscribe = startListener()), retryDelayMs);
+            retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
+          },
+        });
+
+      await cacheDataLoaded;
+      let unsubscribe = startListener();
+      await cacheEntryRemoved;
+      clearTimeout(retryTimer);
+      unsubscribe();
+    },
+  };
+}

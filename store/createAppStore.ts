@@ -1,0 +1,27 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { rememberReducer } from 'redux-remember';
+
+import type { AppServices } from '@/services/appServices';
+import { baseApi } from '@/store/api/baseApi';
+import { startSessionEffects } from '@/store/effects/sessionEffects';
+import { createPersistenceEnhancer } from '@/store/persistence';
+import { rootReducer } from '@/store/rootReducer';
+import type { AppDispatch, RootState } from '@/store/types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export function createAppStore(services: AppServices): AppStore {
+  const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch, AppServices>({
+    extra: services,
+  });
+  startSessionEffects(startListening);
+
+  return configureStore({
+    reducer: rememberReducer(rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({ thunk: { extraArgument: services } })
+        .prepend(middleware)
+        .concat(baseApi.middleware),
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers().concat(createPersistenceEnhancer()),
+  });
+}

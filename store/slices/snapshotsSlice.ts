@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { User } from '@/domain/account/user';
+import type { DriverProfile } from '@/domain/driver/driverProfile';
+import type { Ride } from '@/domain/ride/ride';
+
+/** Server state that is stored on the device, so that the app opens on it while offline. */
+export interface Snapshots {
+  driverProfile: DriverProfile | null;
+  ride: Ride | null;
+  user: User | null;
+}
+
+export type SnapshotName = keyof Snapshots;
+
+/** `id` is the uid or ride id that the value belongs to. */
+export type SnapshotState = { [Name in SnapshotName]?: { id: string; value: Snapshots[Name] } };
+
+const initialState: SnapshotState = {};
+
+export const snapshotsSlice = createSlice({
+  name: 'snapshots',
+  initialState,
+  reducers: {
+    snapshotReceived: (state, { payload }: PayloadAction<SnapshotState>) => ({ ...state, ...payload }),
+  },
+});
+
+export const { snapshotReceived } = snapshotsSlice.actions;
+
+export function selectSnapshot<Name extends SnapshotName>(
+  state: { snapshots: SnapshotState },
+  name: Name,
+  id: string | null,
+): Snapshots[Name] | undefined {
+  const snapshot: SnapshotState[Name] = state.snapshots[name];
+  return snapshot && snapshot.id === id ? snapshot.value : undefined;
+}

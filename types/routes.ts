@@ -1,0 +1,19 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+/** What the `Main` route shows. `selectActiveScreen` derives it from state; nothing navigates to one. */
+export type ActiveScreen =
+  'Loading' | 'SignIn' | 'ProfileSetup' | 'Tabs' | 'Searching' | 'RiderTrip' | 'Payment' | 'DriverTrip';
+
+export type TabParamList = {
+  Drive: undefined;
+  Earnings: undefined;
+  Home: undefined;
+  Rides: undefined;
+  Wallet: undefined;
+  Account: undefined;
+};
+
+/** Routes in alphabetical order. */
+export type RootStackParamList = {
+  Main: NavigatorScreenParams<TabParamList> | undefined;
+};
