@@ -1,14 +1,11 @@
 import type { ComponentType, ReactNode } from 'react';
 
 import type { MapColors } from '@/constants/theme';
-
-export interface MapPoint {
-  lat: number;
-  lng: number;
-}
+import type { VehicleType } from '@/domain/account/vehicle';
+import type { Point } from '@/domain/geo/point';
 
 /** `zoom` is a Web Mercator zoom level: 12 shows a city district and 17 a street corner. */
-export type MapCamera = { center: MapPoint; zoom?: number } | { fitPoints: readonly MapPoint[] };
+export type MapCamera = { center: Point; zoom?: number } | { fitPoints: readonly Point[] };
 
 /** The strips, in points, that other views cover. The camera uses the remaining area. */
 export interface MapEdgePadding {
@@ -32,11 +29,11 @@ export interface MapSurfaceProps {
   /** Called when the user starts to pan or zoom. */
   onGestureStart: () => void;
   /** Called with the centre of the padded area when a user's gesture comes to rest. */
-  onGestureEnd: (center: MapPoint) => void;
+  onGestureEnd: (center: Point) => void;
   children?: ReactNode;
 }
 
-export type MapMarkerKind = 'pickup' | 'drop' | 'ownPosition' | 'bike' | 'auto' | 'cab';
+export type MapMarkerKind = 'pickup' | 'drop' | 'ownPosition' | VehicleType;
 
 export interface MapMarkerProps {
   kind: MapMarkerKind;
@@ -51,7 +48,7 @@ export interface MapMarkerProps {
 }
 
 export interface MapPolylineProps {
-  points: readonly MapPoint[];
+  points: readonly Point[];
   color: string;
   width: number;
   isDashed: boolean;

@@ -2,6 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Ellipse } from 'react-native-svg';
 
+import type { VehicleType } from '@/domain/account/vehicle';
+
 import { AutoShape } from './artwork/AutoShape';
 import { BikeShape } from './artwork/BikeShape';
 import { CabShape } from './artwork/CabShape';
@@ -10,7 +12,7 @@ import { useTheme } from './theme';
 const VEHICLE_SHAPES = { bike: BikeShape, auto: AutoShape, cab: CabShape };
 
 interface VehicleArtworkProps {
-  vehicleType: keyof typeof VEHICLE_SHAPES;
+  vehicleType: VehicleType;
   /** The height is two thirds of the width. */
   width?: number;
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapCamera, MapPoint } from '@/types/map';
+import type { Point } from '@/domain/geo/point';
+import type { MapCamera } from '@/types/map';
 
 import { IconButton } from '../IconButton';
 import type { StopKind } from '../StopSymbol';
@@ -23,7 +24,7 @@ interface MapViewProps {
   /** Called when the user starts to move the map. */
   onMoveStart?: () => void;
   /** Called when the user has moved or recentred the map. Do not feed the point back into `camera`. */
-  onCenterChange?: (center: MapPoint) => void;
+  onCenterChange?: (center: Point) => void;
   /** Set to false for a static picture of a route. */
   isInteractive?: boolean;
   accessibilityLabel?: string;
@@ -58,7 +59,7 @@ export function MapView({
     onMoveStart?.();
   }
 
-  function handleGestureEnd(center: MapPoint): void {
+  function handleGestureEnd(center: Point): void {
     cameraState.endGesture(center);
     onCenterChange?.(center);
   }

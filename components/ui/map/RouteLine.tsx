@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { MapPoint } from '@/types/map';
+import type { Point } from '@/domain/geo/point';
 
 import { useTheme } from '../theme';
 import { useMapComponents } from './MapProvider';
@@ -8,7 +8,7 @@ import { useMapComponents } from './MapProvider';
 const ROUTE_WIDTH = 5;
 
 interface RouteLineProps {
-  points: readonly MapPoint[];
+  points: readonly Point[];
   /** Draws the line dashed, for an estimate that does not follow roads. */
   isApproximate?: boolean;
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { MapPoint } from '@/types/map';
+import type { VehicleType } from '@/domain/account/vehicle';
+import type { Point } from '@/domain/geo/point';
 
 import { useMapComponents } from './MapProvider';
 import { useContinuousHeading } from './useContinuousHeading';
@@ -11,11 +12,11 @@ import { useContinuousHeading } from './useContinuousHeading';
 const VEHICLE_TRANSITION_MS = 3500;
 
 interface PointMarkerProps {
-  point: MapPoint;
+  point: Point;
 }
 
 interface VehicleMarkerProps extends PointMarkerProps {
-  vehicleType: 'bike' | 'auto' | 'cab';
+  vehicleType: VehicleType;
   /** Degrees clockwise from north. A missing or negative value keeps the last heading. */
   heading?: number | null;
   accessibilityLabel?: string;

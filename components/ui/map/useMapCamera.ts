@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { MapCamera, MapPoint } from '@/types/map';
+import type { Point } from '@/domain/geo/point';
+import type { MapCamera } from '@/types/map';
 
 import { normalizeCamera } from './normalizeCamera';
 
@@ -12,7 +13,7 @@ interface MapCameraState {
   isMovedByUser: boolean;
   isGestureActive: boolean;
   startGesture: () => void;
-  endGesture: (center: MapPoint) => void;
+  endGesture: (center: Point) => void;
   resetCamera: () => void;
 }
 

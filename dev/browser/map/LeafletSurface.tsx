@@ -1,0 +1,111 @@
+import { map as createMap, type Map as LeafletMap } from 'leaflet';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+
+import type { MapSurfaceProps } from '@/types/map';
+
+import { applyCamera, getPaddedCenter } from './camera';
+import { LeafletMapContext } from './LeafletMapContext';
+import { addPlaceLabels } from './placeLabels';
+import { StreetLayer } from './StreetLayer';
+
+export function LeafletSurface({
+  camera,
+  edgePadding,
+  colors,
+  isInteractive,
+  isAnimated,
+  accessibilityLabel,
+  onGestureStart,
+  onGestureEnd,
+  children,
+}: MapSurfaceProps): ReactElement {
+  const [map, setMap] = useState<LeafletMap | null>(null);
+  const [size, setSize] = useState<DOMRectReadOnly | null>(null);
+  const isApplyingCamera = useRef(false);
+  const isGestureActive = useRef(false);
+
+  const attachMap = useCallback(
+    (container: HTMLDivElement) => {
+      const newMap = createMap(container, {
+        attributionControl: false,
+        zoomControl: false,
+        keyboard: false,
+        fadeAnimation: false,
+        trackResize: false,
+        inertia: isAnimated,
+        dragging: isInteractive,
+        minZoom: 7,
+        maxZoom: 18,
+        zoomSnap: 0.25,
+      });
+      addPlaceLabels(newMap);
+      // The navigator hides an inactive screen, which gives its map a size of zero.
+      const observer = new ResizeObserver(([entry]) => {
+        if (entry && entry.contentRect.height > 0) setSize(entry.contentRect);
+      });
+      observer.observe(container);
+      setMap(newMap);
+      return () => {
+        observer.disconnect();
+        newMap.remove();
+      };
+    },
+    [isAnimated, isInteractive],
+  );
+
+  useEffect(() => {
+    if (!map || map.getContainer().clientHeight === 0) return;
+    isApplyingCamera.current = true;
+    map.invalidateSize({ pan: false });
+    if (camera) applyCamera(map, camera, edgePadding, isAnimated);
+    isApplyingCamera.current = false;
+  }, [map, size, camera, edgePadding, isAnimated]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const layer = new StreetLayer(colors).addTo(map);
+    return () => void layer.removeFrom(map);
+  }, [map, colors]);
+
+  const handleMoveStart = useEffectEvent(() => {
+    if (isApplyingCamera.current) return;
+    isGestureActive.current = true;
+    onGestureStart();
+  });
+
+  const handleMoveEnd = useEffectEvent(() => {
+    if (!map || !isGestureActive.current) return;
+    isGestureActive.current = false;
+    onGestureEnd(getPaddedCenter(map, edgePadding));
+  });
+
+  useEffect(() => {
+    const handlers = {
+      dragstart: () => handleMoveStart(),
+      zoomstart: () => handleMoveStart(),
+      moveend: () => handleMoveEnd(),
+    };
+    map?.on(handlers);
+    return () => void map?.off(handlers);
+  }, [map]);
+
+  const colorVariables = { '--map-land': colors.land, '--map-label': colors.label } as CSSProperties;
+
+  return (
+    <div role="group" aria-label={accessibilityLabel} className="schematic-map" style={colorVariables}>
+      <div ref={attachMap} />
+      <span className="schematic-map-notice" style={{ bottom: edgePadding.bottom }}>
+        Schematic map
+      </span>
+      {map && <LeafletMapContext value={map}>{children}</LeafletMapContext>}
+    </div>
+  );
+}

@@ -1,0 +1,7 @@
+import type { LatLng } from 'react-native-maps';
+
+import type { Point } from '@/domain/geo/point';
+
+export function toLatLng({ lat, lng }: Point): LatLng {
+  return { latitude: lat, longitude: lng };
+}
