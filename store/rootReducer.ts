@@ -3,6 +3,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '@/store/api/baseApi';
 import { deviceSlice } from '@/store/slices/deviceSlice';
 import { rideFlowSlice } from '@/store/slices/rideFlowSlice';
+import { riderLocationSlice } from '@/store/slices/riderLocationSlice';
 import { sessionSlice, uidChanged } from '@/store/slices/sessionSlice';
 import { snapshotsSlice } from '@/store/slices/snapshotsSlice';
 
@@ -10,6 +11,7 @@ const combinedReducer = combineSlices({
   api: baseApi.reducer,
   device: deviceSlice.reducer,
   rideFlow: rideFlowSlice.reducer,
+  riderLocation: riderLocationSlice.reducer,
   session: sessionSlice.reducer,
   snapshots: snapshotsSlice.reducer,
 });

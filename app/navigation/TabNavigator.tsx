@@ -1,11 +1,28 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useTabScreenOptions } from '@/components/ui/tabBar';
+import { HomeScreen } from '@/app/rider/HomeScreen';
+import { createTabIcon, useTabScreenOptions } from '@/components/ui/tabBar';
+import { useUser } from '@/hooks/useSession';
 import type { TabParamList } from '@/types/routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
-  return <Tab.Navigator screenOptions={useTabScreenOptions()}>{null}</Tab.Navigator>;
+  const { t } = useTranslation();
+  const isDriver = useUser()?.role === 'driver';
+
+  return (
+    <Tab.Navigator screenOptions={useTabScreenOptions()}>
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{
+          title: t(isDriver ? 'booking.bookTab' : 'booking.homeTab'),
+          tabBarIcon: createTabIcon(isDriver ? 'search-outline' : 'home-outline'),
+        }}
+      />
+    </Tab.Navigator>
+  );
 }

@@ -1,0 +1,77 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { isInIndia, type Point } from '@/domain/geo/point';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import type { Unsubscribe } from '@/services/subscription';
+import {
+  permissionChecked,
+  pointDetected,
+  watchFailed,
+  watchStarted,
+  watchStopped,
+} from '@/store/slices/riderLocationSlice';
+import type { LocationProblem } from '@/types/booking';
+
+interface RiderLocation {
+  /** Null while unknown or outside the service area. */
+  point: Point | null;
+  problem: LocationProblem | null;
+  requestAccess: () => void;
+}
+
+function subscribeToAppState(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** Watches the device's position while the calling screen is focused and the app is in the foreground. */
+export function useRiderLocation(): RiderLocation {
+  const dispatch = useAppDispatch();
+  const { location, system } = useServices();
+  const { permission, point, isUnavailable } = useAppSelector((state) => state.riderLocation);
+  const isForeground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
+  const isVisible = useIsFocused() && isForeground;
+
+  // Runs again on return from the system settings, where the permission can change.
+  useEffect(() => {
+    if (!isVisible) return;
+    void location
+      .getPermission()
+      .then((current) => (current === 'undetermined' ? location.requestPermission() : current))
+      .then((current) => dispatch(permissionChecked(current)))
+      .catch(() => dispatch(watchFailed()));
+  }, [dispatch, isVisible, location]);
+
+  useEffect(() => {
+    if (!isVisible || permission !== 'granted') return undefined;
+    dispatch(watchStarted(Date.now()));
+    const unsubscribe = location.watchPosition({
+      next: (position) => dispatch(pointDetected(position)),
+      error: () => dispatch(watchFailed()),
+    });
+    return () => {
+      unsubscribe();
+      dispatch(watchStopped(Date.now()));
+    };
+  }, [dispatch, isVisible, location, permission]);
+
+  function getProblem(): LocationProblem | null {
+    if (permission === 'denied' || permission === 'blocked') return permission;
+    if (point) return isInIndia(point) ? null : 'outsideIndia';
+    return isUnavailable ? 'unavailable' : null;
+  }
+
+  async function requestAccess(): Promise<void> {
+    if (permission === 'blocked') await system.openSettings();
+    else dispatch(permissionChecked(await location.requestPermission()));
+  }
+
+  const problem = getProblem();
+  return { point: problem ? null : point, problem, requestAccess: () => void requestAccess() };
+}

@@ -1,0 +1,54 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { calculateDistanceM, type Point } from '@/domain/geo/point';
+import type { LocationPermission } from '@/services/device/location';
+
+/** Smaller movements are GPS noise, and each accepted one costs a reverse geocoding request. */
+const MIN_MOVEMENT_M = 20;
+/** After a longer pause in watching, the last point is no longer a safe pickup. */
+const MAX_WATCH_PAUSE_MS = 60_000;
+
+interface RiderLocationState {
+  permission: LocationPermission;
+  point: Point | null;
+  /** True if the permission is granted but the device gives no position. */
+  isUnavailable: boolean;
+  watchStoppedAt: number | null;
+}
+
+const initialState: RiderLocationState = {
+  permission: 'undetermined',
+  point: null,
+  isUnavailable: false,
+  watchStoppedAt: null,
+};
+
+/** The device's foreground location, from which the pickup is detected. */
+export const riderLocationSlice = createSlice({
+  name: 'riderLocation',
+  initialState,
+  reducers: {
+    permissionChecked(state, { payload }: PayloadAction<LocationPermission>) {
+      state.permission = payload;
+      if (payload !== 'granted') state.point = null;
+    },
+    pointDetected(state, { payload: { lat, lng } }: PayloadAction<Point>) {
+      state.isUnavailable = false;
+      if (!state.point || calculateDistanceM(state.point, { lat, lng }) >= MIN_MOVEMENT_M) {
+        state.point = { lat, lng };
+      }
+    },
+    watchFailed(state) {
+      state.isUnavailable = true;
+    },
+    watchStarted(state, { payload: now }: PayloadAction<number>) {
+      if (now - (state.watchStoppedAt ?? now) > MAX_WATCH_PAUSE_MS) state.point = null;
+    },
+    watchStopped(state, { payload: now }: PayloadAction<number>) {
+      state.watchStoppedAt = now;
+    },
+  },
+});
+
+export const { permissionChecked, pointDetected, watchFailed, watchStarted, watchStopped } =
+  riderLocationSlice.actions;
