@@ -8,3 +8,14 @@ export interface Vehicle {
   makeModel: string;
   licenceNo: string;
 }
+
+/** Reserves a registration number for one account. `id` comes from `getRegistrationId`. */
+export interface VehicleRegistration {
+  id: string;
+  userId: string;
+}
+
+/** Drops the leading zeros around the series letters, since KA01EK0171 and KA1EK171 are the same vehicle. */
+export function getRegistrationId(regNumber: string): string {
+  return /^[A-Z]{2}\d+$/.test(regNumber) ? regNumber : regNumber.replace(/([A-Z])0+(?=\d)/g, '$1');
+}

@@ -1,0 +1,26 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+export interface RateLimit {
+  maxCount: number;
+  /** A window opens at the first counted request. */
+  windowMs: number;
+  /** Splits maxCount across this many counters, for a limit that all users share. */
+  shardCount?: number;
+}
+
+/** Every limit is above real use. None is keyed by IP address, since many subscribers share one. */
+export const RATE_LIMITS = {
+  codeFailuresPerPhone: { maxCount: 20, windowMs: millisecondsInHour },
+  codesInTotal: { maxCount: 6_400, windowMs: millisecondsInHour, shardCount: 128 },
+  codesPerPhoneDaily: { maxCount: 25, windowMs: millisecondsInDay },
+  codesPerPhoneHourly: { maxCount: 10, windowMs: millisecondsInHour },
+} satisfies Record<string, RateLimit>;
+
+export type RateLimitName = keyof typeof RATE_LIMITS;
+
+export interface RateLimitCounter {
+  id: string;
+  count: number;
+  /** The end of the window. */
+  purgeAt: number;
+}

@@ -1,0 +1,15 @@
+import { randomUUID } from 'node:crypto';
+
+import type { OperationInput, OperationResult } from '@/domain/api/operations';
+import type { ServerContext } from '@/functions/src/context';
+import { ignoreMissingAuthUser } from '@/functions/src/db/authUsers';
+import { consumeCode } from '@/functions/src/transactions/signInCodes';
+
+export async function verifyCode(context: ServerContext, { phone, code }: OperationInput<'verifyCode'>): Promise<OperationResult<'verifyCode'>> {
+  const { auth } = context;
+  await consumeCode(context, { phone, purpose: 'signInCode', code });
+  const { uid } =
+    (await ignoreMissingAuthUser(auth.getUserByPhoneNumber(phone))) ??
+    (await auth.createUser({ uid: randomUUID(), phoneNumber: phone }));
+  return { token: await auth.createCustomToken(uid) };
+}

@@ -1,0 +1,15 @@
+export const accountValidation = {
+  phoneRequired: 'Enter a mobile number.',
+  phoneLength: 'A mobile number has 10 digits.',
+  phonePrefix: 'A mobile number starts with 6, 7, 8 or 9.',
+  phoneCountry: 'Tipahi works with Indian mobile numbers only.',
+  codeLength: 'Enter the 6 digits from the SMS.',
+  nameRequired: 'Enter a name.',
+  nameLength: 'This name is too long. Use a shorter form.',
+  nameLetters: 'A name needs at least one letter.',
+  email: 'Enter an email like name@example.com, or leave it empty.',
+  regNumber: 'Enter the number as it is on your plate, like KA 01 AB 1234.',
+  makeModelRequired: 'Enter the make and model of your vehicle.',
+  makeModelLength: 'This is too long. The make and model are enough.',
+  licenceNo: 'Enter the number as it is on your driving licence.',
+} as const;
