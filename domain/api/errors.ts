@@ -1,11 +1,21 @@
 /** Maps each refusal, in alphabetical order, to its callable status. `errors` in locales/ holds the text. */
 export const ERROR_STATUSES = {
+  deletion_pending: 'failed-precondition',
+  driver_not_approved: 'permission-denied',
+  fare_changed: 'failed-precondition',
   forbidden: 'permission-denied',
   invalid_input: 'invalid-argument',
+  invalid_otp: 'invalid-argument',
   invalid_ride_status: 'failed-precondition',
   not_found: 'not-found',
+  offer_unavailable: 'failed-precondition',
+  otp_locked: 'failed-precondition',
+  outside_service_area: 'out-of-range',
   profile_required: 'failed-precondition',
   rate_limited: 'resource-exhausted',
+  ride_in_progress: 'failed-precondition',
+  trip_too_long: 'out-of-range',
+  trip_too_short: 'out-of-range',
   unauthenticated: 'unauthenticated',
   unknown_operation: 'invalid-argument',
 } as const;

@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 
 import { placeOperations } from '@/domain/api/placeOperations';
+import { rideOperations } from '@/domain/api/rideOperations';
 import { statusOperations } from '@/domain/api/statusOperations';
 
 export const FUNCTIONS_REGION = 'asia-south1';
@@ -10,6 +11,7 @@ export const CALLABLE_OPERATIONS = {
   handleAuthRequest: {},
   handlePlacesRequest: placeOperations,
   handleAppRequest: {
+    ...rideOperations,
     ...statusOperations,
   },
 };

@@ -11,6 +11,10 @@ export interface DriverProfile extends Vehicle {
   online: boolean;
   activeDeviceId: string | null;
   activeOfferId: string | null;
+  /** After this time activeOfferId no longer holds the driver, even if no task has expired the offer. */
+  activeOfferExpiresAt?: number | null;
+  /** When the sweep next checks lastSeenAt, which changes too often to be indexed. Set while online. */
+  staleCheckAt?: number | null;
   /** Mirrors `users.activeRideId`, so that matching reads one document for each candidate. */
   activeRideId: string | null;
   lastLat: number | null;

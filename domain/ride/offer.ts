@@ -1,4 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { PaymentMethod } from '@/domain/money/types';
+
+export const OFFER_RETENTION_MS = 30 * millisecondsInDay;
 
 export interface Offer {
   id: string;
@@ -14,4 +18,14 @@ export interface Offer {
   paymentMethod: PaymentMethod;
   sentAt: number;
   expiresAt: number;
+  purgeAt: number;
+}
+
+/** The id holds rideId, so that a command can fetch the offer and its ride in one round trip. */
+export function getOfferId(rideId: string, sequenceNumber: number): string {
+  return `${rideId}_${sequenceNumber}`;
+}
+
+export function getOfferRideId(offerId: string): string {
+  return offerId.replace(/_\d+$/, '');
 }

@@ -8,11 +8,13 @@ import type {
   PaymentMethod,
   PaymentStatus,
 } from '@/domain/money/types';
+import type { CancelReason } from '@/domain/ride/cancelReasons';
 import type { RideStatus } from '@/domain/ride/stateMachine';
 
 export const OTP_LENGTH = 4;
 export const MAX_OTP_FAILURE_COUNT = 5;
 export const MAX_PICKUP_NOTE_LENGTH = 120;
+export const MAX_RATING = 5;
 
 export interface DriverSnapshot {
   name: string;
@@ -32,6 +34,13 @@ export interface Ride {
   driver: DriverSnapshot | null;
   /** The driver's position at acceptance. */
   acceptPoint: Point | null;
+
+  /** Drivers who have had an offer for this ride, in order. */
+  offeredDriverIds: string[];
+  /** Drivers who cancelled an earlier booking of this trip. */
+  excludedDriverIds: string[];
+  /** When the latest offer expires; null unless that offer is pending. */
+  offerExpiresAt: number | null;
 
   pickupLat: number;
   pickupLng: number;
@@ -64,7 +73,7 @@ export interface Ride {
   otpVerified: boolean;
   otpFailureCount: number;
   cancelledBy: Role | 'system' | null;
-  cancelReason: string | null;
+  cancelReason: CancelReason | null;
   /** The fee charged for cancelling this ride. */
   cancelFee: number;
   rating: number | null;

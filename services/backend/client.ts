@@ -9,12 +9,13 @@ import {
 } from '@/domain/api/operations';
 import type { FirebaseConnection } from '@/services/backend/connection';
 import { createBackendReads, type BackendReads } from '@/services/backend/reads';
+import { createPositionWrites, type PositionWrites } from '@/services/backend/writes/positionWrites';
 import type { Unsubscribe } from '@/services/subscription';
 
 const CALL_TIMEOUT_MS = 30_000;
 
 /** The only way to the backend. Methods reject with Firebase errors, which `convertToApiError` classifies. */
-export interface BackendClient extends BackendReads {
+export interface BackendClient extends BackendReads, PositionWrites {
   callOperation<Name extends OperationName>(
     operation: Name,
     input: OperationInput<Name>,
@@ -29,6 +30,7 @@ export function createBackendClient(connection: FirebaseConnection): BackendClie
   const { auth, functions } = connection;
   return {
     ...createBackendReads(connection),
+    ...createPositionWrites(connection),
     async callOperation<Name extends OperationName>(operation: Name, input: OperationInput<Name>) {
       const callable = httpsCallable<unknown, OperationResponse<Name>>(
         functions,
