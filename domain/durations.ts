@@ -10,6 +10,8 @@ export const DEFAULT_DURATIONS = {
   freeCancelPeriodMs: 3 * millisecondsInMinute,
   pickupTimeoutMs: 45 * millisecondsInMinute,
   tripTimeoutMs: 6 * millisecondsInHour,
+  paymentOrderTimeoutMs: 15 * millisecondsInMinute,
+  cashConfirmationTimeoutMs: 24 * millisecondsInHour,
 };
 
 export type Durations = typeof DEFAULT_DURATIONS;

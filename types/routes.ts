@@ -15,5 +15,8 @@ export type TabParamList = {
 
 /** Routes in alphabetical order. */
 export type RootStackParamList = {
+  AddMoney: { suggestedAmount?: number } | undefined;
+  DriverWallet: undefined;
   Main: NavigatorScreenParams<TabParamList> | undefined;
+  Receipt: { rideId: string };
 };

@@ -1,9 +1,12 @@
 /** Maps each refusal, in alphabetical order, to its callable status. `errors` in locales/ holds the text. */
 export const ERROR_STATUSES = {
+  cancel_fee_not_accepted: 'failed-precondition',
+  cash_not_due: 'failed-precondition',
   deletion_pending: 'failed-precondition',
   driver_not_approved: 'permission-denied',
   fare_changed: 'failed-precondition',
   forbidden: 'permission-denied',
+  insufficient_balance: 'failed-precondition',
   invalid_input: 'invalid-argument',
   invalid_otp: 'invalid-argument',
   invalid_ride_status: 'failed-precondition',
@@ -11,13 +14,17 @@ export const ERROR_STATUSES = {
   offer_unavailable: 'failed-precondition',
   otp_locked: 'failed-precondition',
   outside_service_area: 'out-of-range',
+  payment_gateway_failed: 'unavailable',
+  payment_unavailable: 'failed-precondition',
   profile_required: 'failed-precondition',
   rate_limited: 'resource-exhausted',
+  ride_already_paid: 'failed-precondition',
   ride_in_progress: 'failed-precondition',
   trip_too_long: 'out-of-range',
   trip_too_short: 'out-of-range',
   unauthenticated: 'unauthenticated',
   unknown_operation: 'invalid-argument',
+  unpaid_ride: 'failed-precondition',
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

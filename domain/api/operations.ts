@@ -1,5 +1,6 @@
 import type { InferType } from 'yup';
 
+import { moneyOperations } from '@/domain/api/moneyOperations';
 import { placeOperations } from '@/domain/api/placeOperations';
 import { rideOperations } from '@/domain/api/rideOperations';
 import { statusOperations } from '@/domain/api/statusOperations';
@@ -12,6 +13,7 @@ export const CALLABLE_OPERATIONS = {
   handlePlacesRequest: placeOperations,
   handleAppRequest: {
     ...rideOperations,
+    ...moneyOperations,
     ...statusOperations,
   },
 };

@@ -1,6 +1,7 @@
 import type { User } from '@/domain/account/user';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
-import type { FareRule, Wallet } from '@/domain/money/types';
+import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
+import type { FareRule, PaymentOrder, Wallet, WalletTxn } from '@/domain/money/types';
 import type { AppNotification } from '@/domain/notification/notification';
 import type { Offer } from '@/domain/ride/offer';
 import type { Ping } from '@/domain/ride/ping';
@@ -8,15 +9,19 @@ import type { Ride, RideOtp } from '@/domain/ride/ride';
 
 /** Every Firestore collection, in alphabetical order, with the type of its documents. */
 interface Collections {
+  driverBalances: DriverBalance;
+  driverLedger: LedgerEntry;
   driverProfiles: DriverProfile;
   fareRules: FareRule;
   notifications: AppNotification;
   offers: Offer;
+  paymentOrders: PaymentOrder;
   pings: Ping;
   rideOtps: RideOtp;
   rides: Ride;
   users: User;
   wallets: Wallet;
+  walletTxns: WalletTxn;
 }
 
 export type CollectionName = keyof Collections;

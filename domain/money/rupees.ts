@@ -7,3 +7,23 @@ export function formatRupees(paise: number): string {
   const remainder = magnitude % PAISE_PER_RUPEE;
   return `${paise < 0 ? '−' : ''}₹${rupees}${remainder ? `.${String(remainder).padStart(2, '0')}` : ''}`;
 }
+
+export function sumAmounts(items: readonly { amount: number }[]): number {
+  return items.reduce((total, { amount }) => total + amount, 0);
+}
+
+/** Commas must group digits in the Indian or the Western way, so that `10,50` is not read as 1050. */
+const RUPEES_PATTERN =
+  /^(?:₹|rs\.?|inr)?(\d{1,9}|\d{1,3}(?:,\d{2,3}){0,2},\d{3}|(?=\.\d))(?:\.(\d{0,2}))?(?:\/-|₹|rs\.?)?$/i;
+/** The digits of Devanagari to Malayalam. Each script's zero is at an offset of 6 in its row of 16. */
+const INDIC_DIGIT_PATTERN = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
+
+/** Converts typed rupees, such as `1,000`, `₹ 500` or `250.50`, to paise. Returns null for other text. */
+export function parseRupees(text: string): number | null {
+  const match = RUPEES_PATTERN.exec(
+    text.replace(/\s/g, '').replace(INDIC_DIGIT_PATTERN, (digit) => String((digit.charCodeAt(0) % 16) - 6)),
+  );
+  if (!match) return null;
+  const [, rupees = '', paise = ''] = match;
+  return Number(rupees.replaceAll(',', '')) * PAISE_PER_RUPEE + Number(paise.padEnd(2, '0'));
+}

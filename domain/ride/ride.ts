@@ -1,13 +1,7 @@
 import type { Role } from '@/domain/account/user';
 import type { VehicleType } from '@/domain/account/vehicle';
 import type { Place, Point } from '@/domain/geo/point';
-import type {
-  CancelFeeDue,
-  FareLineItem,
-  FareRule,
-  PaymentMethod,
-  PaymentStatus,
-} from '@/domain/money/types';
+import type { FareLineItem, FareRule, RidePayment } from '@/domain/money/types';
 import type { CancelReason } from '@/domain/ride/cancelReasons';
 import type { RideStatus } from '@/domain/ride/stateMachine';
 
@@ -24,7 +18,7 @@ export interface DriverSnapshot {
   photoId: string | null;
 }
 
-export interface Ride {
+export interface Ride extends RidePayment {
   id: string;
   status: RideStatus;
   vehicleType: VehicleType;
@@ -62,20 +56,14 @@ export interface Ride {
   actualDurationS: number | null;
   path: Point[];
   finalFare: number | null;
-  /** Fees for earlier cancellations that are reserved to this ride. */
-  carriedCancelFees: CancelFeeDue[];
   fareLineItems: FareLineItem[];
   /** finalFare plus carriedCancelFees, and the sum of fareLineItems. */
   amountDue: number | null;
-  paymentMethod: PaymentMethod;
-  paymentStatus: PaymentStatus;
 
   otpVerified: boolean;
   otpFailureCount: number;
   cancelledBy: Role | 'system' | null;
   cancelReason: CancelReason | null;
-  /** The fee charged for cancelling this ride. */
-  cancelFee: number;
   rating: number | null;
 
   requestedAt: number;

@@ -1,10 +1,14 @@
 import type { ApiError } from '@/domain/api/errors';
 
 export const errors = {
+  cancel_fee_not_accepted: 'Cancelling now costs {{cancelFee, rupees}}.',
+  cash_not_due: 'The rider is paying online. Do not collect cash.',
   deletion_pending: 'Your data is being deleted, so you cannot start a new ride.',
   driver_not_approved: 'Your driver account is not approved to take rides.',
   fare_changed: 'The fare is now {{fare, rupees}}. Check it and book again.',
   forbidden: 'Your account cannot do this.',
+  insufficient_balance:
+    'Your wallet has {{balance, rupees}} and this needs {{amount, rupees}}. Add money or pay another way.',
   invalid_input: 'Some details are not right. Check them and try again.',
   invalid_otp: 'Wrong OTP. Tries left: {{remainingAttemptCount}}.',
   invalid_ride_status: 'This ride has moved on, so that is no longer possible.',
@@ -13,12 +17,16 @@ export const errors = {
   offer_unavailable: 'This ride is no longer available.',
   otp_locked: 'Too many wrong OTPs. This ride is locked, so please cancel it.',
   outside_service_area: 'Tipahi works only in India. Check the pickup and drop.',
+  payment_gateway_failed: 'The payment could not be started. No money was taken. Please try again.',
+  payment_unavailable: 'UPI and adding money are unavailable right now. You can pay by cash.',
   profile_required: 'Set up your profile first.',
   rate_limited: 'Too many tries. Try again in {{retryAfterS, duration}}.',
+  ride_already_paid: 'This ride is already paid. Return any extra cash to the rider.',
   ride_in_progress: 'Finish your current ride first.',
   trip_too_long: 'The drop is too far. Choose one within 100 km.',
   trip_too_short: 'The drop is too close. Choose one at least 100 m from the pickup.',
   unauthenticated: 'Please sign in again.',
   unexpected: 'Something went wrong. Please try again.',
   unknown_operation: 'Please update Tipahi to do this.',
+  unpaid_ride: 'Pay {{amount, rupees}} for your earlier ride before you book again.',
 } as const satisfies Record<ApiError['code'], string>;

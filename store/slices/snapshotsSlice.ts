@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { User } from '@/domain/account/user';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
+import type { Wallet } from '@/domain/money/types';
 import type { Ride } from '@/domain/ride/ride';
 
 /** Server state that is stored on the device, so that the app opens on it while offline. */
@@ -9,6 +10,7 @@ export interface Snapshots {
   driverProfile: DriverProfile | null;
   ride: Ride | null;
   user: User | null;
+  wallet: Wallet | null;
 }
 
 export type SnapshotName = keyof Snapshots;

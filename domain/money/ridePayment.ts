@@ -1,0 +1,39 @@
+import type { PaymentMethod, RidePayment } from '@/domain/money/types';
+
+/** A ride's payment from the driver's side. */
+export type CollectionStatus = 'awaiting_cash' | 'awaiting_online' | 'disputed' | 'settled';
+
+type PaymentState = Pick<RidePayment, 'paymentMethod' | 'paymentStatus' | 'disputedAt'>;
+
+/** Returns the payment fields of a new ride. */
+export function createRidePayment(paymentMethod: PaymentMethod): RidePayment {
+  return {
+    paymentMethod,
+    bookedPaymentMethod: paymentMethod,
+    paymentStatus: 'unpaid',
+    paymentOrderId: null,
+    paidAt: null,
+    cashDeadlineAt: null,
+    disputedAt: null,
+    carriedCancelFees: [],
+    cancelFee: 0,
+    cancelFeeStatus: null,
+    cancelFeeRecipient: null,
+  };
+}
+
+export function getCollectionStatus(ride: PaymentState): CollectionStatus {
+  if (ride.paymentStatus === 'paid') return 'settled';
+  if (ride.disputedAt) return 'disputed';
+  return ride.paymentMethod === 'cash' ? 'awaiting_cash' : 'awaiting_online';
+}
+
+export function shouldCollectCash(ride: PaymentState): boolean {
+  return getCollectionStatus(ride) === 'awaiting_cash';
+}
+
+/** Returns the ride to pay before booking again. One ride may await the driver's answer or be in dispute. */
+export function findBlockingRide<Ride extends PaymentState>(rides: readonly Ride[]): Ride | undefined {
+  const unpaidRides = rides.filter(({ paymentStatus }) => paymentStatus !== 'paid');
+  return unpaidRides.find((ride) => getCollectionStatus(ride) === 'awaiting_online') ?? unpaidRides[1];
+}
