@@ -8,15 +8,22 @@ const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u206
 
 /** Removes invisible characters, and collapses each run of white space to one space. */
 export function normalizeLine(text: string): string {
-  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return text
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 /** Rewrites the digits of Indic scripts as ASCII digits. */
 export function normalizeDigits(text: string): string {
-  return text.replace(INDIC_DIGIT_PATTERN, (digit) => String((digit.charCodeAt(0) % INDIC_BLOCK_SIZE) - INDIC_ZERO_OFFSET));
+  return text.replace(INDIC_DIGIT_PATTERN, (digit) =>
+    String((digit.charCodeAt(0) % INDIC_BLOCK_SIZE) - INDIC_ZERO_OFFSET),
+  );
 }
 
 /** Rewrites a code or document number in upper case, with ASCII digits and no separators. */
 export function normalizeIdentifier(text: string): string {
-  return normalizeDigits(normalizeLine(text)).replace(/[ ./\p{Pd}]/gu, '').toUpperCase();
+  return normalizeDigits(normalizeLine(text))
+    .replace(/[ ./\p{Pd}]/gu, '')
+    .toUpperCase();
 }

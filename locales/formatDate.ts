@@ -5,7 +5,20 @@ import { getIndiaDayStart, getIndiaTimeParts } from '@/domain/indiaTime';
 
 // Every function formats in India Standard Time, whatever the time zone of the device.
 
-const MONTH_KEYS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'] as const;
+const MONTH_KEYS = [
+  'jan',
+  'feb',
+  'mar',
+  'apr',
+  'may',
+  'jun',
+  'jul',
+  'aug',
+  'sep',
+  'oct',
+  'nov',
+  'dec',
+] as const;
 const WEEKDAY_KEYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
 function formatMonth(t: TFunction, epochMs: number): string {
@@ -42,7 +55,11 @@ export function formatRelativeDay(t: TFunction, epochMs: number, now: number): s
   if (ageDays === 1) return t('dates.yesterday');
   const { dayOfMonth, year } = getIndiaTimeParts(epochMs);
   if (year !== getIndiaTimeParts(now).year) return formatDate(t, epochMs);
-  return t('dates.weekdayDate', { weekday: formatWeekday(t, epochMs), day: dayOfMonth, month: formatMonth(t, epochMs) });
+  return t('dates.weekdayDate', {
+    weekday: formatWeekday(t, epochMs),
+    day: dayOfMonth,
+    month: formatMonth(t, epochMs),
+  });
 }
 
 /** Example: "Yesterday, 4:05 pm". */

@@ -8,7 +8,10 @@ export const INDIA_CALLING_CODE = '+91';
 /** Returns the E.164 form, or `text` unchanged if it is not a phone number. */
 export function normalizePhoneNumber(text: string): string {
   const options = { defaultCountry: 'IN', extract: false } as const;
-  return parsePhoneNumberFromString(normalizeDigits(normalizeLine(text)).replace(/[()]/g, ''), options)?.number ?? text;
+  return (
+    parsePhoneNumberFromString(normalizeDigits(normalizeLine(text)).replace(/[()]/g, ''), options)?.number ??
+    text
+  );
 }
 
 /** Formats an E.164 number, as in "+91 98765 43210". */

@@ -11,7 +11,8 @@ export const MAX_EMAIL_LENGTH = 254;
 const MAX_MAKE_MODEL_LENGTH = 60;
 
 /** State series (KA01AB1234, DL1CAA1111, KA011234), Bharat series (21BH0001AA) and pre-1989 (MYS1234). */
-const REG_NUMBER_PATTERN = /^([A-Z]{2}(\d{1,2}[A-Z]{1,3}|\d{2})\d{1,4}|\d{2}BH\d{4}[A-Z]{1,2}|[A-Z]{3}\d{1,4})$/;
+const REG_NUMBER_PATTERN =
+  /^([A-Z]{2}(\d{1,2}[A-Z]{1,3}|\d{2})\d{1,4}|\d{2}BH\d{4}[A-Z]{1,2}|[A-Z]{3}\d{1,4})$/;
 /** Formats differ by state and year, so the operator checks the licence itself. */
 const LICENCE_NO_PATTERN = /^(?=.*\d)[A-Z\d]{5,24}$/;
 

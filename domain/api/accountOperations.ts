@@ -1,4 +1,8 @@
-import { optionalLanguageSchema, personalDetailsSchema, vehicleSchema } from '@/domain/account/profileSchemas';
+import {
+  optionalLanguageSchema,
+  personalDetailsSchema,
+  vehicleSchema,
+} from '@/domain/account/profileSchemas';
 import { ROLES } from '@/domain/account/user';
 import { defineOperation } from '@/domain/api/defineOperation';
 import { createEnumSchema } from '@/domain/validation';

@@ -1,19 +1,22 @@
 import type { InferType } from 'yup';
 
 import { moneyOperations } from '@/domain/api/moneyOperations';
+import { accountOperations } from '@/domain/api/accountOperations';
 import { placeOperations } from '@/domain/api/placeOperations';
 import { rideOperations } from '@/domain/api/rideOperations';
+import { signInOperations } from '@/domain/api/signInOperations';
 import { statusOperations } from '@/domain/api/statusOperations';
 
 export const FUNCTIONS_REGION = 'asia-south1';
 
 /** Operations share three callables, so that a ride needs one pool of warm instances. */
 export const CALLABLE_OPERATIONS = {
-  handleAuthRequest: {},
+  handleAuthRequest: signInOperations,
   handlePlacesRequest: placeOperations,
   handleAppRequest: {
     ...rideOperations,
     ...moneyOperations,
+    ...accountOperations,
     ...statusOperations,
   },
 };
@@ -29,7 +32,7 @@ export type CallableName = keyof typeof CALLABLE_OPERATIONS;
 export type OperationName = keyof Operations;
 export type OperationAccess<Name extends OperationName> = Operations[Name]['access'];
 export type OperationInput<Name extends OperationName> = InferType<Operations[Name]['inputSchema']>;
-export type OperationResult<Name extends OperationName> = Required<Operations[Name]>['result'];
+export type OperationResult<Name extends OperationName> = Exclude<Operations[Name]['result'], undefined>;
 
 /** Every response carries the server's clock, from which the app derives its clock offset. */
 export type OperationResponse<Name extends OperationName> = (OperationResult<Name> extends object

@@ -1,8 +1,11 @@
+import type { SignInCode } from '@/domain/account/signInCode';
 import type { User } from '@/domain/account/user';
+import type { VehicleRegistration } from '@/domain/account/vehicle';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
 import type { FareRule, PaymentOrder, Wallet, WalletTxn } from '@/domain/money/types';
 import type { AppNotification } from '@/domain/notification/notification';
+import type { RateLimitCounter } from '@/domain/rateLimits';
 import type { Offer } from '@/domain/ride/offer';
 import type { Ping } from '@/domain/ride/ping';
 import type { Ride, RideOtp } from '@/domain/ride/ride';
@@ -17,9 +20,12 @@ interface Collections {
   offers: Offer;
   paymentOrders: PaymentOrder;
   pings: Ping;
+  rateLimits: RateLimitCounter;
   rideOtps: RideOtp;
   rides: Ride;
+  signInCodes: SignInCode;
   users: User;
+  vehicleRegistrations: VehicleRegistration;
   wallets: Wallet;
   walletTxns: WalletTxn;
 }

@@ -5,6 +5,9 @@ import type {
   OperationResult,
 } from '@/domain/api/operations';
 import type { ServerContext, UserContext } from '@/functions/src/context';
+import { createProfile } from '@/functions/src/operations/account/createProfile';
+import { requestCode } from '@/functions/src/operations/signIn/requestCode';
+import { verifyCode } from '@/functions/src/operations/signIn/verifyCode';
 
 export type OperationHandlers = {
   [Name in OperationName]: (
@@ -15,10 +18,13 @@ export type OperationHandlers = {
 
 /** One handler for each entry of the operation map, in alphabetical order. */
 export const OPERATION_HANDLERS: OperationHandlers = {
+  createProfile,
   getServiceStatus: ({ paymentGateway, callMasking }) => ({
     isPaymentAvailable: paymentGateway !== null,
     isCallAvailable: callMasking !== null,
   }),
+  requestCode,
   reverseGeocodePoint: ({ geo }, point) => geo.reverseGeocode(point),
   searchPlaces: ({ geo }, { query, biasPoint }) => geo.searchPlaces(query, biasPoint ?? undefined),
+  verifyCode,
 };

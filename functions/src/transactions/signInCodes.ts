@@ -9,7 +9,12 @@ import { OperationError } from '@/domain/api/errors';
 import type { RateLimitName } from '@/domain/rateLimits';
 import type { ServerContext } from '@/functions/src/context';
 import { hashDocumentId } from '@/functions/src/db/hashDocumentId';
-import { checkRateLimit, consumeRateLimit, getRateLimitKey, pickRateLimitShard } from '@/functions/src/transactions/rateLimits';
+import {
+  checkRateLimit,
+  consumeRateLimit,
+  getRateLimitKey,
+  pickRateLimitShard,
+} from '@/functions/src/transactions/rateLimits';
 import { i18n } from '@/locales';
 
 /** Names the SMS template. A code is valid only for the purpose that its SMS stated. */
@@ -42,7 +47,14 @@ export async function sendCode(
     await transaction.prefetch(...limits.map((limit) => getRateLimitKey(...limit)));
     for (const limit of limits) await consumeRateLimit(context, transaction, ...limit);
     const expiresAt = context.clock.now() + context.durations.signInCodeTimeoutMs;
-    transaction.set('signInCodes', { id: hashDocumentId(phone), codeHash, salt, failureCount: 0, expiresAt, purgeAt: expiresAt });
+    transaction.set('signInCodes', {
+      id: hashDocumentId(phone),
+      codeHash,
+      salt,
+      failureCount: 0,
+      expiresAt,
+      purgeAt: expiresAt,
+    });
   });
 
   const text = i18n.getFixedT(language)(`codeSms.${purpose}`, { code });

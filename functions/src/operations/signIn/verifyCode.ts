@@ -5,7 +5,10 @@ import type { ServerContext } from '@/functions/src/context';
 import { ignoreMissingAuthUser } from '@/functions/src/db/authUsers';
 import { consumeCode } from '@/functions/src/transactions/signInCodes';
 
-export async function verifyCode(context: ServerContext, { phone, code }: OperationInput<'verifyCode'>): Promise<OperationResult<'verifyCode'>> {
+export async function verifyCode(
+  context: ServerContext,
+  { phone, code }: OperationInput<'verifyCode'>,
+): Promise<OperationResult<'verifyCode'>> {
   const { auth } = context;
   await consumeCode(context, { phone, purpose: 'signInCode', code });
   const { uid } =
