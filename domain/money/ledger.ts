@@ -32,8 +32,8 @@ export interface LedgerTrip {
 }
 
 export interface DailyEarnings extends LedgerAmounts {
-  /** Days since 1 January 1970 in India Standard Time. */
-  dayIndex: number;
+  /** 00:00 IST, in epoch milliseconds. */
+  dayStart: number;
   tripCount: number;
 }
 

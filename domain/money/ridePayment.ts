@@ -1,9 +1,18 @@
+import type { MeteredRide } from '@/domain/money/meterRide';
 import type { PaymentMethod, RidePayment } from '@/domain/money/types';
+import type { Ride } from '@/domain/ride/ride';
+
+/** A completed ride, which always has a driver and a bill. */
+export type BilledRide = Ride & MeteredRide & { driverId: string };
 
 /** A ride's payment from the driver's side. */
 export type CollectionStatus = 'awaiting_cash' | 'awaiting_online' | 'disputed' | 'settled';
 
 type PaymentState = Pick<RidePayment, 'paymentMethod' | 'paymentStatus' | 'disputedAt'>;
+
+export function isBilledRide(ride: Ride): ride is BilledRide {
+  return ride.status === 'completed';
+}
 
 /** Returns the payment fields of a new ride. */
 export function createRidePayment(paymentMethod: PaymentMethod): RidePayment {
@@ -33,7 +42,7 @@ export function shouldCollectCash(ride: PaymentState): boolean {
 }
 
 /** Returns the ride to pay before booking again. One ride may await the driver's answer or be in dispute. */
-export function findBlockingRide<Ride extends PaymentState>(rides: readonly Ride[]): Ride | undefined {
+export function findBlockingRide<State extends PaymentState>(rides: readonly State[]): State | undefined {
   const unpaidRides = rides.filter(({ paymentStatus }) => paymentStatus !== 'paid');
   return unpaidRides.find((ride) => getCollectionStatus(ride) === 'awaiting_online') ?? unpaidRides[1];
 }
