@@ -7,6 +7,14 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
+    match /driverBalances/{uid} {
+      allow get: if isUser(uid);
+    }
+
+    match /driverLedger/{entryId} {
+      allow read: if isUser(resource.data.driverId);
+    }
+
     match /driverProfiles/{uid} {
       allow get: if isUser(uid);
     }
@@ -21,6 +29,10 @@ service cloud.firestore {
 
     match /wallets/{uid} {
       allow get: if isUser(uid);
+    }
+
+    match /walletTxns/{txnId} {
+      allow read: if isUser(resource.data.userId);
     }
   }
 }

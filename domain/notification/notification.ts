@@ -9,6 +9,15 @@ export const NOTIFICATION_KINDS = {
   cancelledByRider: 'ride',
   cancelledBySystem: 'ride',
   ridePaid: 'payment',
+  ridePaymentFailed: 'payment',
+  walletTooLow: 'payment',
+  cashDisputed: 'payment',
+  paymentMovedToWallet: 'payment',
+  topUpSucceeded: 'payment',
+  topUpFailed: 'payment',
+  collectCash: 'payment',
+  riderPaidOnline: 'payment',
+  cancelFeeEarned: 'payment',
 } as const;
 
 export type NotificationKey = keyof typeof NOTIFICATION_KINDS;

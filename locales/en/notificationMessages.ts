@@ -10,4 +10,28 @@ export const notificationMessages = {
   cancelledByRider: { title: 'The rider cancelled', body: 'You are free for the next ride.' },
   cancelledBySystem: { title: 'Ride cancelled', body: 'Tipahi cancelled this ride. There is no fee.' },
   ridePaid: { title: 'Payment done', body: 'You paid {{amount, rupees}} for your ride.' },
+  ridePaymentFailed: {
+    title: 'Payment failed',
+    body: 'Your UPI payment of {{amount, rupees}} did not go through. Try again or pay another way.',
+  },
+  walletTooLow: {
+    title: 'Not enough in your wallet',
+    body: 'Add money or pay {{amount, rupees}} another way.',
+  },
+  cashDisputed: {
+    title: 'Payment not received',
+    body: 'Your driver did not get {{amount, rupees}} for your ride.',
+  },
+  paymentMovedToWallet: {
+    title: 'Money added to your wallet',
+    body: 'Your UPI payment of {{amount, rupees}} reached us late, so it is in your wallet.',
+  },
+  topUpSucceeded: { title: 'Money added', body: '{{amount, rupees}} is now in your wallet.' },
+  topUpFailed: { title: 'Could not add money', body: '{{amount, rupees}} was not added to your wallet.' },
+  collectCash: { title: 'Collect cash', body: 'The rider will now pay you {{amount, rupees}} in cash.' },
+  riderPaidOnline: { title: 'Paid online', body: 'The rider paid {{amount, rupees}}. Do not collect cash.' },
+  cancelFeeEarned: {
+    title: 'Cancellation fee added',
+    body: 'You earned {{amount, rupees}} for a ride that the rider cancelled.',
+  },
 } as const satisfies Record<NotificationKey, { title: string; body: string }>;

@@ -1,4 +1,4 @@
-import { defineQuery, type QuerySpec } from '@/domain/data/query';
+import { defineQuery, PAGE_SIZE, type QuerySpec } from '@/domain/data/query';
 
 /** About twice the pings of a trip that runs to its timeout. */
 const MAX_TRIP_PING_COUNT = 10_000;
@@ -16,5 +16,24 @@ export function queryRidePings(
     ],
     orderBy: ['at', 'desc'],
     limit,
+  });
+}
+
+export function queryExpiredPaymentOrders(now: number): QuerySpec<'paymentOrders'> {
+  return defineQuery('paymentOrders', {
+    where: [
+      ['status', '==', 'pending'],
+      ['expiresAt', '<=', now],
+    ],
+    orderBy: ['expiresAt', 'asc'],
+    limit: PAGE_SIZE,
+  });
+}
+
+export function queryOverdueCashRides(now: number): QuerySpec<'rides'> {
+  return defineQuery('rides', {
+    where: [['cashDeadlineAt', '<=', now]],
+    orderBy: ['cashDeadlineAt', 'asc'],
+    limit: PAGE_SIZE,
   });
 }
