@@ -5,6 +5,7 @@ import { deviceSlice } from '@/store/slices/deviceSlice';
 import { rideFlowSlice } from '@/store/slices/rideFlowSlice';
 import { riderLocationSlice } from '@/store/slices/riderLocationSlice';
 import { sessionSlice, uidChanged } from '@/store/slices/sessionSlice';
+import { signInSlice } from '@/store/slices/signInSlice';
 import { snapshotsSlice } from '@/store/slices/snapshotsSlice';
 
 const combinedReducer = combineSlices({
@@ -13,6 +14,7 @@ const combinedReducer = combineSlices({
   rideFlow: rideFlowSlice.reducer,
   riderLocation: riderLocationSlice.reducer,
   session: sessionSlice.reducer,
+  signIn: signInSlice.reducer,
   snapshots: snapshotsSlice.reducer,
 });
 
@@ -20,7 +22,8 @@ type State = ReturnType<typeof combinedReducer>;
 
 /** Drops every slice except `device` and `session` when the signed-in user leaves. */
 export function rootReducer(state: Partial<State> | undefined, action: UnknownAction): State {
-  const isUserLeaving =
-    uidChanged.match(action) && state?.session?.uid && state.session.uid !== action.payload;
+  // At launch only the stored snapshots name the previous user, whose account may have been deleted since.
+  const previousUid = state?.session?.uid ?? state?.snapshots?.user?.id;
+  const isUserLeaving = state && previousUid && uidChanged.match(action) && previousUid !== action.payload;
   return combinedReducer(isUserLeaving ? { device: state.device, session: state.session } : state, action);
 }

@@ -2,11 +2,15 @@ import type { ComponentType, ReactElement } from 'react';
 
 import { LoadingScreen } from '@/app/LoadingScreen';
 import { TabNavigator } from '@/app/navigation/TabNavigator';
+import { ProfileSetupScreen } from '@/app/signIn/ProfileSetupScreen';
+import { SignInScreen } from '@/app/signIn/SignInScreen';
 import { useActiveScreen } from '@/hooks/useSession';
 import type { ActiveScreen } from '@/types/routes';
 
 const SCREEN_COMPONENTS: Partial<Record<ActiveScreen, ComponentType>> = {
   Loading: LoadingScreen,
+  ProfileSetup: ProfileSetupScreen,
+  SignIn: SignInScreen,
   Tabs: TabNavigator,
 };
 

@@ -1,6 +1,6 @@
-import { object } from 'yup';
+import { object, type InferType } from 'yup';
 
-import { LANGUAGES } from '@/domain/account/user';
+import { LANGUAGES, ROLES } from '@/domain/account/user';
 import { VEHICLE_TYPES } from '@/domain/account/vehicle';
 import { normalizeIdentifier, normalizeLine } from '@/domain/normalizeText';
 import { createEnumSchema, createNormalizedSchema } from '@/domain/validation';
@@ -32,6 +32,7 @@ export const emailSchema = createNormalizedSchema((text) => normalizeLine(text).
   .nullable();
 
 export const personalDetailsSchema = object({ name: nameSchema, email: emailSchema });
+export type PersonalDetails = InferType<typeof personalDetailsSchema>;
 
 export const vehicleSchema = object({
   vehicleType: createEnumSchema(VEHICLE_TYPES),
@@ -45,3 +46,16 @@ export const vehicleSchema = object({
     .required('accountValidation.licenceNo')
     .matches(LICENCE_NO_PATTERN, 'accountValidation.licenceNo'),
 }).exact();
+
+export const newProfileSchema = personalDetailsSchema
+  .shape({
+    role: createEnumSchema(ROLES),
+    language: optionalLanguageSchema,
+    vehicle: vehicleSchema
+      .default(undefined)
+      .nullable()
+      .optional()
+      .when('role', { is: 'driver', then: (schema) => schema.required() }),
+  })
+  .exact();
+export type NewProfile = InferType<typeof newProfileSchema>;

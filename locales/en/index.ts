@@ -5,4 +5,6 @@ export { common } from '@/locales/en/common';
 export { dates } from '@/locales/en/dates';
 export { errors } from '@/locales/en/errors';
 export { notificationMessages } from '@/locales/en/notificationMessages';
+export { profile } from '@/locales/en/profile';
+export { signIn } from '@/locales/en/signIn';
 export { units } from '@/locales/en/units';

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormField } from '@/components/ui/FormField';
+import { Screen } from '@/components/ui/Screen';
+import { SubmitFooter } from '@/components/ui/SubmitFooter';
+import { Text } from '@/components/ui/Text';
+import { INDIA_CALLING_CODE } from '@/domain/account/phone';
+import { useStyles } from '@/features/signIn/signIn.styles';
+import { StreetScene } from '@/features/signIn/StreetScene';
+import type { FormModel } from '@/types/form';
+
+export function PhoneForm({ form, ...submit }: FormModel<{ phone: string }>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  return (
+    <Screen
+      testID="sign-in-phone"
+      footer={<SubmitFooter {...submit} label={t(submit.submitError ? 'common.retry' : 'signIn.sendCode')} />}
+    >
+      <View style={styles.hero}>
+        <View style={styles.brand}>
+          <Text role="heading" variant="display" tone="accent" align="center">
+            {t('signIn.appName')}
+          </Text>
+          <Text variant="bodyStrong" align="center">
+            {t('signIn.tagline')}
+          </Text>
+        </View>
+        <View aria-hidden style={styles.scene}>
+          <StreetScene />
+        </View>
+      </View>
+      <FormField
+        control={form.control}
+        name="phone"
+        label={t('signIn.phoneLabel')}
+        hint={t('signIn.phoneHint')}
+        prefix={INDIA_CALLING_CODE}
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={submit.onSubmit}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+export const signIn = {
+  appName: 'Tipahi',
+  tagline: 'Bike, auto or cab, at a fair fare.',
+  phoneLabel: 'Mobile number',
+  phoneHint: 'New or returning, we will send you a code by SMS.',
+  sendCode: 'Send code',
+  codeTitle: 'Enter your code',
+  codeSentTo: 'We sent a 6-digit code by SMS to this number.',
+  codeLabel: '6-digit code',
+  verify: 'Verify',
+  resend: 'Send a new code',
+  resendCountdown: 'No SMS? Ask again in {{remainingS, duration}}.',
+  resent: 'We sent a new code.',
+  changeNumber: 'Use another number',
+} as const;
