@@ -82,7 +82,8 @@ const darkMapColors: MapColors = {
 export const artworkColors = {
   ink: '#211F1C',
   tyre: '#2F2C29',
-  graphite: '#4A4641',
+  graphite: '#57524C',
+  tread: '#6F6961',
   steel: '#A9A39B',
   chrome: '#E4E0DA',
   white: '#FFFFFF',

@@ -110,7 +110,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, typograph
   },
   disabledCell: { borderColor: colors.border, backgroundColor: colors.chip },
   invalidCell: { borderColor: colors.danger, backgroundColor: colors.dangerSoft },
-  activeCell: { borderWidth: 2, borderColor: colors.accent },
+  activeCell: { borderWidth: 2, borderColor: colors.text },
   verifiedCell: { borderColor: colors.success, backgroundColor: colors.successSoft },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent', fontSize: typography.body.fontSize },

@@ -1,7 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -52,6 +52,16 @@ export function Dialog({
   );
 }
 
+/**
+ * Moves focus into the dialog before any input in it autofocuses. An open keyboard is dismissed, because
+ * KeyboardAvoidingView reacts only to keyboard events that follow its mount.
+ */
+function focusHeader(header: View | null): void {
+  if (!header) return;
+  Keyboard.dismiss();
+  header.focus();
+}
+
 function DialogPanel({
   title,
   message,
@@ -72,7 +82,7 @@ function DialogPanel({
   useHiddenBackground();
 
   const header = (
-    <View style={styles.header}>
+    <View ref={focusHeader} tabIndex={-1} style={styles.header}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
@@ -131,6 +141,12 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
   backdrop: { overflow: 'hidden', backgroundColor: colors.backdrop },
   overlay: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { flexShrink: 1, marginTop: spacing.lg, pointerEvents: 'box-none' },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   title: { flex: 1 },
 }));

@@ -1,6 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -33,9 +33,14 @@ interface HoldButtonProps {
   testID?: string;
 }
 
+/** In a browser, a click from a keyboard or a screen reader has a click count (`detail`) of 0. */
+function isNonPointerClick({ nativeEvent }: GestureResponderEvent): boolean {
+  return 'detail' in nativeEvent && nativeEvent.detail === 0;
+}
+
 /**
- * Calls `onConfirm` after a one-second hold; a tap only shows a hint. Activation by assistive technology,
- * which is a click with no preceding touch (`dispatchEvent('click')` in Playwright), confirms at once.
+ * Calls `onConfirm` after a one-second hold; a tap only shows a hint. Activation by a screen reader or a
+ * keyboard (or `dispatchEvent('click')` in Playwright) confirms at once.
  */
 export function HoldButton({
   label,
@@ -49,7 +54,6 @@ export function HoldButton({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const hasTouchStarted = useRef(false);
   const [wasReleasedEarly, setWasReleasedEarly] = useState(false);
   const progress = useSharedValue(0);
   const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
@@ -61,15 +65,9 @@ export function HoldButton({
     onConfirm();
   }
 
-  function handlePressIn(): void {
-    hasTouchStarted.current = true;
-    progress.set(withTiming(1, PROGRESS_TIMING));
-  }
-
-  function handlePress(): void {
-    if (hasTouchStarted.current) setWasReleasedEarly(true);
-    else confirmAction();
-    hasTouchStarted.current = false;
+  function handlePress(event: GestureResponderEvent): void {
+    if (isNonPointerClick(event)) confirmAction();
+    else setWasReleasedEarly(true);
   }
 
   return (
@@ -77,11 +75,12 @@ export function HoldButton({
       role="button"
       aria-label={label}
       aria-busy={isLoading}
-      accessibilityActions={[{ name: 'activate' }]}
+      accessibilityActions={[{ name: 'activate', label }]}
       onAccessibilityAction={confirmAction}
+      onAccessibilityTap={confirmAction}
       disabled={isInactive}
       delayLongPress={HOLD_DURATION_MS}
-      onPressIn={handlePressIn}
+      onPressIn={() => progress.set(withTiming(1, PROGRESS_TIMING))}
       onPressOut={() => progress.set(withTiming(0))}
       onPress={handlePress}
       onLongPress={confirmAction}

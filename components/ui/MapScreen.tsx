@@ -1,9 +1,16 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 
 import { IconButton } from './IconButton';
 import { MapEdgePaddingContext } from './map/MapEdgePaddingContext';
+import { getEdgePadding } from './map/getEdgePadding';
 import { Sheet } from './Sheet';
 import { createThemedStyles } from './theme';
 import { useScreenInsets } from './useScreenInsets';
@@ -30,6 +37,10 @@ interface MapScreenProps {
   testID?: string;
 }
 
+function getHeight({ nativeEvent }: LayoutChangeEvent): number {
+  return Math.round(nativeEvent.layout.height);
+}
+
 /** The root of a screen with a full-screen map, floating controls and a bottom sheet. */
 export function MapScreen({
   map,
@@ -45,22 +56,23 @@ export function MapScreen({
   const styles = useStyles();
   const insets = useScreenInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const [screenHeight, setScreenHeight] = useState(windowHeight);
   const [topHeight, setTopHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const edgePadding = useMemo(
-    () => ({ top: topHeight, right: 0, bottom: sheetHeight, left: 0 }),
-    [topHeight, sheetHeight],
+    () => getEdgePadding(screenHeight, topHeight, sheetHeight),
+    [screenHeight, topHeight, sheetHeight],
   );
 
   return (
-    <View style={styles.screen} testID={testID}>
+    <View style={styles.screen} onLayout={(event) => setScreenHeight(getHeight(event))} testID={testID}>
       <View style={StyleSheet.absoluteFill}>
         <MapEdgePaddingContext value={edgePadding}>{map}</MapEdgePaddingContext>
       </View>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.overlay}>
         <View
           style={[styles.top, { paddingTop: insets.top }]}
-          onLayout={({ nativeEvent }) => setTopHeight(Math.round(nativeEvent.layout.height))}
+          onLayout={(event) => setTopHeight(getHeight(event))}
         >
           <View style={styles.topRow}>
             {onBack && (
@@ -79,7 +91,7 @@ export function MapScreen({
         <Sheet
           {...sheetProps}
           style={{ maxHeight: windowHeight * maxSheetHeightRatio }}
-          onLayout={({ nativeEvent }) => setSheetHeight(Math.round(nativeEvent.layout.height))}
+          onLayout={(event) => setSheetHeight(getHeight(event))}
         />
       </KeyboardAvoidingView>
     </View>

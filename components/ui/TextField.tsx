@@ -97,7 +97,8 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, typograph
     backgroundColor: colors.card,
   },
   readOnlyBox: { borderColor: colors.border, backgroundColor: colors.chip },
-  focusedBox: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
+  // The accent is too close to the error colour to mark focus.
+  focusedBox: { borderColor: colors.text, boxShadow: `inset 0 0 0 1px ${colors.text}` },
   invalidBox: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
   input: {
     flex: 1,

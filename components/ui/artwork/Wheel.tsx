@@ -19,7 +19,7 @@ export function Wheel({ centerX, radius, rimRatio = 0.56 }: WheelProps): ReactEl
 
   return (
     <G transform={`translate(${centerX} ${GROUND_Y - radius})`}>
-      <Circle r={radius - 0.5} fill={colors.tyre} stroke={colors.graphite} />
+      <Circle r={radius - 0.5} fill={colors.tyre} stroke={colors.tread} />
       <Circle r={rimRadius} fill={colors.chrome} />
       <Circle
         r={spokeRadius}

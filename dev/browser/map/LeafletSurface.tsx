@@ -39,9 +39,10 @@ export function LeafletSurface({
         zoomControl: false,
         keyboard: false,
         fadeAnimation: false,
+        // During a zoom animation Leaflet ignores setView, and throws if the map is removed.
+        zoomAnimation: false,
         trackResize: false,
         inertia: isAnimated,
-        dragging: isInteractive,
         minZoom: 7,
         maxZoom: 18,
         zoomSnap: 0.25,
@@ -58,7 +59,7 @@ export function LeafletSurface({
         newMap.remove();
       };
     },
-    [isAnimated, isInteractive],
+    [isAnimated],
   );
 
   useEffect(() => {
@@ -97,10 +98,14 @@ export function LeafletSurface({
     return () => void map?.off(handlers);
   }, [map]);
 
-  const colorVariables = { '--map-land': colors.land, '--map-label': colors.label } as CSSProperties;
+  const style = {
+    '--map-land': colors.land,
+    '--map-label': colors.label,
+    pointerEvents: isInteractive ? 'auto' : 'none',
+  } as CSSProperties;
 
   return (
-    <div role="group" aria-label={accessibilityLabel} className="schematic-map" style={colorVariables}>
+    <div role="group" aria-label={accessibilityLabel} className="schematic-map" style={style}>
       <div ref={attachMap} />
       <span className="schematic-map-notice" style={{ bottom: edgePadding.bottom }}>
         Schematic map

@@ -20,8 +20,8 @@ export function applyCamera(
   edgePadding: MapEdgePadding,
   isAnimated: boolean,
 ): void {
-  // Leaflet ignores setView during a zoom animation, so only pans are animated.
-  const options = isAnimated ? { zoom: { animate: false }, duration: 0.5 } : { animate: false };
+  // With `animate` unset, Leaflet animates only pans that are shorter than the viewport.
+  const options = isAnimated ? { duration: 0.5 } : { animate: false };
 
   if ('center' in camera) {
     const zoom = camera.zoom ?? map.getZoom();

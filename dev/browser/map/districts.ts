@@ -58,7 +58,7 @@ function traceRoad(path: Path2D, fromIndex: Point, toIndex: Point): Path2D {
 function subdivideBlock(grid: StreetGrid, block: Block, depth: number, getRandom: RandomSource): void {
   const { x, y, width, height } = block;
   const area = width * height;
-  if (area < 60_000 && getRandom() < 0.022) {
+  if (area < 60_000 && getRandom() < 0.015) {
     grid.parks.rect(x, y, width, height);
     return;
   }
