@@ -7,6 +7,7 @@ export const DEFAULT_DURATIONS = {
   searchTimeoutMs: 90_000,
   searchRetryIntervalMs: 3_000,
   maxPositionAgeMs: 60_000,
+  staleDriverTimeoutMs: 30 * millisecondsInMinute,
   freeCancelPeriodMs: 3 * millisecondsInMinute,
   pickupTimeoutMs: 45 * millisecondsInMinute,
   tripTimeoutMs: 6 * millisecondsInHour,

@@ -1,6 +1,7 @@
 import type { ApiError } from '@/domain/api/errors';
 
 export const errors = {
+  already_rated: 'You have already rated this ride.',
   cancel_fee_not_accepted: 'Cancelling now costs {{cancelFee, rupees}}.',
   cash_not_due: 'The rider is paying online. Do not collect cash.',
   code_expired: 'This code has expired. Ask for a new one.',

@@ -1,11 +1,14 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 
 import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import type { QuerySpec } from '@/domain/data/query';
 import { decodeSnapshot } from '@/domain/data/timestamps';
-import { buildQuery } from '@/functions/src/db/buildQuery';
-import { Transaction } from '@/functions/src/db/transaction';
+import { buildQuery, type ServerQuerySpec } from '@/functions/src/db/buildQuery';
+import { Transaction, type DocumentVersion } from '@/functions/src/db/transaction';
+
+/** A commit failed because a document passed to `Transaction.requireVersion` had changed. */
+export class VersionConflictError extends Error {}
 
 /** Typed access to Firestore, with times in epoch milliseconds. */
 export class Database {
@@ -21,16 +24,32 @@ export class Database {
     return docs.map(decodeSnapshot<DocumentOf<Name>>);
   }
 
+  async queryWithVersions<Name extends CollectionName>(
+    spec: ServerQuerySpec<Name>,
+  ): Promise<{ document: DocumentOf<Name>; version: DocumentVersion }[]> {
+    const { docs } = await buildQuery(this.firestore, spec).get();
+    return docs.map((snapshot) => ({ document: decodeSnapshot(snapshot), version: snapshot.updateTime }));
+  }
+
   /** `body` can run more than once, so it defers every external call with `runAfterCommit`. */
   async runTransaction<Result>(
     body: (transaction: Transaction) => Promise<Result> | Result,
   ): Promise<Result> {
-    const { result, effects } = await this.firestore.runTransaction(async (firestoreTransaction) => {
-      const transaction = new Transaction(this.firestore, firestoreTransaction);
-      const bodyResult = await body(transaction);
-      transaction.flushWrites();
-      return { result: bodyResult, effects: transaction.effects };
-    });
+    let isCommitting = false;
+    const { result, effects } = await this.firestore
+      .runTransaction(async (firestoreTransaction) => {
+        isCommitting = false;
+        const transaction = new Transaction(this.firestore, firestoreTransaction);
+        const bodyResult = await body(transaction);
+        transaction.flushWrites();
+        isCommitting = true;
+        return { result: bodyResult, effects: transaction.effects };
+      })
+      .catch((error: Error & { code?: GrpcStatus }) => {
+        // A query that lacks an index fails with the same status, but before the commit.
+        if (!isCommitting || error.code !== GrpcStatus.FAILED_PRECONDITION) throw error;
+        throw new VersionConflictError(error.message, { cause: error });
+      });
     // The commit stands whether or not an effect succeeds, so the caller must not see a failure.
     await Promise.all(
       effects.map((effect) =>

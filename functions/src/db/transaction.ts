@@ -1,4 +1,4 @@
-import type { Firestore, Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
+import type { Firestore, Timestamp, Transaction as FirestoreTransaction } from 'firebase-admin/firestore';
 
 import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import type { QuerySpec } from '@/domain/data/query';
@@ -6,6 +6,8 @@ import { decodeSnapshot, encodeFields } from '@/domain/data/timestamps';
 import { buildQuery } from '@/functions/src/db/buildQuery';
 
 export type DocumentKey = readonly [collection: CollectionName, id: string];
+/** The time of a document's last write. */
+export type DocumentVersion = Timestamp;
 
 type PendingWrite = { kind: 'set' | 'update'; fields: object } | { kind: 'delete' };
 
@@ -18,6 +20,7 @@ export class Transaction {
   readonly effects: (() => Promise<void>)[] = [];
   private readonly documents = new Map<string, object | null>();
   private readonly writes = new Map<string, PendingWrite>();
+  private readonly versions = new Map<string, DocumentVersion>();
 
   constructor(
     private readonly firestore: Firestore,
@@ -65,6 +68,11 @@ export class Transaction {
     this.writes.set(path, { kind: previous?.kind ?? 'update', fields: { ...previous?.fields, ...fields } });
   }
 
+  /** Guards the `update` of a document read without a lock: the commit fails unless it is still at `version`. */
+  requireVersion(collection: CollectionName, id: string, version: DocumentVersion): void {
+    this.versions.set(`${collection}/${id}`, version);
+  }
+
   delete(collection: CollectionName, id: string): void {
     this.writes.set(`${collection}/${id}`, { kind: 'delete' });
   }
@@ -77,8 +85,11 @@ export class Transaction {
   flushWrites(): void {
     for (const [path, write] of this.writes) {
       const reference = this.firestore.doc(path);
+      const lastUpdateTime = this.versions.get(path);
       if (write.kind === 'delete') this.transaction.delete(reference);
       else if (write.kind === 'set') this.transaction.set(reference, encodeFields(write.fields));
+      else if (lastUpdateTime)
+        this.transaction.update(reference, encodeFields(write.fields), { lastUpdateTime });
       else this.transaction.update(reference, encodeFields(write.fields));
     }
   }

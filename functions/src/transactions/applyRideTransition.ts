@@ -22,21 +22,34 @@ function getTimeFields({ clock, durations }: ServerContext, status: RideStatus):
   }
 }
 
-/** Changes `activeRideId` from `previousRideId` to `nextRideId` in each user and driver profile of `userIds`. */
-export async function replaceActiveRideId(
+/** Sets `activeRideId` in the user and, if the user is a driver, in the driver profile. */
+export async function assignActiveRide(
   transaction: Transaction,
-  userIds: string[],
-  previousRideId: string | null,
-  nextRideId: string | null,
+  userId: string,
+  rideId: string,
 ): Promise<void> {
-  const keys = userIds.flatMap((id) => ACCOUNT_COLLECTIONS.map((collection) => [collection, id] as const));
-  await transaction.prefetch(...keys);
-  for (const [collection, id] of keys) {
-    const account = await transaction.get(collection, id);
-    if (account && (account.activeRideId ?? null) === previousRideId) {
-      transaction.update(collection, id, { activeRideId: nextRideId });
-    }
+  for (const collection of ACCOUNT_COLLECTIONS) {
+    if (await transaction.get(collection, userId))
+      transaction.update(collection, userId, { activeRideId: rideId });
   }
+}
+
+async function releaseParties(transaction: Transaction, { id, riderId, driverId }: Ride): Promise<void> {
+  const userIds = driverId ? [riderId, driverId] : [riderId];
+  const keys = userIds.flatMap((userId) =>
+    ACCOUNT_COLLECTIONS.map((collection) => [collection, userId] as const),
+  );
+  await transaction.prefetch(...keys);
+  for (const [collection, userId] of keys) {
+    const account = await transaction.get(collection, userId);
+    if (account?.activeRideId === id) transaction.update(collection, userId, { activeRideId: null });
+  }
+}
+
+export function createStatusError({ id, status }: Ride, nextStatus: RideStatus): OperationError {
+  return new OperationError('invalid_ride_status', `ride ${id} cannot go from ${status} to ${nextStatus}`, {
+    status,
+  });
 }
 
 /**
@@ -50,22 +63,13 @@ export async function applyRideTransition(
   status: RideStatus,
   fields: Partial<Ride> = {},
 ): Promise<Ride> {
-  if (!canTransition(ride.status, status)) {
-    throw new OperationError(
-      'invalid_ride_status',
-      `ride ${ride.id} cannot go from ${ride.status} to ${status}`,
-      {
-        status: ride.status,
-      },
-    );
-  }
+  if (!canTransition(ride.status, status)) throw createStatusError(ride, status);
   const changes = { ...getTimeFields(context, status), ...fields, status };
   const updatedRide = { ...ride, ...changes };
   transaction.update('rides', ride.id, changes);
 
-  const driverIds = updatedRide.driverId ? [updatedRide.driverId] : [];
-  if (status === 'accepted') await replaceActiveRideId(transaction, driverIds, null, ride.id);
-  if (!isActiveStatus(status))
-    await replaceActiveRideId(transaction, [ride.riderId, ...driverIds], ride.id, null);
+  if (status === 'accepted' && updatedRide.driverId)
+    await assignActiveRide(transaction, updatedRide.driverId, ride.id);
+  if (!isActiveStatus(status)) await releaseParties(transaction, ride);
   return updatedRide;
 }

@@ -13,6 +13,14 @@ export async function requireUser(reader: DocumentReader, uid: string): Promise<
   return user;
 }
 
+/** Returns a user who has not requested data deletion. */
+export async function requireActiveUser(reader: DocumentReader, uid: string): Promise<User> {
+  const user = await requireUser(reader, uid);
+  if (user.deletionRequestedAt)
+    throw new OperationError('deletion_pending', 'the caller has deletionRequestedAt set');
+  return user;
+}
+
 /** Returns a ride of which `uid` is the given party, or either party if `role` is omitted. */
 export async function requireRide(
   reader: DocumentReader,

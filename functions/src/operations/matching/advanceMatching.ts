@@ -1,0 +1,52 @@
+import type { OperationInput } from '@/domain/api/operations';
+import { getOfferRideId } from '@/domain/ride/offer';
+import { getPickup } from '@/domain/ride/ride';
+import type { ServerContext, UserContext } from '@/functions/src/context';
+import { runMatchingTransaction } from '@/functions/src/operations/matching/runMatchingTransaction';
+import { closePendingOffer, continueSearch, getPendingOfferId } from '@/functions/src/transactions/offers';
+import { requireRide } from '@/functions/src/transactions/requireDocuments';
+import { expireOverdueRide } from '@/functions/src/transactions/rideCancellation';
+
+function runMatchingStep(context: ServerContext, rideId: string, declinedOfferId?: string): Promise<void> {
+  return runMatchingTransaction(context, async (transaction, findCandidate) => {
+    const storedRide = await transaction.get('rides', rideId);
+    if (storedRide?.status !== 'requested') return;
+    const ride = await expireOverdueRide(context, transaction, storedRide);
+    if (ride.status !== 'requested') return;
+
+    const isOfferOpen = context.clock.now() < (ride.offerExpiresAt ?? -Infinity);
+    if (isOfferOpen && getPendingOfferId(ride) !== declinedOfferId) return;
+
+    const [searchingRide, candidate] = await Promise.all([
+      closePendingOffer(transaction, ride, isOfferOpen ? 'declined' : 'expired'),
+      findCandidate({
+        center: getPickup(ride),
+        vehicleType: ride.vehicleType,
+        excludedDriverIds: [ride.riderId, ...ride.excludedDriverIds, ...ride.offeredDriverIds],
+        isSparseArea: ride.offerExpiresAt === null,
+      }),
+    ]);
+    continueSearch(context, transaction, searchingRide, candidate);
+  });
+}
+
+/**
+ * One idempotent step of a search: ends it if it is past its deadline, or else expires the pending offer if
+ * that is due, makes an offer to the nearest driver not yet asked, and schedules the next step.
+ */
+export function advanceMatching(context: ServerContext, { rideId }: { rideId: string }): Promise<void> {
+  return runMatchingStep(context, rideId);
+}
+
+/** Declines `offerId` if it is still pending, and offers its ride to the next driver. */
+export function releaseOffer(context: ServerContext, offerId: string): Promise<void> {
+  return runMatchingStep(context, getOfferRideId(offerId), offerId);
+}
+
+export async function advanceSearch(
+  context: UserContext,
+  { rideId }: OperationInput<'advanceSearch'>,
+): Promise<void> {
+  await requireRide(context.db, rideId, context.uid, 'rider');
+  await runMatchingStep(context, rideId);
+}

@@ -1,0 +1,52 @@
+import type { VehicleType } from '@/domain/account/vehicle';
+import { listGeoCellRanges } from '@/domain/geo/geoCell';
+import { calculateDistanceM, type Point } from '@/domain/geo/point';
+import { canReceiveOffer, getDriverPoint, SEARCH_RADIUS_M } from '@/domain/ride/matching';
+import type { ServerContext } from '@/functions/src/context';
+import type { Database } from '@/functions/src/db/database';
+import { queryIdleDrivers } from '@/functions/src/db/queries/rideQueries';
+import type { Candidate } from '@/functions/src/transactions/offers';
+
+/** Each radius costs at most one round trip. */
+const RING_RADII_M = [150, 700, 1_500, SEARCH_RADIUS_M];
+
+type SearchContext = Pick<ServerContext, 'clock' | 'durations'> & { db: Pick<Database, 'queryWithVersions'> };
+
+export interface DriverSearch {
+  center: Point;
+  vehicleType: VehicleType;
+  excludedDriverIds: string[];
+  maxCount?: number;
+  /** Reads the whole search radius in one query, which is cheaper where a search has just found nobody. */
+  isSparseArea?: boolean;
+}
+
+/** Returns the nearest drivers who can receive an offer, nearest first, as a scan of all drivers would. */
+export async function findNearestDrivers(
+  { clock, db, durations }: SearchContext,
+  { center, vehicleType, excludedDriverIds, maxCount = 1, isSparseArea = false }: DriverSearch,
+): Promise<Candidate[]> {
+  const candidates: Candidate[] = [];
+  let searchedRadiusM: number | undefined;
+  for (const ringRadiusM of isSparseArea ? [SEARCH_RADIUS_M] : RING_RADII_M) {
+    // Once maxCount drivers are known, only the cells closer than the last of them can change the result.
+    const requiredRadiusM = candidates[maxCount - 1]?.distanceM ?? Infinity;
+    if (searchedRadiusM !== undefined && requiredRadiusM <= searchedRadiusM) break;
+    const radiusM = Math.min(ringRadiusM, requiredRadiusM);
+    const ranges = listGeoCellRanges(center, radiusM, searchedRadiusM);
+    searchedRadiusM = radiusM;
+    if (ranges.length === 0) continue;
+
+    for (const { document: driver, version } of await db.queryWithVersions(
+      queryIdleDrivers(vehicleType, ranges),
+    )) {
+      const point = getDriverPoint(driver);
+      if (!point || excludedDriverIds.includes(driver.id) || !canReceiveOffer(driver, clock.now(), durations))
+        continue;
+      const distanceM = calculateDistanceM(center, point);
+      if (distanceM <= SEARCH_RADIUS_M) candidates.push({ driver, version, point, distanceM });
+    }
+    candidates.sort((first, second) => first.distanceM - second.distanceM);
+  }
+  return candidates.slice(0, maxCount);
+}
