@@ -7,6 +7,10 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
+    function isNumberInRange(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
     match /driverBalances/{uid} {
       allow get: if isUser(uid);
     }
@@ -17,10 +21,66 @@ service cloud.firestore {
 
     match /driverProfiles/{uid} {
       allow get: if isUser(uid);
+      // The app also sends its device id as activeDeviceId, so a write from a replaced phone changes a fifth key.
+      allow update: if isUser(uid)
+        && request.resource.data.diff(resource.data).affectedKeys()
+          .hasOnly(['lastLat', 'lastLng', 'geoCell', 'lastSeenAt'])
+        && isNumberInRange(request.resource.data.lastLat, -90, 90)
+        && isNumberInRange(request.resource.data.lastLng, -180, 180)
+        && request.resource.data.geoCell is string
+        && request.resource.data.geoCell.size() <= 32
+        && request.resource.data.lastSeenAt == request.time;
     }
 
     match /fareRules/{vehicleType} {
       allow read: if request.auth != null;
+    }
+
+    match /offers/{offerId} {
+      allow read: if isUser(resource.data.driverId);
+    }
+
+    match /pings/{pingId} {
+      function isValidPing(ping) {
+        return ping.keys()
+            .hasOnly(['rideId', 'driverId', 'riderId', 'lat', 'lng', 'heading', 'accuracyM', 'at', 'purgeAt'])
+          && isNumberInRange(ping.lat, -90, 90)
+          && isNumberInRange(ping.lng, -180, 180)
+          && isNumberInRange(ping.heading, 0, 360)
+          && (ping.accuracyM == null || isNumberInRange(ping.accuracyM, 0, 10000000))
+          // `at` is the capture time, so a ping that was queued offline arrives late.
+          && ping.at >= request.time - duration.value(1, 'd')
+          && ping.at <= request.time + duration.value(5, 'm')
+          && (!('purgeAt' in ping) || ping.purgeAt == ping.at + duration.value(30, 'd'));
+      }
+
+      function matchesActiveRide(ping) {
+        let ride = get(/databases/$(database)/documents/rides/$(ping.rideId)).data;
+        return ride.driverId == ping.driverId
+          && ride.riderId == ping.riderId
+          && ride.status in ['accepted', 'arrived', 'started'];
+      }
+
+      // A ping names both parties, so a read needs no billed lookup of the ride.
+      allow read: if isUser(resource.data.riderId) || isUser(resource.data.driverId);
+      allow create: if isUser(request.resource.data.driverId)
+        && isValidPing(request.resource.data)
+        && matchesActiveRide(request.resource.data);
+      // A batch whose response was lost is sent again, unchanged.
+      allow update: if isUser(resource.data.driverId) && request.resource.data == resource.data;
+    }
+
+    match /rideOtps/{rideId} {
+      allow get: if isUser(resource.data.riderId);
+    }
+
+    match /rides/{rideId} {
+      function isVisibleToDriver(ride) {
+        return ride.endedAt == null || request.time < ride.endedAt + duration.value(1, 'h');
+      }
+
+      allow read: if isUser(resource.data.riderId);
+      allow get: if isUser(resource.data.driverId) && isVisibleToDriver(resource.data);
     }
 
     match /users/{uid} {

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { PaymentMethod } from '@/domain/money/types';
 
-export const OFFER_RETENTION_MS = 30 * millisecondsInDay;
+export const OFFER_RETENTION_MS = 7 * millisecondsInDay;
 
 export interface Offer {
   id: string;

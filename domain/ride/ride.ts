@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Role } from '@/domain/account/user';
 import type { VehicleType } from '@/domain/account/vehicle';
 import type { Place, Point } from '@/domain/geo/point';
@@ -6,6 +8,7 @@ import type { CancelReason } from '@/domain/ride/cancelReasons';
 import type { RideStatus } from '@/domain/ride/stateMachine';
 
 export const OTP_LENGTH = 4;
+export const OTP_RETENTION_MS = millisecondsInDay;
 export const MAX_OTP_FAILURE_COUNT = 5;
 export const MAX_PICKUP_NOTE_LENGTH = 120;
 export const MAX_RATING = 5;
@@ -81,6 +84,7 @@ export interface RideOtp {
   id: string;
   riderId: string;
   otp: string;
+  purgeAt: number;
 }
 
 export function getPickup(ride: Ride): Place {

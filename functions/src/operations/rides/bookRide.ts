@@ -6,7 +6,7 @@ import type { RouteEstimate } from '@/domain/geo/estimateRoute';
 import { calculateFare } from '@/domain/money/fares';
 import { createRide } from '@/domain/ride/createRide';
 import { listExcludedDriverIds } from '@/domain/ride/matching';
-import { OTP_LENGTH, type Ride } from '@/domain/ride/ride';
+import { OTP_LENGTH, OTP_RETENTION_MS, type Ride } from '@/domain/ride/ride';
 import { isActiveStatus } from '@/domain/ride/stateMachine';
 import type { UserContext } from '@/functions/src/context';
 import type { DocumentKey, Transaction } from '@/functions/src/db/transaction';
@@ -95,7 +95,7 @@ async function writeBooking(
   });
   const otp = String(randomInt(10 ** OTP_LENGTH)).padStart(OTP_LENGTH, '0');
   transaction.set('rides', ride);
-  transaction.set('rideOtps', { id: rideId, riderId: uid, otp });
+  transaction.set('rideOtps', { id: rideId, riderId: uid, otp, purgeAt: requestedAt + OTP_RETENTION_MS });
   await assignActiveRide(transaction, uid, rideId);
 
   const ownOfferId = (await transaction.get('driverProfiles', uid))?.activeOfferId;
