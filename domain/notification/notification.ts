@@ -2,6 +2,7 @@
 export const NOTIFICATION_KINDS = {
   driverAssigned: 'booking',
   noDriverFound: 'booking',
+  driverSetOffline: 'booking',
   driverArrived: 'ride',
   rideStarted: 'ride',
   rideCompleted: 'ride',
