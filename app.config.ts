@@ -62,7 +62,10 @@ function getPlugins(env: NodeJS.ProcessEnv): ExpoConfig['plugins'] {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: NOTIFICATION_ICON, color: ACCENT_COLOR }],
+    [
+      'expo-notifications',
+      { icon: NOTIFICATION_ICON, color: ACCENT_COLOR, sounds: ['./assets/sounds/offer.wav'] },
+    ],
     [
       'expo-splash-screen',
       {

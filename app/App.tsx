@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { RootNavigator } from '@/app/navigation/RootNavigator';
+import { DriverCoordinator } from '@/components/coordinators/DriverCoordinator';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { useNavigationTheme } from '@/components/ui/theme';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -14,6 +15,7 @@ export function App(): ReactElement {
       <DialogHost>
         <RootNavigator />
       </DialogHost>
+      <DriverCoordinator />
       <ToastHost />
     </NavigationContainer>
   );

@@ -9,10 +9,12 @@ import { MapProvider } from '@/components/ui/map';
 import { i18n } from '@/locales';
 import { ServicesContext, type AppServices } from '@/services/appServices';
 import { createAppStore } from '@/store/createAppStore';
+import { defineLocationTask } from '@/store/driver/defineLocationTask';
 
 /** Creates the store outside React, so that it works while nothing is rendered. Returns the root component. */
 export function registerApp(services: AppServices): () => ReactElement {
   const store = createAppStore(services);
+  defineLocationTask(store, services.tracking);
 
   function Root(): ReactElement {
     return (

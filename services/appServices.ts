@@ -3,7 +3,10 @@ import { createContext } from 'react';
 import type { BackendClient } from '@/services/backend/client';
 import type { LocationService } from '@/services/device/location';
 import type { NetworkService } from '@/services/device/network';
+import type { OfferAlertService } from '@/services/device/offerAlert';
+import type { PowerService } from '@/services/device/power';
 import type { SystemService } from '@/services/device/system';
+import type { TrackingService } from '@/services/device/tracking';
 import type { MapComponents } from '@/types/map';
 
 /** What an entry hands to `registerApp`, in alphabetical order. */
@@ -12,7 +15,10 @@ export interface AppServices {
   location: LocationService;
   map: MapComponents;
   network: NetworkService;
+  offerAlert: OfferAlertService;
+  power: PowerService;
   system: SystemService;
+  tracking: TrackingService;
 }
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -8,7 +8,10 @@ import { createFirebaseConnection, type FirebaseConnection } from '@/services/ba
 import { deviceLocation } from '@/services/device/location';
 import { nativeMapComponents } from '@/services/device/map';
 import { deviceNetwork } from '@/services/device/network';
+import { deviceOfferAlert } from '@/services/device/offerAlert';
+import { devicePower } from '@/services/device/power';
 import { deviceSystem } from '@/services/device/system';
+import { deviceTracking } from '@/services/device/tracking';
 
 export function createDeviceConnection(options: FirebaseOptions): FirebaseConnection {
   return createFirebaseConnection(options, getReactNativePersistence(AsyncStorage));
@@ -20,6 +23,9 @@ export function createProductionServices(connection: FirebaseConnection): AppSer
     location: deviceLocation,
     map: nativeMapComponents,
     network: deviceNetwork,
+    offerAlert: deviceOfferAlert,
+    power: devicePower,
     system: deviceSystem,
+    tracking: deviceTracking,
   };
 }

@@ -3,7 +3,10 @@ import { rememberReducer } from 'redux-remember';
 
 import type { AppServices } from '@/services/appServices';
 import { baseApi } from '@/store/api/baseApi';
+import { startDriverEffects } from '@/store/effects/driverEffects';
+import { startOutboxEffects } from '@/store/effects/outboxEffects';
 import { startSessionEffects } from '@/store/effects/sessionEffects';
+import { startTrackingEffects } from '@/store/effects/trackingEffects';
 import { createPersistenceEnhancer } from '@/store/persistence';
 import { rootReducer } from '@/store/rootReducer';
 import type { AppDispatch, RootState } from '@/store/types';
@@ -15,6 +18,9 @@ export function createAppStore(services: AppServices): AppStore {
     extra: services,
   });
   startSessionEffects(startListening);
+  startDriverEffects(startListening);
+  startOutboxEffects(startListening);
+  startTrackingEffects(startListening);
 
   return configureStore({
     reducer: rememberReducer(rootReducer),

@@ -2,20 +2,30 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/store/api/baseApi';
 import { deviceSlice } from '@/store/slices/deviceSlice';
+import { driverPromptsSlice } from '@/store/slices/driverPromptsSlice';
+import { driverTripSlice } from '@/store/slices/driverTripSlice';
+import { outboxAttemptSlice } from '@/store/slices/outboxAttemptSlice';
+import { outboxSlice } from '@/store/slices/outboxSlice';
 import { rideFlowSlice } from '@/store/slices/rideFlowSlice';
 import { riderLocationSlice } from '@/store/slices/riderLocationSlice';
 import { sessionSlice, uidChanged } from '@/store/slices/sessionSlice';
 import { signInSlice } from '@/store/slices/signInSlice';
 import { snapshotsSlice } from '@/store/slices/snapshotsSlice';
+import { trackingSlice } from '@/store/slices/trackingSlice';
 
 const combinedReducer = combineSlices({
   api: baseApi.reducer,
   device: deviceSlice.reducer,
+  driverPrompts: driverPromptsSlice.reducer,
+  driverTrip: driverTripSlice.reducer,
+  outbox: outboxSlice.reducer,
+  outboxAttempt: outboxAttemptSlice.reducer,
   rideFlow: rideFlowSlice.reducer,
   riderLocation: riderLocationSlice.reducer,
   session: sessionSlice.reducer,
   signIn: signInSlice.reducer,
   snapshots: snapshotsSlice.reducer,
+  tracking: trackingSlice.reducer,
 });
 
 type State = ReturnType<typeof combinedReducer>;

@@ -3,4 +3,9 @@ declare module '*.png' {
   export default assetId;
 }
 
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}
+
 declare module '*.css';

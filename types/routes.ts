@@ -17,6 +17,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   AddMoney: { suggestedAmount?: number } | undefined;
   DriverWallet: undefined;
+  LocationDisclosure: undefined;
   Main: NavigatorScreenParams<TabParamList> | undefined;
   Receipt: { rideId: string };
 };

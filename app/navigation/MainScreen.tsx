@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
+import { DriverTripScreen } from '@/app/driver/DriverTripScreen';
 import { LoadingScreen } from '@/app/LoadingScreen';
 import { TabNavigator } from '@/app/navigation/TabNavigator';
 import { ProfileSetupScreen } from '@/app/signIn/ProfileSetupScreen';
@@ -8,6 +9,7 @@ import { useActiveScreen } from '@/hooks/useSession';
 import type { ActiveScreen } from '@/types/routes';
 
 const SCREEN_COMPONENTS: Partial<Record<ActiveScreen, ComponentType>> = {
+  DriverTrip: DriverTripScreen,
   Loading: LoadingScreen,
   ProfileSetup: ProfileSetupScreen,
   SignIn: SignInScreen,

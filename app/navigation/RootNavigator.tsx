@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { LocationDisclosureScreen } from '@/app/driver/LocationDisclosureScreen';
 import { MainScreen } from '@/app/navigation/MainScreen';
 import { useActiveScreen, useHasProfile } from '@/hooks/useSession';
 import type { RootStackParamList } from '@/types/routes';
@@ -17,7 +18,9 @@ export function RootNavigator(): ReactElement {
       {hasProfile && (
         <>
           {/* These routes close when the active screen changes. */}
-          <Stack.Group navigationKey={activeScreen}>{null}</Stack.Group>
+          <Stack.Group navigationKey={activeScreen}>
+            <Stack.Screen name="LocationDisclosure" component={LocationDisclosureScreen} />
+          </Stack.Group>
           {/* These routes stay open until the user leaves them. */}
           <Stack.Group>{null}</Stack.Group>
         </>

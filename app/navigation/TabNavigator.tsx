@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DriveScreen } from '@/app/driver/DriveScreen';
 import { HomeScreen } from '@/app/rider/HomeScreen';
 import { createTabIcon, useTabScreenOptions } from '@/components/ui/tabBar';
 import { useUser } from '@/hooks/useSession';
@@ -15,6 +16,13 @@ export function TabNavigator(): ReactElement {
 
   return (
     <Tab.Navigator screenOptions={useTabScreenOptions()}>
+      {isDriver && (
+        <Tab.Screen
+          name="Drive"
+          component={DriveScreen}
+          options={{ title: t('driver.tab'), tabBarIcon: createTabIcon('speedometer-outline') }}
+        />
+      )}
       <Tab.Screen
         name="Home"
         component={HomeScreen}

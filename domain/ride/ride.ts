@@ -7,6 +7,8 @@ import type { FareLineItem, FareRule, RidePayment } from '@/domain/money/types';
 import type { CancelReason } from '@/domain/ride/cancelReasons';
 import type { RideStatus } from '@/domain/ride/stateMachine';
 
+/** A driver within this distance counts as being at the pickup. */
+export const PICKUP_RADIUS_M = 200;
 export const OTP_LENGTH = 4;
 export const OTP_RETENTION_MS = millisecondsInDay;
 export const MAX_OTP_FAILURE_COUNT = 5;

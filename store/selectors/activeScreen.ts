@@ -21,6 +21,7 @@ export function selectActiveScreen(state: RootState): ActiveScreen {
   if (user === undefined) return 'Loading';
   if (user === null) return 'ProfileSetup';
   const ride = selectCurrentRide(state);
-  if (ride) return ride.driverId === user.id ? 'DriverTrip' : RIDER_SCREENS[ride.status];
+  if (ride?.driverId === user.id) return state.driverTrip.isDismissed ? 'Tabs' : 'DriverTrip';
+  if (ride) return RIDER_SCREENS[ride.status];
   return ride === undefined && selectCurrentRideId(state) ? 'Loading' : 'Tabs';
 }

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import type { Ride } from '@/domain/ride/ride';
+import { CollectionCard } from '@/features/driver/CollectionCard';
+import { useCollection } from '@/hooks/driver/useCollection';
+import { useDismissTrip } from '@/hooks/driver/useDismissTrip';
+
+export function CollectScreen({ ride }: { ride: Ride }): ReactElement {
+  const { t } = useTranslation();
+  const { billedRide, state, isProvisional, isQueued, isDisputing, confirmCash, disputeCash } =
+    useCollection(ride);
+  const dismissTrip = useDismissTrip();
+  const [isDisputeOpen, setIsDisputeOpen] = useState(false);
+
+  if (!billedRide) {
+    return (
+      <Screen title={t('driverTrip.collect.title')} subtitle={t('driverTrip.collect.calculating')}>
+        <SkeletonList />
+      </Screen>
+    );
+  }
+
+  const amountDue = billedRide.amountDue ?? 0;
+  const footer =
+    state === 'awaiting_cash' ? (
+      <>
+        <Button size="large" label={t('driverTrip.collect.cashCollected')} onPress={confirmCash} />
+        <Button
+          variant="text"
+          label={t('driverTrip.collect.notPaid')}
+          onPress={() => setIsDisputeOpen(true)}
+        />
+      </>
+    ) : (
+      <Button size="large" label={t('common.done')} onPress={dismissTrip} />
+    );
+
+  return (
+    <Screen
+      testID="driver-collect"
+      title={t('driverTrip.collect.title')}
+      subtitle={ride.dropLabel}
+      onBack={dismissTrip}
+      footer={footer}
+    >
+      <CollectionCard
+        state={state}
+        amountDue={amountDue}
+        riderName={ride.riderFirstName}
+        isProvisional={isProvisional}
+      />
+      {isQueued && <Banner icon="cloud-upload" message={t('driverTrip.collect.queued')} />}
+      <Dialog
+        isVisible={isDisputeOpen && state === 'awaiting_cash'}
+        tone="danger"
+        title={t('driverTrip.collect.disputeTitle', { name: ride.riderFirstName })}
+        message={t('driverTrip.collect.disputeMessage', { amountDue })}
+        confirmAction={{
+          label: t('driverTrip.collect.disputeConfirm'),
+          isLoading: isDisputing,
+          onPress: disputeCash,
+        }}
+        cancelLabel={t('common.back')}
+        onClose={() => setIsDisputeOpen(false)}
+      />
+    </Screen>
+  );
+}

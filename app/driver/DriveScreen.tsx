@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LiveDriverMap } from '@/app/driver/liveViews';
+import { LoadingScreen } from '@/app/LoadingScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { MapScreen } from '@/components/ui/MapScreen';
+import { AvailabilityHeader } from '@/features/driver/AvailabilityHeader';
+import { BatteryAdviceDialog } from '@/features/driver/BatteryAdviceDialog';
+import { LocationFaultBanner } from '@/features/driver/LocationFaultBanner';
+import { useRiderLocation } from '@/hooks/booking/useRiderLocation';
+import { useDeviceAdvice } from '@/hooks/driver/useDeviceAdvice';
+import { useAvailability, useDriverProfile, useHasQueuedRideCommand } from '@/hooks/driver/useDriverState';
+import { useLocationFault } from '@/hooks/driver/useLocationFault';
+import { useOnlineToggle } from '@/hooks/driver/useOnlineToggle';
+
+export function DriveScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useDriverProfile();
+  const availability = useAvailability();
+  const { isOnline, isPending, setOnline } = useOnlineToggle();
+  const { areOffersSilent, openSettings, batteryAdvice } = useDeviceAdvice();
+  const locationFault = useLocationFault();
+  const hasQueuedRideCommand = useHasQueuedRideCommand();
+  const { point } = useRiderLocation();
+  if (!profile || !availability) return <LoadingScreen />;
+
+  return (
+    <MapScreen
+      testID="driver-home"
+      map={<LiveDriverMap vehicleType={profile.vehicleType} fallbackPoint={point} />}
+      header={
+        <AvailabilityHeader
+          availability={availability}
+          isOnline={isOnline}
+          isPending={isPending}
+          onToggle={setOnline}
+        />
+      }
+      footer={
+        (availability === 'offline' || availability === 'otherPhone') && (
+          <Button
+            size="large"
+            icon="power"
+            label={t(availability === 'offline' ? 'driver.goOnline' : 'driver.useThisPhone')}
+            isLoading={isPending}
+            onPress={() => setOnline(true)}
+          />
+        )
+      }
+    >
+      {availability === 'suspended' && profile.statusReason ? (
+        <Banner tone="danger" message={t('driver.statusReason', { reason: profile.statusReason })} />
+      ) : null}
+      <LocationFaultBanner {...locationFault} />
+      {hasQueuedRideCommand && <Banner icon="cloud-upload" message={t('driver.queuedRide')} />}
+      {areOffersSilent && (
+        <Banner
+          tone="warning"
+          icon="notifications-off"
+          message={t('driver.silentOffers')}
+          action={{ label: t('driver.openSettings'), onPress: openSettings }}
+        />
+      )}
+      <BatteryAdviceDialog {...batteryAdvice} />
+    </MapScreen>
+  );
+}

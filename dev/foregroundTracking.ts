@@ -1,0 +1,39 @@
+import { TICK_INTERVAL_MS } from '@/domain/driver/positionSampling';
+import type { Position } from '@/domain/geo/point';
+import type { LocationService } from '@/services/device/location';
+import type { TrackingService, TrackingTick } from '@/services/device/tracking';
+
+/** Stands in for the location task. `location` reports only movement, so a timer repeats its last position. */
+export function createForegroundTracking(location: LocationService): TrackingService {
+  let handleTick: ((tick: TrackingTick) => Promise<void>) | undefined;
+  let stopTicks: (() => void) | undefined;
+
+  async function emitTick(position: Position | undefined): Promise<void> {
+    if (!position || (await location.getPermission()) !== 'granted') return;
+    await handleTick?.({ positions: [{ ...position, at: Date.now() }], isBackground: false });
+  }
+
+  return {
+    defineTask: (handler) => void (handleTick = handler),
+    startUpdates() {
+      stopTicks?.();
+      let lastPosition: Position | undefined;
+      const timer = setInterval(() => void emitTick(lastPosition), TICK_INTERVAL_MS);
+      const unsubscribe = location.watchPosition({
+        next: (position) => void emitTick((lastPosition = position)),
+        error: () => clearInterval(timer),
+      });
+      stopTicks = () => {
+        stopTicks = undefined;
+        clearInterval(timer);
+        unsubscribe();
+      };
+      return Promise.resolve();
+    },
+    stopUpdates: () => Promise.resolve(stopTicks?.()),
+    postponeStoppedAlert: () => Promise.resolve(),
+    isLocationEnabled: () => Promise.resolve(true),
+    getBackgroundPermission: () => Promise.resolve('granted'),
+    requestBackgroundPermission: () => Promise.resolve('granted'),
+  };
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Banner } from '@/components/ui/Banner';
+import { Divider } from '@/components/ui/Divider';
+import { StopSymbol, type StopKind } from '@/components/ui/StopSymbol';
+import { Text } from '@/components/ui/Text';
+import type { Ride } from '@/domain/ride/ride';
+import { styles } from '@/features/driver/driver.styles';
+
+interface TripDetailsProps {
+  ride: Ride;
+  leg: StopKind;
+  /** Buttons beside the rider's name. */
+  contactActions?: ReactNode;
+}
+
+export function TripDetails({ ride, leg, contactActions }: TripDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const { riderFirstName: name, estFare, paymentMethod, pickupNote } = ride;
+
+  return (
+    <>
+      <View style={styles.row}>
+        <StopSymbol kind={leg} />
+        <Text variant="bodyStrong" style={styles.fill}>
+          {leg === 'pickup' ? ride.pickupLabel : ride.dropLabel}
+        </Text>
+      </View>
+      {leg === 'pickup' && pickupNote ? (
+        <Banner icon="chatbox-ellipses" title={t('driverTrip.pickupNote', { name })} message={pickupNote} />
+      ) : null}
+      <Divider />
+      <View style={styles.row}>
+        <Avatar name={name} />
+        <View style={styles.fill}>
+          <Text variant="bodyStrong" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="small" tone="muted">
+            {t('driverTrip.fareSummary', {
+              estFare,
+              paymentMethod: t(`driverTrip.paymentMethods.${paymentMethod}`),
+            })}
+          </Text>
+        </View>
+        <View style={styles.actions}>{contactActions}</View>
+      </View>
+    </>
+  );
+}

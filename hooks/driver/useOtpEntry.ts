@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ApiError } from '@/domain/api/errors';
+import { isOtpLocked, type Ride } from '@/domain/ride/ride';
+import { useCommand } from '@/hooks/useCommand';
+import { useServices } from '@/hooks/useServices';
+import { useAppDispatch } from '@/hooks/useStore';
+import { translateError } from '@/locales/translateError';
+import { otpSubmitted } from '@/store/slices/driverTripSlice';
+import type { OtpEntry } from '@/types/driver';
+
+/** Only the server knows the OTP. It counts every attempt, so a failed request is never resent by the app. */
+export function useOtpEntry(ride: Ride): OtpEntry {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { system } = useServices();
+  const { run, isPending } = useCommand('startRide');
+  const [code, setCode] = useState('');
+  const [error, setError] = useState<ApiError>();
+
+  async function submitOtp(otp: string): Promise<void> {
+    setError(undefined);
+    dispatch(otpSubmitted());
+    const outcome = await run({ rideId: ride.id, otp }, { handledCodes: 'all' });
+    setError(outcome.error);
+    system.playHaptic(outcome.error ? 'error' : 'success');
+  }
+
+  function getStatus(): OtpEntry['status'] {
+    if (ride.otpVerified) return 'verified';
+    if (isOtpLocked(ride)) return 'locked';
+    if (error) return error.code === 'invalid_otp' || error.code === 'otp_locked' ? 'wrong' : 'unsent';
+    return isPending ? 'checking' : 'empty';
+  }
+
+  return {
+    code,
+    status: getStatus(),
+    errorMessage: error && !ride.otpVerified ? translateError(t, error) : undefined,
+    onChangeCode(nextCode) {
+      setCode(nextCode);
+      setError(undefined);
+    },
+    onSubmit: (otp) => void submitOtp(otp),
+  };
+}

@@ -1,0 +1,35 @@
+import type { LocationFault } from '@/domain/driver/availability';
+import type { AppServices } from '@/services/appServices';
+import type { LocationPermission } from '@/services/device/location';
+import { sendCommand } from '@/store/api/sendCommand';
+import { selectIsOnlineHere } from '@/store/selectors/driver';
+import { selectDeviceId } from '@/store/slices/deviceSlice';
+import { locationChecked } from '@/store/slices/trackingSlice';
+import type { AppThunk } from '@/store/types';
+
+/** Returns the setting that prevents location updates, or null if none does. */
+export async function findLocationFault(
+  { tracking }: AppServices,
+  permission: LocationPermission,
+): Promise<LocationFault | null> {
+  if (permission === 'blocked') return 'permissionBlocked';
+  if (permission !== 'granted') return 'permissionDenied';
+  return (await tracking.isLocationEnabled()) ? null : 'locationOff';
+}
+
+/** Asks for the foreground permission. Resolves to whether updates can start, and records why not. */
+export function requestLocationAccess(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, services) => {
+    const fault = await findLocationFault(services, await services.location.requestPermission());
+    dispatch(locationChecked(fault));
+    return fault === null;
+  };
+}
+
+/** A failure is ignored: without positions, matching skips the driver after 60 s. */
+export function goOfflineBeforeSignOut(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!selectIsOnlineHere(getState())) return;
+    await dispatch(sendCommand('setDriverOnline', { online: false, deviceId: selectDeviceId(getState()) }));
+  };
+}

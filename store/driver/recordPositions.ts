@@ -1,0 +1,89 @@
+import { TICK_TIMEOUT_MS } from '@/domain/driver/availability';
+import {
+  correctCaptureTimes,
+  isIntervalDue,
+  samplePositions,
+  TICK_INTERVAL_MS,
+} from '@/domain/driver/positionSampling';
+import { isInIndia, type Position } from '@/domain/geo/point';
+import { IDLE_PING_INTERVAL_MS, RIDE_PING_INTERVAL_MS } from '@/domain/ride/ping';
+import type { TrackingTick } from '@/services/device/tracking';
+import { sendCommand } from '@/store/api/sendCommand';
+import { checkForOffer } from '@/store/driver/checkForOffer';
+import { getServerTime } from '@/store/getServerTime';
+import { flushOutbox } from '@/store/outbox/flushOutbox';
+import { selectPingedRide, selectShouldTrack } from '@/store/selectors/driver';
+import { selectClockOffsetMs, selectDeviceId } from '@/store/slices/deviceSlice';
+import { outboxEntryQueued } from '@/store/slices/outboxSlice';
+import { selectUid } from '@/store/slices/sessionSlice';
+import { jobStarted, positionRecorded, type PeriodicJob } from '@/store/slices/trackingSlice';
+import type { AppThunk, RootState } from '@/store/types';
+
+const JOB_INTERVALS_MS: Record<PeriodicJob, number> = {
+  offerCheck: 2 * TICK_INTERVAL_MS,
+  positionUpload: IDLE_PING_INTERVAL_MS,
+  stoppedAlert: IDLE_PING_INTERVAL_MS,
+};
+
+function runJobIfDue(job: PeriodicJob, runJob: () => Promise<void>): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const now = getServerTime(getState());
+    if (!isIntervalDue(getState().tracking.jobStartTimes[job] ?? null, now, JOB_INTERVALS_MS[job])) return;
+    dispatch(jobStarted({ job, now }));
+    await runJob();
+  };
+}
+
+/** A long gap between ticks can mean that the phone's clock was changed, which invalidates the clock offset. */
+function hasClockJumped(state: RootState): boolean {
+  const { position } = state.tracking;
+  return position !== null && Math.abs(getServerTime(state) - position.at) > TICK_TIMEOUT_MS;
+}
+
+function queuePings(driverId: string, positions: Position[]): AppThunk {
+  return (dispatch, getState) => {
+    const ride = selectPingedRide(getState());
+    if (!ride) return;
+    const previousAt = getState().driverTrip.samples.at(-1)?.at ?? null;
+    const pings = samplePositions(positions, previousAt, RIDE_PING_INTERVAL_MS).map((position) => ({
+      ...position,
+      rideId: ride.id,
+      riderId: ride.riderId,
+      driverId,
+    }));
+    if (pings.length > 0) dispatch(outboxEntryQueued({ kind: 'pings', payload: pings }));
+  };
+}
+
+/** Handles one location tick. It uses no timer: every interval is measured between ticks. */
+export function recordPositions({ positions, isBackground }: TrackingTick): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { backend, tracking }) => {
+    const state = getState();
+    const uid = selectUid(state);
+    // The system restores a registered task at launch, even if the driver has since gone offline.
+    if (!uid || !selectShouldTrack(state)) return tracking.stopUpdates();
+
+    const corrected = correctCaptureTimes(
+      positions.filter(isInIndia),
+      Date.now(),
+      selectClockOffsetMs(state),
+    );
+    const latest = corrected.at(-1);
+    if (latest) dispatch(positionRecorded(latest));
+    dispatch(queuePings(uid, corrected));
+
+    const jobs: AppThunk<Promise<unknown>>[] = [flushOutbox()];
+    if (latest) {
+      jobs.push(
+        runJobIfDue('positionUpload', () => backend.updateDriverPosition(uid, latest, selectDeviceId(state))),
+        runJobIfDue('stoppedAlert', () => tracking.postponeStoppedAlert()),
+      );
+    }
+    if (latest && hasClockJumped(state)) jobs.push(sendCommand('getServiceStatus', {}));
+    if (isBackground && !selectPingedRide(state)) {
+      jobs.push(runJobIfDue('offerCheck', () => dispatch(checkForOffer(uid))));
+    }
+    // A failed job is not retried: its next run replaces it.
+    await Promise.allSettled(jobs.map((job) => dispatch(job)));
+  };
+}

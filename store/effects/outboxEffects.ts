@@ -1,0 +1,32 @@
+import { showErrorToast } from '@/services/toast';
+import { flushOutbox } from '@/store/outbox/flushOutbox';
+import { outboxEntryRefused } from '@/store/slices/outboxSlice';
+import { selectIsConnected, selectUid } from '@/store/slices/sessionSlice';
+import type { RootState, StartListening } from '@/store/types';
+
+const RETRY_INTERVAL_MS = 3_000;
+
+function selectCanFlush(state: RootState): boolean {
+  return state.outbox.length > 0 && selectUid(state) !== null && selectIsConnected(state);
+}
+
+/** Timers can pause in the background, where each location tick flushes the outbox instead. */
+export function startOutboxEffects(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state, previousState) => selectCanFlush(state) !== selectCanFlush(previousState),
+    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
+      cancelActiveListeners();
+      while (selectCanFlush(getState())) {
+        void dispatch(flushOutbox());
+        await delay(RETRY_INTERVAL_MS);
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: outboxEntryRefused,
+    effect({ payload: { kind, error } }) {
+      if (kind !== 'pings') showErrorToast(error);
+    },
+  });
+}

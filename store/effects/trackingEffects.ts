@@ -1,0 +1,49 @@
+import { TICK_TIMEOUT_MS } from '@/domain/driver/availability';
+import { findLocationFault } from '@/store/driver/availability';
+import { getServerTime } from '@/store/getServerTime';
+import { selectShouldTrack } from '@/store/selectors/driver';
+import { connectivityChanged } from '@/store/slices/sessionSlice';
+import {
+  jobReset,
+  locationChecked,
+  positionRecorded,
+  trackingStarted,
+  trackingStopped,
+} from '@/store/slices/trackingSlice';
+import type { StartListening } from '@/store/types';
+
+const RESTART_INTERVAL_MS = 10_000;
+
+/** Runs location updates while the driver is online or on a ride, and restarts them when ticks stop. */
+export function startTrackingEffects(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectShouldTrack(state) !== selectShouldTrack(previousState),
+    async effect(_action, { cancelActiveListeners, condition, dispatch, extra, getState, pause }) {
+      const { location, tracking } = extra;
+      cancelActiveListeners();
+      if (!selectShouldTrack(getState())) {
+        dispatch(trackingStopped());
+        return tracking.stopUpdates();
+      }
+
+      dispatch(trackingStarted(getServerTime(getState())));
+      for (;;) {
+        const [{ status }] = await pause(Promise.allSettled([tracking.startUpdates()]));
+        let isReceivingTicks = status === 'fulfilled';
+        while (isReceivingTicks) isReceivingTicks = await condition(positionRecorded.match, TICK_TIMEOUT_MS);
+
+        const fault = await pause(findLocationFault(extra, await location.getPermission()));
+        dispatch(locationChecked(fault ?? 'updatesStopped'));
+        if (fault || status === 'rejected') await condition(locationChecked.match, RESTART_INTERVAL_MS);
+      }
+    },
+  });
+
+  startListening({
+    actionCreator: connectivityChanged,
+    effect({ payload: isConnected }, { dispatch }) {
+      if (isConnected) dispatch(jobReset('positionUpload'));
+    },
+  });
+}
