@@ -1,15 +1,16 @@
 import type { Position } from '@/domain/geo/point';
 
 export const TICK_INTERVAL_MS = 2_000;
+const TICK_JITTER_MS = 500;
 /** Below this clock offset, a delayed fix cannot be told apart from one that carries satellite time. */
 const MIN_DISTINGUISHABLE_OFFSET_MS = 30_000;
 
 /**
- * Returns whether the tick at `time` is the one nearest to `intervalMs` after `previousTime`, or a later one.
+ * Returns whether `time` is `intervalMs` after `previousTime`, allowing for a tick that is slightly early.
  * A clock that was set back also counts as due.
  */
 export function isIntervalDue(previousTime: number | null, time: number, intervalMs: number): boolean {
-  return previousTime === null || Math.abs(time - previousTime) >= intervalMs - TICK_INTERVAL_MS / 2;
+  return previousTime === null || Math.abs(time - previousTime) >= intervalMs - TICK_JITTER_MS;
 }
 
 /**

@@ -21,7 +21,8 @@ import type { AppThunk, RootState } from '@/store/types';
 
 const JOB_INTERVALS_MS: Record<PeriodicJob, number> = {
   offerCheck: 2 * TICK_INTERVAL_MS,
-  positionUpload: IDLE_PING_INTERVAL_MS,
+  // 15 s falls between two ticks, and the earlier one must upload.
+  positionUpload: IDLE_PING_INTERVAL_MS - TICK_INTERVAL_MS / 2,
   stoppedAlert: IDLE_PING_INTERVAL_MS,
 };
 
