@@ -5,7 +5,7 @@ const typescriptEslint = require('typescript-eslint');
 
 const SHARED = ['domain', 'constants', 'config', 'locales', 'types', 'assets'];
 const SCREEN_LAYERS = [...SHARED, 'hooks', 'features', 'components/ui', 'components/coordinators'];
-const SERVER_SHARED = ['domain', 'locales', 'functions'];
+const SERVER_SHARED = ['constants', 'domain', 'locales', 'functions'];
 const SERVER_DATA_LAYERS = [...SERVER_SHARED, 'functions/src/db', 'functions/src/gateways'];
 const SERVER_LAYERS = [...SERVER_DATA_LAYERS, 'functions/src/transactions', 'functions/src/operations'];
 

@@ -19,6 +19,11 @@ service cloud.firestore {
       allow read: if isUser(resource.data.driverId);
     }
 
+    // The id is random, and a rider learns it only from a ride with that driver.
+    match /driverPhotos/{photoId} {
+      allow get: if request.auth != null;
+    }
+
     match /driverProfiles/{uid} {
       allow get: if isUser(uid);
       // The app also sends its device id as activeDeviceId, so a write from a replaced phone changes a fifth key.
@@ -84,7 +89,16 @@ service cloud.firestore {
     }
 
     match /users/{uid} {
+      function isValidEdit(user, changedKeys) {
+        return changedKeys.hasOnly(['name', 'email', 'language'])
+          && user.name is string && user.name.trim().size() > 0 && user.name.size() <= 80
+          && (user.email == null || (user.email.matches('[^@ ]+@[^@ ]+') && user.email.size() <= 254))
+          && user.language in ['en', 'hi', 'kn'];
+      }
+
       allow get: if isUser(uid);
+      allow update: if isUser(uid)
+        && isValidEdit(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
     }
 
     match /wallets/{uid} {

@@ -19,3 +19,11 @@ export interface VehicleRegistration {
 export function getRegistrationId(regNumber: string): string {
   return /^[A-Z]{2}\d+$/.test(regNumber) ? regNumber : regNumber.replace(/([A-Z])0+(?=\d)/g, '$1');
 }
+
+export function pickVehicle({ vehicleType, regNumber, makeModel, licenceNo }: Vehicle): Vehicle {
+  return { vehicleType, regNumber, makeModel, licenceNo };
+}
+
+export function isSameVehicle(first: Vehicle, second: Vehicle): boolean {
+  return JSON.stringify(pickVehicle(first)) === JSON.stringify(pickVehicle(second));
+}

@@ -31,6 +31,7 @@ export const ERROR_STATUSES = {
   unauthenticated: 'unauthenticated',
   unknown_operation: 'invalid-argument',
   unpaid_ride: 'failed-precondition',
+  vehicle_in_use: 'failed-precondition',
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

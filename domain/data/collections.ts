@@ -1,3 +1,5 @@
+import type { DeletedAccount, DeletionJob } from '@/domain/account/deletion';
+import type { DriverPhoto } from '@/domain/account/driverPhoto';
 import type { SignInCode } from '@/domain/account/signInCode';
 import type { User } from '@/domain/account/user';
 import type { VehicleRegistration } from '@/domain/account/vehicle';
@@ -12,8 +14,11 @@ import type { Ride, RideOtp } from '@/domain/ride/ride';
 
 /** Every Firestore collection, in alphabetical order, with the type of its documents. */
 interface Collections {
+  deletedAccounts: DeletedAccount;
+  deletionJobs: DeletionJob;
   driverBalances: DriverBalance;
   driverLedger: LedgerEntry;
+  driverPhotos: DriverPhoto;
   driverProfiles: DriverProfile;
   fareRules: FareRule;
   notifications: AppNotification;

@@ -35,4 +35,5 @@ export const errors = {
   unexpected: 'Something went wrong. Please try again.',
   unknown_operation: 'Please update Tipahi to do this.',
   unpaid_ride: 'Pay {{amount, rupees}} for your earlier ride before you book again.',
+  vehicle_in_use: 'Finish your current ride or offer before you change your vehicle.',
 } as const satisfies Record<ApiError['code'], string>;

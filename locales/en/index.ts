@@ -3,6 +3,7 @@ export { booking } from '@/locales/en/booking';
 export { codeSms } from '@/locales/en/codeSms';
 export { common } from '@/locales/en/common';
 export { dates } from '@/locales/en/dates';
+export { deletion } from '@/locales/en/deletion';
 export { driver } from '@/locales/en/driver';
 export { driverTrip } from '@/locales/en/driverTrip';
 export { errors } from '@/locales/en/errors';

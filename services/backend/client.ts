@@ -10,12 +10,13 @@ import {
 import type { FirebaseConnection } from '@/services/backend/connection';
 import { createBackendReads, type BackendReads } from '@/services/backend/reads';
 import { createPositionWrites, type PositionWrites } from '@/services/backend/writes/positionWrites';
+import { createUserWrites, type UserWrites } from '@/services/backend/writes/userWrites';
 import type { Unsubscribe } from '@/services/subscription';
 
 const CALL_TIMEOUT_MS = 30_000;
 
 /** The only way to the backend. Methods reject with Firebase errors, which `convertToApiError` classifies. */
-export interface BackendClient extends BackendReads, PositionWrites {
+export interface BackendClient extends BackendReads, PositionWrites, UserWrites {
   callOperation<Name extends OperationName>(
     operation: Name,
     input: OperationInput<Name>,
@@ -31,6 +32,7 @@ export function createBackendClient(connection: FirebaseConnection): BackendClie
   return {
     ...createBackendReads(connection),
     ...createPositionWrites(connection),
+    ...createUserWrites(connection),
     async callOperation<Name extends OperationName>(operation: Name, input: OperationInput<Name>) {
       const callable = httpsCallable<unknown, OperationResponse<Name>>(
         functions,

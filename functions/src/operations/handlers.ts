@@ -6,6 +6,12 @@ import type {
 } from '@/domain/api/operations';
 import type { ServerContext, UserContext } from '@/functions/src/context';
 import { createProfile } from '@/functions/src/operations/account/createProfile';
+import { setDriverPhoto } from '@/functions/src/operations/account/setDriverPhoto';
+import { updateVehicle } from '@/functions/src/operations/account/updateVehicle';
+import {
+  requestDataDeletion,
+  withdrawDataDeletion,
+} from '@/functions/src/operations/deletion/deletionRequests';
 import { getNearbyDrivers } from '@/functions/src/operations/drivers/getNearbyDrivers';
 import { setDriverOnline } from '@/functions/src/operations/drivers/setDriverOnline';
 import { advanceSearch } from '@/functions/src/operations/matching/advanceMatching';
@@ -52,9 +58,13 @@ export const OPERATION_HANDLERS: OperationHandlers = {
   payRide,
   rateRide,
   requestCode,
+  requestDataDeletion,
   reverseGeocodePoint: ({ geo }, point) => geo.reverseGeocode(point),
   searchPlaces: ({ geo }, { query, biasPoint }) => geo.searchPlaces(query, biasPoint ?? undefined),
   setDriverOnline,
+  setDriverPhoto,
   startRide,
+  updateVehicle,
   verifyCode,
+  withdrawDataDeletion,
 };

@@ -1,5 +1,6 @@
 import type { Role, User } from '@/domain/account/user';
 import { OperationError } from '@/domain/api/errors';
+import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { Ride } from '@/domain/ride/ride';
 import type { Database } from '@/functions/src/db/database';
 
@@ -36,4 +37,10 @@ export async function requireRide(
     throw new OperationError('forbidden', `the caller is not the ${role} of ride ${rideId}`);
   }
   return ride;
+}
+
+export async function requireDriverProfile(reader: DocumentReader, uid: string): Promise<DriverProfile> {
+  const profile = await reader.get('driverProfiles', uid);
+  if (!profile) throw new OperationError('forbidden', 'the caller has no driverProfiles document');
+  return profile;
 }

@@ -34,12 +34,14 @@ export async function createProfile(
   { auth, clock, db, uid }: UserContext,
   { name, email, role, language, vehicle }: OperationInput<'createProfile'>,
 ): Promise<void> {
-  // The ID token of a deleted account stays valid for up to an hour, but its Auth user is gone.
-  const phone = (await ignoreMissingAuthUser(auth.getUser(uid)))?.phoneNumber;
-  if (!phone) throw new OperationError('unauthenticated', 'the caller has no Auth user with a phone number');
-
   await db.runTransaction(async (transaction) => {
+    await transaction.prefetch(['users', uid], ['deletionJobs', uid]);
     if (await transaction.get('users', uid)) return;
+    // The ID token of a deleted account stays valid for up to an hour.
+    const phone = (await ignoreMissingAuthUser(auth.getUser(uid)))?.phoneNumber;
+    if (!phone || (await transaction.get('deletionJobs', uid))) {
+      throw new OperationError('unauthenticated', 'the Auth user is deleted or has no phone number');
+    }
     const createdAt = clock.now();
     transaction.set('users', {
       id: uid,
