@@ -5,6 +5,7 @@ import type { AppServices } from '@/services/appServices';
 import { baseApi } from '@/store/api/baseApi';
 import { startDriverEffects } from '@/store/effects/driverEffects';
 import { startOutboxEffects } from '@/store/effects/outboxEffects';
+import { startPaymentEffects } from '@/store/effects/paymentEffects';
 import { startSessionEffects } from '@/store/effects/sessionEffects';
 import { startTrackingEffects } from '@/store/effects/trackingEffects';
 import { createPersistenceEnhancer } from '@/store/persistence';
@@ -20,6 +21,7 @@ export function createAppStore(services: AppServices): AppStore {
   startSessionEffects(startListening);
   startDriverEffects(startListening);
   startOutboxEffects(startListening);
+  startPaymentEffects(startListening);
   startTrackingEffects(startListening);
 
   return configureStore({

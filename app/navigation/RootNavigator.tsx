@@ -2,6 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { LocationDisclosureScreen } from '@/app/driver/LocationDisclosureScreen';
+import { AddMoneyScreen } from '@/app/money/AddMoneyScreen';
+import { ReceiptScreen } from '@/app/money/ReceiptScreen';
+import { WalletScreen } from '@/app/money/WalletScreen';
 import { MainScreen } from '@/app/navigation/MainScreen';
 import { useActiveScreen, useHasProfile } from '@/hooks/useSession';
 import type { RootStackParamList } from '@/types/routes';
@@ -19,10 +22,14 @@ export function RootNavigator(): ReactElement {
         <>
           {/* These routes close when the active screen changes. */}
           <Stack.Group navigationKey={activeScreen}>
+            <Stack.Screen name="AddMoney" component={AddMoneyScreen} />
+            <Stack.Screen name="DriverWallet" component={WalletScreen} />
             <Stack.Screen name="LocationDisclosure" component={LocationDisclosureScreen} />
           </Stack.Group>
           {/* These routes stay open until the user leaves them. */}
-          <Stack.Group>{null}</Stack.Group>
+          <Stack.Group>
+            <Stack.Screen name="Receipt" component={ReceiptScreen} />
+          </Stack.Group>
         </>
       )}
     </Stack.Navigator>

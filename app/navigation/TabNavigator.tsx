@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DriveScreen } from '@/app/driver/DriveScreen';
+import { EarningsScreen } from '@/app/money/EarningsScreen';
+import { WalletScreen } from '@/app/money/WalletScreen';
 import { HomeScreen } from '@/app/rider/HomeScreen';
 import { createTabIcon, useTabScreenOptions } from '@/components/ui/tabBar';
 import { useUser } from '@/hooks/useSession';
@@ -23,6 +25,13 @@ export function TabNavigator(): ReactElement {
           options={{ title: t('driver.tab'), tabBarIcon: createTabIcon('speedometer-outline') }}
         />
       )}
+      {isDriver && (
+        <Tab.Screen
+          name="Earnings"
+          component={EarningsScreen}
+          options={{ title: t('earnings.title'), tabBarIcon: createTabIcon('stats-chart-outline') }}
+        />
+      )}
       <Tab.Screen
         name="Home"
         component={HomeScreen}
@@ -31,6 +40,13 @@ export function TabNavigator(): ReactElement {
           tabBarIcon: createTabIcon(isDriver ? 'search-outline' : 'home-outline'),
         }}
       />
+      {!isDriver && (
+        <Tab.Screen
+          name="Wallet"
+          component={WalletScreen}
+          options={{ title: t('wallet.title'), tabBarIcon: createTabIcon('wallet-outline') }}
+        />
+      )}
     </Tab.Navigator>
   );
 }

@@ -34,6 +34,6 @@ export const moneyOperations = {
   ).withResult<CheckoutResult>(),
   createTopUp: defineOperation(
     'signedIn',
-    object({ txnId: idSchema, amount: topUpAmountSchema.strict() }).exact(),
+    object({ txnId: idSchema, amount: topUpAmountSchema }).exact(),
   ).withResult<CheckoutResult>(),
 };

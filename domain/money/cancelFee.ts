@@ -1,8 +1,7 @@
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import { calculateDistanceM, type Point } from '@/domain/geo/point';
-import { getPickup, isOtpLocked, type Ride } from '@/domain/ride/ride';
+import { getPickup, isOtpLocked, PICKUP_RADIUS_M, type Ride } from '@/domain/ride/ride';
 
-const PICKUP_RADIUS_M = 200;
 const MIN_APPROACH_M = 100;
 
 /** Returns the fee for a cancellation by the rider at `now`, or 0 if it is free. */

@@ -45,3 +45,9 @@ export interface DriverBalance {
   /** Totals of the most recent days with earnings, oldest first. Payouts are not counted. */
   recentDays: DailyEarnings[];
 }
+
+/** A driver's answer about a ride's cash. */
+export interface CashAnswer {
+  kind: 'collected' | 'notPaid';
+  entry: LedgerEntry;
+}

@@ -46,3 +46,14 @@ export function findBlockingRide<State extends PaymentState>(rides: readonly Sta
   const unpaidRides = rides.filter(({ paymentStatus }) => paymentStatus !== 'paid');
   return unpaidRides.find((ride) => getCollectionStatus(ride) === 'awaiting_online') ?? unpaidRides[1];
 }
+
+/** A completed ride's payment from the rider's side. */
+export type PaymentStage = 'due' | 'upiPending' | 'upiFailed' | 'cashPending' | 'disputed' | 'paid';
+
+export function getPaymentStage({ paymentMethod, paymentStatus, disputedAt }: PaymentState): PaymentStage {
+  if (paymentStatus === 'paid') return 'paid';
+  if (paymentStatus === 'failed') return 'upiFailed';
+  if (paymentStatus === 'pending' && paymentMethod === 'upi') return 'upiPending';
+  if (disputedAt) return 'disputed';
+  return paymentStatus === 'pending' ? 'cashPending' : 'due';
+}

@@ -1,3 +1,5 @@
+import { normalizeDigits, normalizeLine } from '@/domain/normalizeText';
+
 export const PAISE_PER_RUPEE = 100;
 
 /** Formats paise with Indian digit grouping. Avoids `Intl`, whose output on Hermes differs by platform. */
@@ -15,14 +17,10 @@ export function sumAmounts(items: readonly { amount: number }[]): number {
 /** Commas must group digits in the Indian or the Western way, so that `10,50` is not read as 1050. */
 const RUPEES_PATTERN =
   /^(?:₹|rs\.?|inr)?(\d{1,9}|\d{1,3}(?:,\d{2,3}){0,2},\d{3}|(?=\.\d))(?:\.(\d{0,2}))?(?:\/-|₹|rs\.?)?$/i;
-/** The digits of Devanagari to Malayalam. Each script's zero is at an offset of 6 in its row of 16. */
-const INDIC_DIGIT_PATTERN = /[०-९০-৯੦-੯૦-૯୦-୯௦-௯౦-౯೦-೯൦-൯]/g;
 
 /** Converts typed rupees, such as `1,000`, `₹ 500` or `250.50`, to paise. Returns null for other text. */
 export function parseRupees(text: string): number | null {
-  const match = RUPEES_PATTERN.exec(
-    text.replace(/\s/g, '').replace(INDIC_DIGIT_PATTERN, (digit) => String((digit.charCodeAt(0) % 16) - 6)),
-  );
+  const match = RUPEES_PATTERN.exec(normalizeDigits(normalizeLine(text)).replaceAll(' ', ''));
   if (!match) return null;
   const [, rupees = '', paise = ''] = match;
   return Number(rupees.replaceAll(',', '')) * PAISE_PER_RUPEE + Number(paise.padEnd(2, '0'));

@@ -1,22 +1,26 @@
-import { number, object } from 'yup';
+import { object, string } from 'yup';
 
 import { PAISE_PER_RUPEE, parseRupees } from '@/domain/money/rupees';
 import type { WalletTxn } from '@/domain/money/types';
+import { createIntegerSchema } from '@/domain/validation';
 
 export const MIN_TOP_UP_AMOUNT = 10 * PAISE_PER_RUPEE;
 export const MAX_TOP_UP_AMOUNT = 10_000 * PAISE_PER_RUPEE;
 export const QUICK_TOP_UP_AMOUNTS = [100, 200, 500, 1000].map((rupees) => rupees * PAISE_PER_RUPEE);
 
-export const topUpAmountSchema = number()
-  .typeError('wallet.amountInvalid')
-  .integer('wallet.amountInvalid')
-  .min(MIN_TOP_UP_AMOUNT, 'wallet.amountOutOfRange')
-  .max(MAX_TOP_UP_AMOUNT, 'wallet.amountOutOfRange')
-  .required('wallet.amountInvalid');
+/** The state of the Add money form. */
+export type TopUpStatus = 'ready' | 'pending' | 'failed' | 'offline' | 'unavailable';
 
-/** Casts typed rupees to paise. */
+export const topUpAmountSchema = createIntegerSchema(MIN_TOP_UP_AMOUNT, MAX_TOP_UP_AMOUNT);
+
 export const topUpFormSchema = object({
-  amount: topUpAmountSchema.transform((_cast: unknown, text: string) => parseRupees(text) ?? NaN),
+  amountText: string()
+    .defined()
+    .test((text, { createError }) => {
+      const amount = parseRupees(text);
+      const message = amount === null ? 'wallet.amountInvalid' : 'wallet.amountOutOfRange';
+      return topUpAmountSchema.isValidSync(amount) || createError({ message });
+    }),
 });
 
 export function getSignedAmount({ type, amount }: Pick<WalletTxn, 'type' | 'amount'>): number {

@@ -1,6 +1,16 @@
-import type { Wallet } from '@/domain/money/types';
-import { baseApi } from '@/store/api/baseApi';
+import { createPage, type Page, type PageCursor, type QuerySpec } from '@/domain/data/query';
+import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
+import type { Wallet, WalletTxn } from '@/domain/money/types';
+import type { Ride } from '@/domain/ride/ride';
+import {
+  queryLedgerEntries,
+  queryUnconfirmedCash,
+  queryWalletTxns,
+} from '@/services/backend/queries/moneyQueries';
+import { baseApi, createCommandTags } from '@/store/api/baseApi';
 import { defineListener } from '@/store/api/defineListener';
+
+export type StatementName = 'walletTxns' | 'driverLedger';
 
 export const moneyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -10,5 +20,53 @@ export const moneyApi = baseApi.injectEndpoints({
         'wallet',
       ),
     ),
+    watchWalletTxn: build.query(
+      defineListener<WalletTxn | null>((backend, txnId, observer) =>
+        backend.watchDocument('walletTxns', txnId, observer),
+      ),
+    ),
+    watchWalletTxns: build.query(
+      defineListener<WalletTxn[]>(
+        (backend, uid, observer) => backend.watchQuery(queryWalletTxns(uid), observer),
+        'walletTxns',
+      ),
+    ),
+    watchReceiptRide: build.query(
+      defineListener<Ride | null>((backend, rideId, observer) =>
+        backend.watchDocument('rides', rideId, observer),
+      ),
+    ),
+    watchDriverBalance: build.query(
+      defineListener<DriverBalance | null>(
+        (backend, uid, observer) => backend.watchDocument('driverBalances', uid, observer),
+        'driverBalance',
+      ),
+    ),
+    watchLedgerEntries: build.query(
+      defineListener<LedgerEntry[]>(
+        (backend, uid, observer) => backend.watchQuery(queryLedgerEntries(uid), observer),
+        'driverLedger',
+      ),
+    ),
+    watchUnconfirmedCash: build.query(
+      defineListener<LedgerEntry[]>((backend, uid, observer) =>
+        backend.watchQuery(queryUnconfirmedCash(uid), observer),
+      ),
+    ),
+    /** The pages that follow a statement's live first page, from `startAfter` of the argument. */
+    getOlderStatementPages: build.infiniteQuery<
+      Page<WalletTxn | LedgerEntry>,
+      QuerySpec<StatementName>,
+      PageCursor | null
+    >({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ nextCursor }) => nextCursor },
+      query:
+        ({ queryArg, pageParam }) =>
+        async (backend) => {
+          const spec = { ...queryArg, startAfter: pageParam ?? queryArg.startAfter };
+          return createPage(spec, await backend.fetchQuery(spec));
+        },
+      providesTags: createCommandTags('confirmCashPayment', 'disputeCashPayment'),
+    }),
   }),
 });

@@ -2,17 +2,21 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { User } from '@/domain/account/user';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
-import type { Wallet } from '@/domain/money/types';
+import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
+import type { Wallet, WalletTxn } from '@/domain/money/types';
 import type { Offer } from '@/domain/ride/offer';
 import type { Ride } from '@/domain/ride/ride';
 
 /** Server state that is stored on the device, so that the app opens on it while offline. */
 export interface Snapshots {
+  driverBalance: DriverBalance | null;
+  driverLedger: LedgerEntry[];
   driverProfile: DriverProfile | null;
   pendingOffer: Offer | null;
   ride: Ride | null;
   user: User | null;
   wallet: Wallet | null;
+  walletTxns: WalletTxn[];
 }
 
 export type SnapshotName = keyof Snapshots;

@@ -1,0 +1,6 @@
+import { createThemedStyles } from '@/components/ui/theme';
+
+export const useStyles = createThemedStyles(({ spacing }) => ({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+}));

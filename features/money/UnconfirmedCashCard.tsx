@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import type { CashAnswer, LedgerEntry } from '@/domain/money/ledger';
+import { useStyles } from '@/features/money/UnconfirmedCashCard.styles';
+import { formatDateTime } from '@/locales/formatDate';
+
+const ANSWER_KINDS = ['notPaid', 'collected'] as const;
+
+interface UnconfirmedCashCardProps {
+  entries: readonly LedgerEntry[];
+  /** The answer that the dialog asks the driver to confirm. */
+  answer: CashAnswer | null;
+  isSubmitting: boolean;
+  onAnswerChange: (answer: CashAnswer | null) => void;
+  onAnswerSubmit: () => void;
+}
+
+/** Asks about the newest entry. Without entries it renders only the dialog. */
+export function UnconfirmedCashCard({
+  entries,
+  answer,
+  isSubmitting,
+  onAnswerChange,
+  onAnswerSubmit,
+}: UnconfirmedCashCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [entry] = entries;
+
+  return (
+    <>
+      {entry?.trip && (
+        <Card tone="warning" testID="unconfirmed-cash">
+          <View>
+            <Text variant="subheading">
+              {t('earnings.unconfirmed.title', { amount: entry.trip.amountDue })}
+            </Text>
+            <Text variant="small" numberOfLines={2}>
+              {t('earnings.route', { ...entry.trip })}
+            </Text>
+            <Text variant="small" tone="muted">
+              {formatDateTime(t, entry.createdAt)}
+            </Text>
+          </View>
+          <View style={styles.actions}>
+            {ANSWER_KINDS.map((kind) => (
+              <Button
+                key={kind}
+                variant="outline"
+                size="small"
+                label={t(`earnings.unconfirmed.${kind}.action`)}
+                onPress={() => onAnswerChange({ kind, entry })}
+                style={styles.action}
+              />
+            ))}
+          </View>
+          {entries.length > 1 && (
+            <Text variant="captionStrong" tone="warning">
+              {t('earnings.unconfirmed.more', { count: entries.length - 1 })}
+            </Text>
+          )}
+        </Card>
+      )}
+      {answer && (
+        <Dialog
+          isVisible
+          icon="cash-outline"
+          tone={answer.kind === 'notPaid' ? 'danger' : 'success'}
+          title={t(`earnings.unconfirmed.${answer.kind}.title`, { amount: answer.entry.trip?.amountDue })}
+          message={t(`earnings.unconfirmed.${answer.kind}.message`)}
+          confirmAction={{
+            label: t(`earnings.unconfirmed.${answer.kind}.confirm`),
+            isLoading: isSubmitting,
+            onPress: onAnswerSubmit,
+          }}
+          cancelLabel={t('common.back')}
+          onClose={() => onAnswerChange(null)}
+        />
+      )}
+    </>
+  );
+}

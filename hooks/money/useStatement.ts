@@ -1,0 +1,59 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useMemo, useState } from 'react';
+
+import type { DocumentOf } from '@/domain/data/collections';
+import { createPage, type QuerySpec } from '@/domain/data/query';
+import { useIsConnected } from '@/hooks/useSession';
+import type { ListenerState } from '@/store/api/defineListener';
+import { moneyApi, type StatementName } from '@/store/api/moneyApi';
+
+/** Matches the props of PagedList. */
+export interface Statement<Item> {
+  items: Item[];
+  keyExtractor: (item: Item) => string;
+  isLoading: boolean;
+  isError: boolean;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  onLoadMore: () => void;
+  onRetry: () => void;
+}
+
+function getItemKey({ id }: { id: string }): string {
+  return id;
+}
+
+/** Joins the live first page of `spec` to older pages, which are fetched on request. */
+export function useStatement<Name extends StatementName>(
+  spec: QuerySpec<Name>,
+  firstPage: ListenerState<DocumentOf<Name>[]> | undefined,
+): Statement<DocumentOf<Name>> {
+  const isConnected = useIsConnected();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const firstItems = firstPage?.value;
+  const startAfter = createPage(spec, firstItems ?? []).nextCursor;
+  const older = moneyApi.useGetOlderStatementPagesInfiniteQuery(
+    isExpanded && startAfter ? ({ ...spec, startAfter } as QuerySpec<StatementName>) : skipToken,
+  );
+  const olderPages = older.currentData?.pages;
+  const items = useMemo(
+    () => [
+      ...(firstItems ?? []),
+      ...((olderPages?.flatMap((page) => page.items) ?? []) as DocumentOf<Name>[]),
+    ],
+    [firstItems, olderPages],
+  );
+  const isFirstPageUnavailable = !firstItems && (!isConnected || Boolean(firstPage?.error));
+
+  return {
+    items,
+    keyExtractor: getItemKey,
+    isLoading: !firstItems && !isFirstPageUnavailable,
+    isError: isFirstPageUnavailable || older.isError,
+    hasMore: olderPages ? older.hasNextPage : startAfter !== null,
+    isLoadingMore: older.isFetching,
+    onLoadMore: () => (isExpanded ? void older.fetchNextPage() : setIsExpanded(true)),
+    // The listener of the first page restarts by itself.
+    onRetry: () => void (older.isError && older.refetch()),
+  };
+}

@@ -1,0 +1,40 @@
+export const receipt = {
+  title: 'Receipt',
+  share: 'Share receipt',
+  shareTitle: 'Tipahi receipt',
+  shareLine: '{{label}}: {{value}}',
+  shareFailed: 'Could not share the receipt. Please try again.',
+  notPaid: 'Not paid yet',
+  cashPending: 'Driver to confirm cash',
+  vehicle: 'Vehicle',
+  vehicleValue: '{{vehicleType}} · {{regNumber}}',
+  driver: 'Driver',
+  rideId: 'Ride ID',
+  fareTitle: 'Fare details',
+  total: 'Total',
+  lines: {
+    base: 'Base fare',
+    distance: '{{km}} km × {{perKm, rupees}}/km',
+    time: '{{time}} × {{perMin, rupees}}/min',
+    minimum: 'Up to the {{minFare, rupees}} minimum',
+    rounding: 'Rounding',
+    cap_discount: 'Fare cap discount',
+    cancel_fee: 'Earlier cancellation fee',
+  },
+  minutesAndSeconds: '{{minutes}} min {{seconds}} sec',
+  explanations: {
+    same: 'The fare is the same as your estimate.',
+    capped:
+      'The ride was longer than expected, so the fare stops at 1.5 times your {{estFare, rupees}} estimate.',
+    minimum: 'The ride was short, so you pay the minimum fare instead of your {{estFare, rupees}} estimate.',
+    moreDistance:
+      'The fare is above your {{estFare, rupees}} estimate because the ride was {{distanceM, distance}} longer.',
+    moreTime:
+      'The fare is above your {{estFare, rupees}} estimate because the ride took {{durationS, duration}} more.',
+    lessDistance:
+      'The fare is below your {{estFare, rupees}} estimate because the ride was {{distanceM, distance}} shorter.',
+    lessTime:
+      'The fare is below your {{estFare, rupees}} estimate because the ride took {{durationS, duration}} less.',
+  },
+  gapNote: 'GPS dropped out, so {{distanceM, distance}} of the distance is estimated.',
+} as const;
