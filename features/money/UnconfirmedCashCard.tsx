@@ -72,7 +72,9 @@ export function UnconfirmedCashCard({
           isVisible
           icon="cash-outline"
           tone={answer.kind === 'notPaid' ? 'danger' : 'success'}
-          title={t(`earnings.unconfirmed.${answer.kind}.title`, { amount: answer.entry.trip?.amountDue })}
+          title={t(`earnings.unconfirmed.${answer.kind}.title`, {
+            amount: answer.entry.trip?.amountDue ?? 0,
+          })}
           message={t(`earnings.unconfirmed.${answer.kind}.message`)}
           confirmAction={{
             label: t(`earnings.unconfirmed.${answer.kind}.confirm`),

@@ -58,7 +58,7 @@ export function TopUpForm({
       />
       <Banner
         tone={tone}
-        title={status === 'pending' ? t('wallet.pendingTitle', { amount }) : undefined}
+        title={status === 'pending' && amount !== null ? t('wallet.pendingTitle', { amount }) : undefined}
         message={t(messageKey)}
       />
     </>

@@ -56,7 +56,7 @@ export function useAddMoney(suggestedAmount: number | undefined): AddMoneyModel 
   const txn = moneyApi.useWatchWalletTxnQuery(attempt?.isStored ? attempt.txnId : skipToken).currentData
     ?.value;
   const txnStatus = txn?.status;
-  const txnAmount = txn?.amount;
+  const txnAmount = txn?.amount ?? 0;
   // Submitting the same amount again repeats the command, so it cannot open a second order.
   const openAttempt = attempt?.amount === amount && txnStatus !== 'failed' ? attempt : null;
 
