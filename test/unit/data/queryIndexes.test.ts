@@ -3,10 +3,12 @@ import path from 'node:path';
 
 import { REPOSITORY_ROOT } from '@/dev/backend/environment';
 import indexConfig from '@/firestore.indexes.json';
+import { DELETION_TREATMENTS } from '@/functions/src/operations/deletion/deletionTreatments';
 import { findMissingIndex, type QueryShape } from '@/test/support/indexes/findMissingIndex';
 
 const QUERY_DIRECTORIES = ['functions/src/db/queries', 'services/backend/queries'];
 const SOURCE_DIRECTORIES = ['app', 'components', 'functions/src', 'hooks', 'scripts', 'services', 'store'];
+const DELETION_STEPS_FILE = path.join(REPOSITORY_ROOT, 'functions/src/operations/deletion/deletionSteps.ts');
 const MAX_PARAMETER_COUNT = 4;
 
 function listSourceFiles(directory: string) {
@@ -46,9 +48,20 @@ describe('firestore.indexes.json', () => {
     }
   });
 
+  it('has an index for each field that data deletion queries', () => {
+    const missingIndexes = Object.entries(DELETION_TREATMENTS).flatMap(([collection, steps]) =>
+      (Array.isArray(steps) ? steps : []).flatMap((step) => {
+        if (!('field' in step)) return [];
+        const operator = step.field.endsWith('Ids') ? 'array-contains' : '==';
+        return findMissingIndex(indexConfig, { collection, where: [[step.field, operator, 'id']] }) ?? [];
+      }),
+    );
+    expect(missingIndexes).toEqual([]);
+  });
+
   it('is checked against every query, since no other file defines one', () => {
     const otherFiles = SOURCE_DIRECTORIES.flatMap(listSourceFiles).filter(
-      (file) => !queryFiles.includes(file),
+      (file) => !queryFiles.includes(file) && file !== DELETION_STEPS_FILE,
     );
     expect(
       otherFiles.filter((file) => /defineQuery\(|\b(where|orderBy): \[/.test(readFileSync(file, 'utf8'))),

@@ -1,10 +1,10 @@
-import { OperationError } from '@/domain/api/errors';
 import type { OperationInput } from '@/domain/api/operations';
 import { getGeoCell } from '@/domain/geo/geoCell';
 import type { UserContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
 import { releaseOffer } from '@/functions/src/operations/matching/advanceMatching';
 import { requireApprovedDriver } from '@/functions/src/transactions/requireApprovedDriver';
+import { requireDriverProfile } from '@/functions/src/transactions/requireDocuments';
 
 type Input = OperationInput<'setDriverOnline'>;
 
@@ -33,9 +33,7 @@ async function applyOffline(
   transaction: Transaction,
   { deviceId }: Input,
 ): Promise<void> {
-  const driver = await transaction.get('driverProfiles', context.uid);
-  if (!driver) throw new OperationError('forbidden', 'the caller has no driver profile');
-  const { activeDeviceId, activeOfferId } = driver;
+  const { activeDeviceId, activeOfferId } = await requireDriverProfile(transaction, context.uid);
   // A phone that has been replaced must not take its replacement offline.
   if (deviceId && activeDeviceId && deviceId !== activeDeviceId) return;
   transaction.update('driverProfiles', context.uid, { online: false, staleCheckAt: null });
