@@ -1,6 +1,7 @@
-import { parseDigits } from 'libphonenumber-js';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+
+import { normalizeDigits } from '@/domain/normalizeText';
 
 import { FieldMessage } from './FieldMessage';
 import { Text } from './Text';
@@ -43,7 +44,7 @@ export function CodeInput({
 
   // The input has no maxLength, which would truncate a pasted "123 456" before its space is removed.
   function handleChangeText(text: string): void {
-    const digits = parseDigits(text);
+    const digits = normalizeDigits(text).replace(/\D/g, '');
     const isAppendedCode = digits.length >= value.length + length && digits.startsWith(value);
     const code = digits.slice(isAppendedCode ? value.length : 0).slice(0, length);
     if (code === value) return;
