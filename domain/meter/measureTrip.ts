@@ -1,36 +1,51 @@
-import { calculateDistanceM, type Point, type PositionSample } from '@/domain/geo/point';
+import type { Point, PositionSample } from '@/domain/geo/point';
+import { calculateMedian, calculateSum } from '@/domain/statistics';
 
-const MAX_SPEED_MPS = 300 / 3.6;
-const MIN_MOVE_M = 25;
-const GAP_MS = 30_000;
+import { collapseStops } from './collapseStops';
+import { measureStepM } from './measureStep';
+import { removeOutliers } from './removeOutliers';
+import { smoothTrack } from './smoothTrack';
+import {
+  createFixes,
+  createProjection,
+  isGap,
+  listSteps,
+  selectUsableSamples,
+  splitAtGaps,
+  type Fix,
+} from './track';
+
 const MAX_PATH_POINT_COUNT = 100;
 
 export interface TripMeasurement {
   distanceM: number;
   /** The part of distanceM that was estimated across gaps between two known positions. */
   estimatedDistanceM: number;
+  /** The measured track from its first position to its last, in at most 100 points. */
   path: Point[];
 }
 
+function selectPathFixes(fixes: readonly Fix[]): Fix[] {
+  const stride = Math.ceil(fixes.length / (MAX_PATH_POINT_COUNT - 1));
+  return fixes.filter((_, index) => index % stride === 0 || index === fixes.length - 1);
+}
+
+/** Measures the distance driven through `samples`, which may be repeated, out of order or wrong. */
 export function measureTrip(samples: readonly PositionSample[]): TripMeasurement {
-  const accepted: PositionSample[] = [];
-  let distanceM = 0;
-  let estimatedDistanceM = 0;
-  for (const sample of [...samples].sort((first, second) => first.at - second.at)) {
-    const previous = accepted.at(-1);
-    if (previous) {
-      const stepM = calculateDistanceM(previous, sample);
-      const elapsedMs = sample.at - previous.at;
-      if (stepM < MIN_MOVE_M || stepM > (MAX_SPEED_MPS * elapsedMs) / 1000) continue;
-      distanceM += stepM;
-      if (elapsedMs > GAP_MS) estimatedDistanceM += stepM;
-    }
-    accepted.push(sample);
-  }
-  const stride = Math.ceil(accepted.length / MAX_PATH_POINT_COUNT);
+  const usableSamples = selectUsableSamples(samples);
+  const projection = createProjection({
+    lat: calculateMedian(usableSamples.map(({ lat }) => lat)),
+    lng: calculateMedian(usableSamples.map(({ lng }) => lng)),
+  });
+  const plausibleFixes = removeOutliers(createFixes(usableSamples, projection));
+  const fixes = collapseStops(splitAtGaps(plausibleFixes).flatMap(smoothTrack), plausibleFixes);
+
+  const steps = listSteps(fixes).filter(({ distanceM }) => distanceM > 0);
+  const distancesM = steps.map((step, index) => measureStepM(step, steps[index - 1], steps[index + 1]));
+  const isEstimated = steps.map(isGap);
   return {
-    distanceM: Math.round(distanceM),
-    estimatedDistanceM: Math.round(estimatedDistanceM),
-    path: accepted.filter((_, index) => index % stride === 0).map(({ lat, lng }) => ({ lat, lng })),
+    distanceM: Math.round(calculateSum(distancesM)),
+    estimatedDistanceM: Math.round(calculateSum(distancesM.filter((_, index) => isEstimated[index]))),
+    path: selectPathFixes(fixes).map((fix) => projection.toPoint(fix)),
   };
 }

@@ -1,11 +1,12 @@
 import { isInIndia } from '@/domain/geo/point';
+import { MAX_LABEL_LENGTH } from '@/domain/validation';
 import type { PlaceKind } from '@/functions/src/gateways/geo/placeKinds';
 import { getNameKey, type PlaceRecord } from '@/functions/src/gateways/geo/placeList';
 
 import { classifyRow } from './classifyRow';
 import { getColumnValue, type PlaceRow } from './placeRow';
 
-const MAX_NAME_LENGTH = 110;
+const MAX_NAME_LENGTH = MAX_LABEL_LENGTH - 'Near '.length;
 const COORDINATE_DECIMAL_COUNT = 5;
 const ALIAS_COLUMNS = [
   ...['name', 'alias', 'aliases', 'altname', 'oldname', 'shortname', 'officialname', 'locname'],
