@@ -21,6 +21,7 @@ const MIN_ZOOM_BY_KIND: Record<string, number> = {
   neighbourhood: 13.25,
 };
 const DEFAULT_MIN_ZOOM = 14.5;
+const MAX_CITY_ZOOM = 12;
 const LABEL_HALF_SIZE: [number, number] = [62, 24];
 
 function getMinZoom({ kind }: Place): number {
@@ -53,6 +54,7 @@ export function addPlaceLabels(map: LeafletMap): void {
     labels.clearLayers();
     for (const place of placesByPriority) {
       if (getMinZoom(place) > map.getZoom() || !viewBounds.contains(place)) continue;
+      if (place.kind === 'city' && map.getZoom() > MAX_CITY_ZOOM) continue;
       const center = map.project(place);
       const box = bounds(center.subtract(LABEL_HALF_SIZE), center.add(LABEL_HALF_SIZE));
       if (occupiedBoxes.some((occupiedBox) => occupiedBox.intersects(box))) continue;

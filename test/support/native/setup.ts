@@ -1,4 +1,4 @@
-import { NativeModules } from 'react-native';
+import { NativeModules, UIManager } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // jest-expo mocks the native side of Expo's modules only; these libraries need their own.
@@ -10,4 +10,6 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 NativeModules.RNMapsAirModule = {};
+// On iOS, react-native-maps renders Google markers and lines only when this view manager is linked.
+UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 setUpTests();
