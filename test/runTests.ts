@@ -4,8 +4,12 @@ import { parseArgs } from 'node:util';
 
 import { startEmulators } from '@/dev/backend/emulators';
 import { getPortOffset } from '@/dev/backend/environment';
+import { startBackend } from '@/dev/backend/startBackend';
+import { findChromium } from '@/dev/cli/prerequisites';
 import { runProcess, runSupervised } from '@/dev/cli/supervisor';
 import { TEST_PORT_OFFSET } from '@/dev/ports';
+
+import { serveE2eApp } from './support/e2e/serveApp';
 
 const SUITES = ['unit', 'native', 'release', 'rules', 'integration', 'e2e'] as const;
 type Suite = (typeof SUITES)[number];
@@ -22,9 +26,10 @@ function getSuite(testPath: string): Suite {
 runSupervised(async () => {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { title: { type: 'string', short: 't' } },
+    options: { title: { type: 'string', short: 't' }, screenshots: { type: 'boolean' } },
   });
-  const testPaths = positionals.length > 0 ? positionals : SUITES.map((suite) => `test/${suite}`);
+  const defaultSuites = values.screenshots ? ['e2e'] : SUITES;
+  const testPaths = positionals.length > 0 ? positionals : defaultSuites.map((suite) => `test/${suite}`);
   const selectPaths = (...suites: Suite[]) => testPaths.filter((item) => suites.includes(getSuite(item)));
   const isSelected = (suite: Suite) => selectPaths(suite).length > 0;
 
@@ -35,9 +40,18 @@ runSupervised(async () => {
   }
 
   process.env.PORT_OFFSET = String(getPortOffset() + TEST_PORT_OFFSET);
+  if (isSelected('e2e')) findChromium();
   await runJest('unit', 'native', 'release');
 
-  if (isSelected('integration')) await startEmulators({ names: ['auth', 'firestore'] });
+  if (isSelected('e2e')) await Promise.all([startBackend({ isInteractive: false }), serveE2eApp()]);
+  else if (isSelected('integration')) await startEmulators({ names: ['auth', 'firestore'] });
   else if (isSelected('rules')) await startEmulators({ names: ['firestore'] });
   await runJest('rules', 'integration');
+
+  if (!isSelected('e2e')) return;
+  await runProcess({
+    name: 'Playwright',
+    command: ['playwright', 'test', ...selectPaths('e2e'), ...(values.title ? ['--grep', values.title] : [])],
+    env: values.screenshots ? { SCREENSHOT_DIRECTORY: 'screenshots' } : {},
+  });
 });

@@ -1,4 +1,4 @@
-import { initializeApp } from 'firebase-admin/app';
+import { getApps, initializeApp, type App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
@@ -7,8 +7,8 @@ import { DEV_PROJECT_ID } from '@/dev/ports';
 import { setEmulatorEnvironment } from './environment';
 
 /** Returns Admin SDK clients for the emulators at PORT_OFFSET. They bypass the security rules. */
-export function getEmulatorAdmin(projectId = DEV_PROJECT_ID): { auth: Auth; firestore: Firestore } {
+export function getEmulatorAdmin(projectId = DEV_PROJECT_ID): { app: App; auth: Auth; firestore: Firestore } {
   setEmulatorEnvironment();
-  const app = initializeApp({ projectId }, projectId);
-  return { auth: getAuth(app), firestore: getFirestore(app) };
+  const app = getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId);
+  return { app, auth: getAuth(app), firestore: getFirestore(app) };
 }

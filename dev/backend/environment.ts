@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { DEV_PROJECT_ID, getPorts, LOOPBACK_HOST, type PortName, type Ports } from '@/dev/ports';
+import { FUNCTIONS_REGION } from '@/domain/api/operations';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 
@@ -24,7 +25,7 @@ export function getLocalUrl(name: PortName): string {
 }
 
 export function getFunctionUrl(functionName: string): string {
-  return `${getLocalUrl('functions')}/${DEV_PROJECT_ID}/asia-south1/${functionName}`;
+  return `${getLocalUrl('functions')}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/${functionName}`;
 }
 
 /** Points the Admin SDK of this process and of its children at the emulators. */

@@ -24,7 +24,13 @@ function calculateSourceFingerprint() {
     .filter((entry) => entry.isFile() && !entry.parentPath.includes('.expo'))
     .map((entry) => path.join(entry.parentPath, entry.name));
   const hash = createHash('sha256');
-  for (const sourcePath of [...sourcePaths, 'dev/ports.ts', 'app.json', 'package-lock.json']) {
+  for (const sourcePath of [
+    ...sourcePaths,
+    'dev/ports.ts',
+    'dev/foregroundTracking.ts',
+    'app.json',
+    'package-lock.json',
+  ]) {
     hash.update(sourcePath).update(readFileSync(sourcePath));
   }
   return hash.digest('hex');
@@ -47,7 +53,7 @@ export async function serveE2eApp() {
         OUTPUT_DIRECTORY,
         'dev/e2e',
       ],
-      env: { CI: '1' },
+      env: { CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
       onLine: (line) => {
         if (!/^\s*$|\([\d.]+ ?[kKM]?B\)$/.test(line)) console.log(`[export] ${line}`);
       },

@@ -1,0 +1,10 @@
+import { getFunctionUrl } from './environment';
+
+/** Posts `data` in the envelope that callables and task functions expect. */
+export function postToFunction(functionName: string, data: unknown, idToken?: string): Promise<Response> {
+  return fetch(getFunctionUrl(functionName), {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', ...(idToken && { Authorization: `Bearer ${idToken}` }) },
+    body: JSON.stringify({ data }),
+  });
+}

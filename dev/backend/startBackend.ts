@@ -1,0 +1,48 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { registerCleanup } from '@/dev/cli/supervisor';
+import { DEV_SMS_COLLECTION, type DevSmsMessage } from '@/dev/collections';
+import { DEFAULT_FARE_RULES } from '@/domain/money/fares';
+
+import { getEmulatorAdmin } from './admin';
+import { buildDevFunctions } from './buildDevFunctions';
+import { ALL_EMULATORS, startEmulators } from './emulators';
+import { startScheduler, startTaskDispatcher } from './taskDispatcher';
+import { warmUpFunctions } from './warmUpFunctions';
+
+interface BackendOptions {
+  host?: string;
+  /** Adds what a person needs and a test does not: rebuilds on edit, scheduled functions and an SMS log. */
+  isInteractive: boolean;
+}
+
+async function writeDefaultFareRules(firestore: Firestore): Promise<void> {
+  await Promise.all(
+    Object.entries(DEFAULT_FARE_RULES).map(([vehicleType, rule]) =>
+      firestore.doc(`fareRules/${vehicleType}`).set(rule),
+    ),
+  );
+}
+
+function logSmsMessages(firestore: Firestore): () => void {
+  return firestore.collection(DEV_SMS_COLLECTION).onSnapshot((snapshot) => {
+    for (const { type, doc } of snapshot.docChanges()) {
+      const { phone, text } = doc.data() as DevSmsMessage;
+      if (type === 'added') console.log(`[sms] to ${phone}: ${text}`);
+    }
+  });
+}
+
+/** Starts empty emulators with the dev functions, and resolves when the functions are warm. */
+export async function startBackend({ host, isInteractive }: BackendOptions): Promise<void> {
+  await buildDevFunctions({ shouldWatch: isInteractive });
+  await startEmulators({ names: ALL_EMULATORS, host });
+  const { firestore } = getEmulatorAdmin();
+  await Promise.all([writeDefaultFareRules(firestore), warmUpFunctions(isInteractive ? 4 : 2)]);
+  registerCleanup(startTaskDispatcher(firestore));
+  if (isInteractive) {
+    registerCleanup(startScheduler());
+    registerCleanup(logSmsMessages(firestore));
+  }
+  console.log('backend ready');
+}

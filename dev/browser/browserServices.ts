@@ -1,0 +1,33 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { connectEmulators, DEV_FIREBASE_OPTIONS } from '@/dev/app/emulatorConnection';
+import { createForegroundTracking } from '@/dev/foregroundTracking';
+import type { Ports } from '@/dev/ports';
+import type { AppServices } from '@/services/appServices';
+import { createBackendClient, type BackendClient } from '@/services/backend/client';
+import { createFirebaseConnection } from '@/services/backend/connection';
+import type { LocationService } from '@/services/device/location';
+import { deviceNetwork } from '@/services/device/network';
+
+import { browserSystem } from './browserSystem';
+import { browserPower, createBrowserOfferAlert } from './driverServices';
+import { leafletMapComponents } from './map';
+
+export function createBrowserBackend(ports: Ports): BackendClient {
+  const connection = createFirebaseConnection(DEV_FIREBASE_OPTIONS, browserLocalPersistence);
+  return createBackendClient(connectEmulators(connection, ports));
+}
+
+/** The services of the browser and e2e entries, in alphabetical order. */
+export function createBrowserServices(backend: BackendClient, location: LocationService): AppServices {
+  return {
+    backend,
+    location,
+    map: leafletMapComponents,
+    network: deviceNetwork,
+    offerAlert: createBrowserOfferAlert(),
+    power: browserPower,
+    system: browserSystem,
+    tracking: createForegroundTracking(location),
+  };
+}

@@ -1,0 +1,8 @@
+import { startBackend } from '@/dev/backend/startBackend';
+
+import { runSupervised, waitForShutdown } from './supervisor';
+
+runSupervised(async () => {
+  await startBackend({ isInteractive: true });
+  await waitForShutdown();
+});

@@ -1,0 +1,21 @@
+import type { App } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { DEFAULT_DURATIONS } from '@/domain/durations';
+import type { ServerServices } from '@/functions/src/context';
+import { createBundledGeoService } from '@/functions/src/gateways/geo/bundledGeoService';
+
+import { createFakeSmsGateway, createFakeTaskScheduler, fakeCallMasking } from './fakeGateways';
+
+export function createDevServices(app: App, dataDirectory: string): ServerServices {
+  const firestore = getFirestore(app);
+  return {
+    clock: Date,
+    durations: DEFAULT_DURATIONS,
+    geo: createBundledGeoService(dataDirectory),
+    smsGateway: createFakeSmsGateway(firestore),
+    paymentGateway: null,
+    callMasking: fakeCallMasking,
+    taskScheduler: createFakeTaskScheduler(firestore),
+  };
+}

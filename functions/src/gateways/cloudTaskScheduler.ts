@@ -1,0 +1,22 @@
+import { createHash } from 'node:crypto';
+
+import type { App } from 'firebase-admin/app';
+import { getFunctions } from 'firebase-admin/functions';
+
+import { FUNCTIONS_REGION } from '@/domain/api/operations';
+import type { Task, TaskScheduler } from '@/functions/src/gateways/types';
+
+export function createCloudTaskScheduler(app: App): TaskScheduler {
+  const queue = getFunctions(app).taskQueue<Task>(`locations/${FUNCTIONS_REGION}/functions/handleTask`);
+  return {
+    async scheduleTask({ id, task, runAt }) {
+      try {
+        // Cloud Tasks needs uniformly distributed ids; sequential ones raise its latency.
+        const hashedId = createHash('sha256').update(id).digest('hex');
+        await queue.enqueue(task, { id: hashedId, scheduleTime: new Date(runAt) });
+      } catch (error) {
+        if ((error as { code?: string }).code !== 'functions/task-already-exists') throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import path from 'node:path';
+
+import type { App } from 'firebase-admin/app';
+
+import { DEFAULT_DURATIONS } from '@/domain/durations';
+import type { ServerServices } from '@/functions/src/context';
+import { createFunctions } from '@/functions/src/entrypoints/createFunctions';
+import { createCloudTaskScheduler } from '@/functions/src/gateways/cloudTaskScheduler';
+import { createBundledGeoService } from '@/functions/src/gateways/geo/bundledGeoService';
+import { createHttpCallMasking } from '@/functions/src/gateways/httpCallMasking';
+import { createHttpSmsGateway } from '@/functions/src/gateways/httpSmsGateway';
+import {
+  CALL_GATEWAY,
+  MIN_INSTANCES,
+  PAYMENT_GATEWAY,
+  readEndpoint,
+  readOptionalEndpoint,
+  SMS_GATEWAY,
+} from '@/functions/src/settings';
+
+function createProductionServices(app: App): ServerServices {
+  const callEndpoint = readOptionalEndpoint(CALL_GATEWAY);
+  return {
+    clock: Date,
+    durations: DEFAULT_DURATIONS,
+    geo: createBundledGeoService(path.join(__dirname, '../data')),
+    smsGateway: createHttpSmsGateway(readEndpoint(SMS_GATEWAY)),
+    paymentGateway: null,
+    callMasking: callEndpoint && createHttpCallMasking(callEndpoint),
+    taskScheduler: createCloudTaskScheduler(app),
+  };
+}
+
+module.exports = createFunctions(createProductionServices, {
+  secrets: { sms: SMS_GATEWAY.secret, payment: PAYMENT_GATEWAY.secret, callMasking: CALL_GATEWAY.secret },
+  minInstances: MIN_INSTANCES,
+});

@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+
+export { DROP, DROP_POINT, getPointNearPickup, PICKUP, PICKUP_POINT } from '@/test/support/server/places';
+
+export { captureScreen } from './captureScreen';
+export { getSystemRequests, setOffline, setPosition } from './device';
+export { test } from './fixtures';
