@@ -22,8 +22,12 @@ interface EmulatorOptions {
 const INTERNAL_EMULATORS = ['hub', 'logging', 'eventarc', 'tasks'] as const;
 
 const READY_LINE = /All emulators ready/;
-const ROUTINE_LINE =
-  /^\s*$|[│┌├└]|Beginning execution|Finished "|verification passed|function initialized|Loaded (functions|environment)/;
+const ROUTINE_LINES = [
+  /^\s*$|[│┌├└]/,
+  /^[i✔] (?!.*downloading)/i,
+  /verification passed|Emulator (UI|Hub)|reserved ports|Issues\? Report|Env variable override|Java version < 21/,
+  /emulators are not running|"node" version|function ignored because the pubsub/,
+];
 
 // A small heap, one collector thread and the quick compiler keep the Firestore emulator near 500 MB.
 const JAVA_OPTIONS = '-Xmx1g -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
@@ -85,11 +89,12 @@ export async function startEmulators({
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '90',
         METADATA_SERVER_DETECTION: 'none',
-        NO_UPDATE_NOTIFIER: '1',
+        // Stops the CLI from fetching its update notice and message of the day.
+        CI: 'true',
       },
       onLine: (line) => {
         if (READY_LINE.test(line)) resolve();
-        if (!ROUTINE_LINE.test(line)) console.log(`[emulators] ${line}`);
+        if (!ROUTINE_LINES.some((pattern) => pattern.test(line))) console.log(`[emulators] ${line}`);
       },
     });
   });

@@ -2,6 +2,7 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { constants } from 'node:os';
 import { createInterface } from 'node:readline';
+import { stripVTControlCharacters } from 'node:util';
 
 import { REPOSITORY_ROOT } from '@/dev/backend/environment';
 
@@ -55,7 +56,8 @@ function spawnProcess({ command: [executable, ...args], env, cwd, onLine }: Proc
     detached,
   });
   for (const input of [child.stdout, child.stderr]) {
-    if (input && onLine) createInterface({ input }).on('line', onLine);
+    if (input && onLine)
+      createInterface({ input }).on('line', (line) => onLine(stripVTControlCharacters(line)));
   }
   registerCleanup(async () => {
     if (child.pid === undefined) return;
