@@ -2,6 +2,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { registerCleanup } from '@/dev/cli/supervisor';
 import { DEV_SMS_COLLECTION, type DevSmsMessage } from '@/dev/collections';
+import { startCheckoutServer } from '@/dev/payments/checkoutServer';
 import { DEFAULT_FARE_RULES } from '@/domain/money/fares';
 
 import { getEmulatorAdmin } from './admin';
@@ -39,6 +40,7 @@ export async function startBackend({ host, isInteractive }: BackendOptions): Pro
   await startEmulators({ names: ALL_EMULATORS, host });
   const { firestore } = getEmulatorAdmin();
   await Promise.all([writeDefaultFareRules(firestore), warmUpFunctions(isInteractive ? 4 : 2)]);
+  registerCleanup(await startCheckoutServer(host));
   registerCleanup(startTaskDispatcher(firestore));
   if (isInteractive) {
     registerCleanup(startScheduler());

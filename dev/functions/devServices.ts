@@ -1,6 +1,7 @@
 import type { App } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { fakePaymentGateway } from '@/dev/payments/fakePaymentGateway';
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import type { ServerServices } from '@/functions/src/context';
 import { createBundledGeoService } from '@/functions/src/gateways/geo/bundledGeoService';
@@ -14,7 +15,7 @@ export function createDevServices(app: App, dataDirectory: string): ServerServic
     durations: DEFAULT_DURATIONS,
     geo: createBundledGeoService(dataDirectory),
     smsGateway: createFakeSmsGateway(firestore),
-    paymentGateway: null,
+    paymentGateway: fakePaymentGateway,
     callMasking: fakeCallMasking,
     taskScheduler: createFakeTaskScheduler(firestore),
   };

@@ -8,6 +8,7 @@ import { createFunctions } from '@/functions/src/entrypoints/createFunctions';
 import { createCloudTaskScheduler } from '@/functions/src/gateways/cloudTaskScheduler';
 import { createBundledGeoService } from '@/functions/src/gateways/geo/bundledGeoService';
 import { createHttpCallMasking } from '@/functions/src/gateways/httpCallMasking';
+import { createHttpPaymentGateway } from '@/functions/src/gateways/httpPaymentGateway';
 import { createHttpSmsGateway } from '@/functions/src/gateways/httpSmsGateway';
 import {
   CALL_GATEWAY,
@@ -19,13 +20,14 @@ import {
 } from '@/functions/src/settings';
 
 function createProductionServices(app: App): ServerServices {
+  const paymentEndpoint = readOptionalEndpoint(PAYMENT_GATEWAY);
   const callEndpoint = readOptionalEndpoint(CALL_GATEWAY);
   return {
     clock: Date,
     durations: DEFAULT_DURATIONS,
     geo: createBundledGeoService(path.join(__dirname, '../data')),
     smsGateway: createHttpSmsGateway(readEndpoint(SMS_GATEWAY)),
-    paymentGateway: null,
+    paymentGateway: paymentEndpoint && createHttpPaymentGateway(paymentEndpoint),
     callMasking: callEndpoint && createHttpCallMasking(callEndpoint),
     taskScheduler: createCloudTaskScheduler(app),
   };

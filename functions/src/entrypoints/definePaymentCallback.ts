@@ -2,6 +2,7 @@ import { onRequest, type HttpsFunction, type HttpsOptions } from 'firebase-funct
 import { warn as logWarning } from 'firebase-functions/logger';
 
 import type { ServerContext } from '@/functions/src/context';
+import { SIGNATURE_HEADER } from '@/functions/src/gateways/signedRequest';
 import {
   processPaymentCallback,
   type CallbackOutcome,
@@ -24,7 +25,7 @@ export function definePaymentCallback(options: HttpsOptions, getContext: () => S
     const outcome = await processPaymentCallback(getContext(), {
       // rawBody is unset for a request without a body.
       rawBody: request.rawBody ?? Buffer.alloc(0),
-      signature: request.get('X-Tipahi-Signature'),
+      signature: request.get(SIGNATURE_HEADER),
     });
     if (outcome !== 'accepted') logWarning(`payment callback refused: ${outcome}`);
     response.status(HTTP_STATUSES[outcome]).json({ outcome });

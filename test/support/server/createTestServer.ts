@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getEmulatorAdmin } from '@/dev/backend/admin';
 import { fakeCallMasking } from '@/dev/functions/fakeGateways';
+import { fakePaymentGateway } from '@/dev/payments/fakePaymentGateway';
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import type { ServerServices } from '@/functions/src/context';
 import type { CallMaskingService, SmsMessage, TaskScheduler } from '@/functions/src/gateways/types';
@@ -48,7 +49,7 @@ export function createTestServer(overrides: Partial<ServerServices> = {}) {
     durations: DEFAULT_DURATIONS,
     geo: fakeGeoService,
     smsGateway: { sendMessage: async (message) => void smsMessages.push(message) },
-    paymentGateway: null,
+    paymentGateway: fakePaymentGateway,
     callMasking: {
       createSession(request) {
         callRequests.push(request);
