@@ -11,6 +11,24 @@ service cloud.firestore {
       return value is number && value >= min && value <= max;
     }
 
+    function isTextOfLength(value, min, max) {
+      return value is string && value.size() >= min && value.size() <= max;
+    }
+
+    // An ID token stays valid for up to an hour after its account is deleted.
+    function isExistingUser(uid) {
+      return isUser(uid) && exists(/databases/$(database)/documents/users/$(uid));
+    }
+
+    function isOwnValidPlace(place, extraKeys) {
+      return place.keys().hasOnly(['userId', 'label', 'localityLabel', 'lat', 'lng'].concat(extraKeys))
+        && isTextOfLength(place.label, 1, 200)
+        && isTextOfLength(place.get('localityLabel', ''), 0, 200)
+        && isNumberInRange(place.lat, -90, 90)
+        && isNumberInRange(place.lng, -180, 180)
+        && isExistingUser(place.userId);
+    }
+
     match /driverBalances/{uid} {
       allow get: if isUser(uid);
     }
@@ -75,6 +93,14 @@ service cloud.firestore {
       allow update: if isUser(resource.data.driverId) && request.resource.data == resource.data;
     }
 
+    match /recentPlaces/{placeId} {
+      allow read: if isUser(resource.data.userId);
+      allow create, update: if (resource == null || isUser(resource.data.userId))
+        && request.resource.data.usedAt is timestamp
+        && isOwnValidPlace(request.resource.data, ['usedAt']);
+      allow delete: if isExistingUser(resource.data.userId);
+    }
+
     match /rideOtps/{rideId} {
       allow get: if isUser(resource.data.riderId);
     }
@@ -86,6 +112,20 @@ service cloud.firestore {
 
       allow read: if isUser(resource.data.riderId);
       allow get: if isUser(resource.data.driverId) && isVisibleToDriver(resource.data);
+    }
+
+    match /savedPlaces/{placeId} {
+      function hasValidSlot(place) {
+        return placeId == place.userId + '_' + place.slot
+          && (place.slot in ['home', 'work']
+            ? place.name == null
+            : place.slot.matches('other[1-8]') && isTextOfLength(place.name, 1, 30));
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow create, update: if hasValidSlot(request.resource.data)
+        && isOwnValidPlace(request.resource.data, ['slot', 'name']);
+      allow delete: if isExistingUser(resource.data.userId);
     }
 
     match /users/{uid} {

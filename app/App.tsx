@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
 import { RootNavigator } from '@/app/navigation/RootNavigator';
+import { BookingCoordinator } from '@/components/coordinators/BookingCoordinator';
 import { DriverCoordinator } from '@/components/coordinators/DriverCoordinator';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { useNavigationTheme } from '@/components/ui/theme';
@@ -15,6 +16,7 @@ export function App(): ReactElement {
       <DialogHost>
         <RootNavigator />
       </DialogHost>
+      <BookingCoordinator />
       <DriverCoordinator />
       <ToastHost />
     </NavigationContainer>

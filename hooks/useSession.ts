@@ -1,7 +1,8 @@
 import type { User } from '@/domain/account/user';
+import type { Ride } from '@/domain/ride/ride';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectActiveScreen } from '@/store/selectors/activeScreen';
-import { selectUser } from '@/store/selectors/session';
+import { selectCurrentRide, selectUser } from '@/store/selectors/session';
 import { selectIsConnected } from '@/store/slices/sessionSlice';
 import type { ActiveScreen } from '@/types/routes';
 
@@ -19,4 +20,8 @@ export function useIsConnected(): boolean {
 
 export function useHasProfile(): boolean {
   return useAppSelector((state) => Boolean(selectUser(state)));
+}
+
+export function useCurrentRide(): Ride | null | undefined {
+  return useAppSelector(selectCurrentRide);
 }

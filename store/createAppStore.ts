@@ -3,6 +3,7 @@ import { rememberReducer } from 'redux-remember';
 
 import type { AppServices } from '@/services/appServices';
 import { baseApi } from '@/store/api/baseApi';
+import { startBookingEffects } from '@/store/effects/bookingEffects';
 import { startDriverEffects } from '@/store/effects/driverEffects';
 import { startOutboxEffects } from '@/store/effects/outboxEffects';
 import { startPaymentEffects } from '@/store/effects/paymentEffects';
@@ -19,6 +20,7 @@ export function createAppStore(services: AppServices): AppStore {
     extra: services,
   });
   startSessionEffects(startListening);
+  startBookingEffects(startListening);
   startDriverEffects(startListening);
   startOutboxEffects(startListening);
   startPaymentEffects(startListening);

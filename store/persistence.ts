@@ -7,6 +7,7 @@ import type { RootState } from '@/store/types';
 const STORAGE_FORMAT_VERSION = 1;
 const KEY_PREFIX = `tipahi.v${STORAGE_FORMAT_VERSION}.`;
 const PERSISTED_SLICES: (keyof RootState)[] = [
+  'booking',
   'device',
   'driverPrompts',
   'driverTrip',

@@ -1,6 +1,7 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/store/api/baseApi';
+import { bookingSlice } from '@/store/slices/bookingSlice';
 import { deviceSlice } from '@/store/slices/deviceSlice';
 import { driverPromptsSlice } from '@/store/slices/driverPromptsSlice';
 import { driverTripSlice } from '@/store/slices/driverTripSlice';
@@ -15,6 +16,7 @@ import { trackingSlice } from '@/store/slices/trackingSlice';
 
 const combinedReducer = combineSlices({
   api: baseApi.reducer,
+  booking: bookingSlice.reducer,
   device: deviceSlice.reducer,
   driverPrompts: driverPromptsSlice.reducer,
   driverTrip: driverTripSlice.reducer,

@@ -1,2 +1,33 @@
+import type { ApiError } from '@/domain/api/errors';
+import type { PlaceSearchResult } from '@/domain/api/placeOperations';
+import type { FareEstimate } from '@/domain/api/rideOperations';
+import type { SavedPlaceKey } from '@/domain/places/userPlaces';
+import type { TripErrorCode } from '@/domain/ride/tripLimits';
+
 /** Why the pickup cannot be detected. */
 export type LocationProblem = 'denied' | 'blocked' | 'unavailable' | 'outsideIndia';
+
+/** Why booking is disabled. */
+export type BookingBlocker = 'offline' | 'deletionPending';
+
+/** What a chosen place becomes: a stop of the booking, or a saved place. */
+export type PlaceTarget = 'pickup' | 'drop' | SavedPlaceKey;
+
+export interface BookingRefusal {
+  error: ApiError;
+  /** Set if an unpaid ride caused the refusal. */
+  openUnpaidRide: (() => void) | undefined;
+}
+
+export type PlaceSuggestions =
+  | { status: 'loading' }
+  | { status: 'failed'; retry: () => void }
+  | ({ status: 'loaded' } & PlaceSearchResult);
+
+export interface FareEstimateState {
+  estimate: FareEstimate | undefined;
+  tripError: TripErrorCode | null;
+  hasFailed: boolean;
+  isFetching: boolean;
+  refetch: () => void;
+}

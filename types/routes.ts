@@ -1,5 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { Point } from '@/domain/geo/point';
+import type { PlaceTarget } from '@/types/booking';
+
 /** What the `Main` route shows. `selectActiveScreen` derives it from state; nothing navigates to one. */
 export type ActiveScreen =
   'Loading' | 'SignIn' | 'ProfileSetup' | 'Tabs' | 'Searching' | 'RiderTrip' | 'Payment' | 'DriverTrip';
@@ -17,7 +20,24 @@ export type TabParamList = {
 export type RootStackParamList = {
   AddMoney: { suggestedAmount?: number } | undefined;
   DriverWallet: undefined;
+  FareSelect: undefined;
   LocationDisclosure: undefined;
   Main: NavigatorScreenParams<TabParamList> | undefined;
+  PlacePin: { target: PlaceTarget; center: Point | null };
+  PlaceSearch: { target: PlaceTarget };
   Receipt: { rideId: string };
+  SavedPlaces: undefined;
 };
+
+/** The routes that a relaunch restores. */
+export const BOOKING_ROUTE_NAMES = [
+  'FareSelect',
+  'PlacePin',
+  'PlaceSearch',
+  'SavedPlaces',
+] as const satisfies (keyof RootStackParamList)[];
+
+export interface BookingRoute {
+  name: (typeof BOOKING_ROUTE_NAMES)[number];
+  params?: object;
+}

@@ -6,6 +6,10 @@ import { AddMoneyScreen } from '@/app/money/AddMoneyScreen';
 import { ReceiptScreen } from '@/app/money/ReceiptScreen';
 import { WalletScreen } from '@/app/money/WalletScreen';
 import { MainScreen } from '@/app/navigation/MainScreen';
+import { FareSelectScreen } from '@/app/rider/FareSelectScreen';
+import { PlacePinScreen } from '@/app/rider/PlacePinScreen';
+import { PlaceSearchScreen } from '@/app/rider/PlaceSearchScreen';
+import { SavedPlacesScreen } from '@/app/rider/SavedPlacesScreen';
 import { useActiveScreen, useHasProfile } from '@/hooks/useSession';
 import type { RootStackParamList } from '@/types/routes';
 
@@ -25,6 +29,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="AddMoney" component={AddMoneyScreen} />
             <Stack.Screen name="DriverWallet" component={WalletScreen} />
             <Stack.Screen name="LocationDisclosure" component={LocationDisclosureScreen} />
+            <Stack.Screen name="FareSelect" component={FareSelectScreen} />
+            <Stack.Screen name="PlacePin" component={PlacePinScreen} />
+            <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
+            <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
           </Stack.Group>
           {/* These routes stay open until the user leaves them. */}
           <Stack.Group>

@@ -2,15 +2,15 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Handles Android's back button while the component is mounted. The component mounted last has priority. */
-export function useAndroidBack(onBack: () => void): void {
+export function useAndroidBack(onBack: () => void, isEnabled = true): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
+    if (Platform.OS !== 'android' || !isEnabled) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

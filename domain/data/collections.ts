@@ -7,6 +7,7 @@ import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
 import type { FareRule, PaymentOrder, Wallet, WalletTxn } from '@/domain/money/types';
 import type { AppNotification } from '@/domain/notification/notification';
+import type { RecentPlace, SavedPlace } from '@/domain/places/userPlaces';
 import type { RateLimitCounter } from '@/domain/rateLimits';
 import type { Offer } from '@/domain/ride/offer';
 import type { Ping } from '@/domain/ride/ping';
@@ -26,8 +27,10 @@ interface Collections {
   paymentOrders: PaymentOrder;
   pings: Ping;
   rateLimits: RateLimitCounter;
+  recentPlaces: RecentPlace;
   rideOtps: RideOtp;
   rides: Ride;
+  savedPlaces: SavedPlace;
   signInCodes: SignInCode;
   users: User;
   vehicleRegistrations: VehicleRegistration;

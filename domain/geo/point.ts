@@ -34,3 +34,7 @@ export function calculateDistanceM(from: Point, to: Point): number {
   const cosineProduct = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(latSine ** 2 + cosineProduct * lngSine ** 2)));
 }
+
+export function roundPoint({ lat, lng }: Point, decimalCount: number): Point {
+  return { lat: Number(lat.toFixed(decimalCount)), lng: Number(lng.toFixed(decimalCount)) };
+}

@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { isInIndia, type Point } from '@/domain/geo/point';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import type { Unsubscribe } from '@/services/subscription';
 import {
   permissionChecked,
   pointDetected,
@@ -15,16 +14,11 @@ import {
 } from '@/store/slices/riderLocationSlice';
 import type { LocationProblem } from '@/types/booking';
 
-interface RiderLocation {
+export interface RiderLocation {
   /** Null while unknown or outside the service area. */
   point: Point | null;
   problem: LocationProblem | null;
   requestAccess: () => void;
-}
-
-function subscribeToAppState(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
 }
 
 /** Watches the device's position while the calling screen is focused and the app is in the foreground. */
@@ -32,10 +26,7 @@ export function useRiderLocation(): RiderLocation {
   const dispatch = useAppDispatch();
   const { location, system } = useServices();
   const { permission, point, isUnavailable } = useAppSelector((state) => state.riderLocation);
-  const isForeground = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== 'background',
-  );
+  const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
 
   // Runs again on return from the system settings, where the permission can change.

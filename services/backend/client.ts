@@ -9,6 +9,7 @@ import {
 } from '@/domain/api/operations';
 import type { FirebaseConnection } from '@/services/backend/connection';
 import { createBackendReads, type BackendReads } from '@/services/backend/reads';
+import { createPlaceWrites, type PlaceWrites } from '@/services/backend/writes/placeWrites';
 import { createPositionWrites, type PositionWrites } from '@/services/backend/writes/positionWrites';
 import { createUserWrites, type UserWrites } from '@/services/backend/writes/userWrites';
 import type { Unsubscribe } from '@/services/subscription';
@@ -16,7 +17,7 @@ import type { Unsubscribe } from '@/services/subscription';
 const CALL_TIMEOUT_MS = 30_000;
 
 /** The only way to the backend. Methods reject with Firebase errors, which `convertToApiError` classifies. */
-export interface BackendClient extends BackendReads, PositionWrites, UserWrites {
+export interface BackendClient extends BackendReads, PlaceWrites, PositionWrites, UserWrites {
   callOperation<Name extends OperationName>(
     operation: Name,
     input: OperationInput<Name>,
@@ -31,6 +32,7 @@ export function createBackendClient(connection: FirebaseConnection): BackendClie
   const { auth, functions } = connection;
   return {
     ...createBackendReads(connection),
+    ...createPlaceWrites(connection),
     ...createPositionWrites(connection),
     ...createUserWrites(connection),
     async callOperation<Name extends OperationName>(operation: Name, input: OperationInput<Name>) {

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { calculateDistanceM, type Point } from '@/domain/geo/point';
+import { calculateDistanceM, isInIndia, type Point } from '@/domain/geo/point';
 import type { LocationPermission } from '@/services/device/location';
 
 /** Smaller movements are GPS noise, and each accepted one costs a reverse geocoding request. */
@@ -48,7 +48,12 @@ export const riderLocationSlice = createSlice({
       state.watchStoppedAt = now;
     },
   },
+  selectors: {
+    /** Null while unknown or outside the service area. */
+    selectDevicePoint: ({ point }) => (point && isInIndia(point) ? point : null),
+  },
 });
 
 export const { permissionChecked, pointDetected, watchFailed, watchStarted, watchStopped } =
   riderLocationSlice.actions;
+export const { selectDevicePoint } = riderLocationSlice.selectors;

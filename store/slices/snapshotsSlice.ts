@@ -4,8 +4,9 @@ import type { User } from '@/domain/account/user';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
 import type { Wallet, WalletTxn } from '@/domain/money/types';
+import type { RecentPlace, SavedPlace } from '@/domain/places/userPlaces';
 import type { Offer } from '@/domain/ride/offer';
-import type { Ride } from '@/domain/ride/ride';
+import type { Ride, RideOtp } from '@/domain/ride/ride';
 
 /** Server state that is stored on the device, so that the app opens on it while offline. */
 export interface Snapshots {
@@ -13,7 +14,10 @@ export interface Snapshots {
   driverLedger: LedgerEntry[];
   driverProfile: DriverProfile | null;
   pendingOffer: Offer | null;
+  recentPlaces: RecentPlace[];
   ride: Ride | null;
+  rideOtp: RideOtp | null;
+  savedPlaces: SavedPlace[];
   user: User | null;
   wallet: Wallet | null;
   walletTxns: WalletTxn[];

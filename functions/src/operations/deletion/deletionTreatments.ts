@@ -60,6 +60,7 @@ export const DELETION_TREATMENTS: { [Name in CollectionName]: DeletionTreatment<
   paymentOrders: [anonymizeWhere('userId', () => ({ checkoutUrl: null }))],
   pings: [deleteWithRide('rideId')],
   rateLimits: { exemptionReason: 'holds counts under hashed ids, which expire within a day' },
+  recentPlaces: [deleteWhere('userId')],
   rideOtps: [deleteWhere('riderId')],
   rides: [
     anonymizeWhere('riderId', anonymizeRider),
@@ -67,6 +68,7 @@ export const DELETION_TREATMENTS: { [Name in CollectionName]: DeletionTreatment<
     anonymizeArray('offeredDriverIds'),
     anonymizeArray('excludedDriverIds'),
   ],
+  savedPlaces: [deleteWhere('userId')],
   signInCodes: { exemptionReason: 'holds hashes under hashed ids, which expire in 5 minutes' },
   users: [deleteOwnDocument()],
   vehicleRegistrations: [deleteWhere('userId')],

@@ -1,0 +1,52 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { LocationBanner } from '@/features/booking/LocationBanner';
+import { PickupField } from '@/features/booking/PickupField';
+import { KnownPlaces } from '@/features/places/KnownPlaces';
+import { PlaceSearchLayout } from '@/features/places/PlaceSearchLayout';
+import { SuggestionList } from '@/features/places/SuggestionList';
+import { usePlaceSearch } from '@/hooks/places/usePlaceSearch';
+import type { RootStackParamList } from '@/types/routes';
+
+export function PlaceSearchScreen({
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'PlaceSearch'>): ReactElement {
+  const { target } = route.params;
+  const { location, suggestions, isSaving, choosePlace, ...search } = usePlaceSearch(target);
+  const isPickup = target === 'pickup';
+
+  return (
+    <PlaceSearchLayout
+      target={target}
+      text={search.text}
+      pickupField={
+        target === 'drop' && (
+          <PickupField
+            pickupLabel={search.pickup?.label}
+            canDetect={!location.problem}
+            onPress={search.editPickup}
+          />
+        )
+      }
+      onChangeText={search.changeText}
+      onUseCurrentLocation={isPickup && location.point ? () => choosePlace(null) : undefined}
+      onOpenPin={search.openPin}
+      onBack={search.goBack}
+    >
+      {suggestions && (
+        <SuggestionList suggestions={suggestions} isDisabled={isSaving} onChoose={choosePlace} />
+      )}
+      <KnownPlaces
+        savedPlaces={search.savedPlaces}
+        recentPlaces={search.recentPlaces}
+        hasSuggestions={suggestions !== null}
+        isDisabled={isSaving}
+        onChoose={choosePlace}
+      />
+      {isPickup && !suggestions && location.problem && (
+        <LocationBanner problem={location.problem} onRequestAccess={location.requestAccess} />
+      )}
+    </PlaceSearchLayout>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Illustration } from '@/components/ui/Illustration';
+import { MapView, OwnPositionMarker, PickupMarker, VehicleMarker } from '@/components/ui/map';
+import type { NearbyDriver } from '@/domain/api/rideOperations';
+import type { Point } from '@/domain/geo/point';
+import { useHomeStyles } from '@/features/booking/home.styles';
+
+const HOME_ZOOM = 14.5;
+
+interface HomeMapProps {
+  pickup: Point | null;
+  devicePoint: Point | null;
+  drivers: NearbyDriver[];
+}
+
+export function HomeMap({ pickup, devicePoint, drivers }: HomeMapProps): ReactElement {
+  const styles = useHomeStyles();
+  if (!pickup) {
+    return (
+      <View style={styles.placeholder}>
+        <Illustration name="location" />
+      </View>
+    );
+  }
+
+  return (
+    <MapView camera={{ center: pickup, zoom: HOME_ZOOM }}>
+      {/* The drivers are anonymous. Keys by position keep a marker from gliding to another driver. */}
+      {drivers.map((driver, index) => (
+        <VehicleMarker
+          key={`${driver.lat},${driver.lng},${index}`}
+          point={driver}
+          vehicleType={driver.vehicleType}
+        />
+      ))}
+      {devicePoint && <OwnPositionMarker point={devicePoint} />}
+      <PickupMarker point={pickup} />
+    </MapView>
+  );
+}

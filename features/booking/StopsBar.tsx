@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { interactionStyles } from '@/components/ui/interactionStyles';
+import { StopSymbol, type StopKind } from '@/components/ui/StopSymbol';
+import { Text } from '@/components/ui/Text';
+import { useFareSelectStyles } from '@/features/booking/fareSelect.styles';
+
+interface StopsBarProps {
+  pickupLabel: string | undefined;
+  dropLabel: string;
+  onEdit: (stop: StopKind) => void;
+}
+
+export function StopsBar({ pickupLabel, dropLabel, onEdit }: StopsBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useFareSelectStyles();
+  const renderStop = (kind: StopKind, label: string): ReactElement => (
+    <Pressable
+      role="button"
+      aria-label={t(kind === 'pickup' ? 'booking.changePickup' : 'booking.changeDrop', { label })}
+      onPress={() => onEdit(kind)}
+      style={({ pressed }) => [styles.stop, pressed && interactionStyles.pressed]}
+    >
+      <StopSymbol kind={kind} />
+      <Text variant="captionStrong" numberOfLines={2} style={styles.fill}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+
+  return (
+    <View style={styles.stopsBar}>
+      {renderStop('pickup', pickupLabel ?? t('places.currentLocation'))}
+      <View style={styles.stopDivider} />
+      {renderStop('drop', dropLabel)}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useFareSelectStyles } from '@/features/booking/fareSelect.styles';
+
+export function TopUpPrompt({ onTopUp }: { onTopUp: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useFareSelectStyles();
+
+  return (
+    <View style={[styles.row, styles.topUpRow]}>
+      <Text variant="caption" tone="muted" style={styles.fill}>
+        {t('booking.payment.lowBalance')}
+      </Text>
+      <Button variant="text" size="small" label={t('booking.payment.addMoney')} onPress={onTopUp} />
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '@/components/ui/Banner';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { OTP_LENGTH } from '@/domain/ride/ride';
+import { useRiderTripStyles } from '@/features/riderTrip/riderTrip.styles';
+
+interface OtpPanelProps {
+  /** Undefined while loading. */
+  otp: string | undefined;
+  isLocked: boolean;
+}
+
+export function OtpPanel({ otp, isLocked }: OtpPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useRiderTripStyles();
+  if (isLocked) {
+    return (
+      <Banner
+        tone="danger"
+        icon="lock-closed"
+        title={t('riderTrip.lockedTitle')}
+        message={t('riderTrip.lockedMessage')}
+      />
+    );
+  }
+
+  // Spaces make a screen reader say four digits instead of one number.
+  const label = otp ? t('riderTrip.otpLabel', { digits: [...otp].join(' ') }) : t('common.loading');
+  return (
+    <View style={styles.otpPanel}>
+      <View style={styles.fill}>
+        <Text variant="bodyStrong">{t('riderTrip.otpTitle')}</Text>
+        <Text variant="caption" tone="muted">
+          {t('riderTrip.otpReminder')}
+        </Text>
+      </View>
+      <View accessible role="img" aria-label={label} style={styles.otpDigits} testID="ride-otp">
+        {Array.from({ length: OTP_LENGTH }, (_, index) => (
+          <View key={index} style={styles.otpCell}>
+            {otp ? (
+              <Text variant="display" isTabular>
+                {otp[index]}
+              </Text>
+            ) : (
+              <Skeleton width={16} height={28} />
+            )}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}

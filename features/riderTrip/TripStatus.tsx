@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
+import type { RouteEstimate } from '@/domain/geo/estimateRoute';
+import type { RideStatus } from '@/domain/ride/stateMachine';
+import { useRiderTripStyles } from '@/features/riderTrip/riderTrip.styles';
+import { formatDuration } from '@/locales/formatters';
+
+interface TripStatusProps {
+  status: RideStatus;
+  remainingRoute: RouteEstimate | null;
+  isDelayed: boolean;
+}
+
+export function TripStatus({ status, remainingRoute, isDelayed }: TripStatusProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useRiderTripStyles();
+  const title = t(`riderTrip.titles.${status === 'arrived' || status === 'started' ? status : 'accepted'}`);
+  useAnnouncement(title);
+
+  function getDetail(): string {
+    if (isDelayed) return t('riderTrip.locationDelayed');
+    if (status === 'arrived') return t('riderTrip.meetDriver');
+    if (!remainingRoute) return t('riderTrip.locatingDriver');
+    const { distanceM } = remainingRoute;
+    return t(status === 'started' ? 'riderTrip.distanceToDrop' : 'riderTrip.distanceToPickup', { distanceM });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.fill}>
+        <Text role="heading" variant="subheading">
+          {title}
+        </Text>
+        <Text variant={isDelayed ? 'label' : 'small'} tone={isDelayed ? 'warning' : 'muted'}>
+          {getDetail()}
+        </Text>
+      </View>
+      {remainingRoute && status !== 'arrived' && !isDelayed && (
+        <View style={styles.eta}>
+          <Text variant="subheading" tone="success" isTabular testID="trip-eta">
+            {formatDuration(t, remainingRoute.durationS)}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}

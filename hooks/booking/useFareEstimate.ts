@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+
+import type { Point } from '@/domain/geo/point';
+import { findTripError } from '@/domain/ride/tripLimits';
+import { bookingApi } from '@/store/api/bookingApi';
+import type { FareEstimateState } from '@/types/booking';
+
+const REFRESH_INTERVAL_MS = 30_000;
+
+export function useFareEstimate(pickup: Point, drop: Point): FareEstimateState {
+  const isFocused = useIsFocused();
+  const tripError = findTripError(pickup, drop);
+  const { currentData, isError, isFetching, refetch } = bookingApi.useEstimateFaresQuery(
+    tripError ? skipToken : { pickup, drop },
+    { pollingInterval: isFocused ? REFRESH_INTERVAL_MS : 0, refetchOnReconnect: true },
+  );
+  return { estimate: currentData, tripError, hasFailed: isError, isFetching, refetch: () => void refetch() };
+}
