@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { estimateRoute, routeSettingsSchema, type RouteSettings } from '@/domain/geo/estimateRoute';
+import { isInIndia, type Point } from '@/domain/geo/point';
 
 import { describePoint, findLocalityName, getLocalityLabel } from './describePoint';
 import type { GeoService } from './geoService';
@@ -12,6 +13,13 @@ import { searchPlaceIndex } from './search/searchPlaceIndex';
 function memoize<Value>(createValue: () => Value): () => Value {
   let value: Value | undefined;
   return () => (value ??= createValue());
+}
+
+/** Reads a position pasted from a map app, such as "12.9352, 77.6245". */
+function parseCoordinates(query: string): Point | undefined {
+  const [, lat, lng] = /^\(?(\d+\.\d+)[, ]+(\d+\.\d+)\)?$/.exec(query.trim()) ?? [];
+  const point = { lat: Number(lat), lng: Number(lng) };
+  return isInIndia(point) ? point : undefined;
 }
 
 function readRouteSettings(dataDirectory: string): RouteSettings {
@@ -28,14 +36,16 @@ export function createBundledGeoService(dataDirectory: string): GeoService {
 
   return {
     async searchPlaces(query, biasPoint) {
-      const [index, areas, { credits }] = await Promise.all([getIndex(), getAreas(), getPlaceList()]);
-      const places = searchPlaceIndex(index, query, biasPoint).map((place) => ({
+      const [{ places, credits }, areas] = await Promise.all([getPlaceList(), getAreas()]);
+      const point = parseCoordinates(query);
+      if (point) return { places: [{ ...describePoint(places, areas, point), ...point }], credits };
+      const suggestions = searchPlaceIndex(await getIndex(), query, biasPoint).map((place) => ({
         label: place.name,
         localityLabel: getLocalityLabel(areas, place),
         lat: place.lat,
         lng: place.lng,
       }));
-      return { places, credits };
+      return { places: suggestions, credits };
     },
     async reverseGeocode(point) {
       const [{ places }, areas] = await Promise.all([getPlaceList(), getAreas()]);

@@ -9,7 +9,7 @@ interface PlaceKindProperties {
 
 const propertiesByKind = {
   city: { prominence: 1, keywords: '', areaRadiusM: 30_000 },
-  town: { prominence: 0.85, keywords: '', areaRadiusM: 2000 },
+  town: { prominence: 0.75, keywords: '', areaRadiusM: 2000 },
   locality: { prominence: 0.9, keywords: '', areaRadiusM: 2000 },
   neighbourhood: { prominence: 0.6, keywords: '', areaRadiusM: 800 },
   airport: { prominence: 0.9, keywords: 'airport' },

@@ -1,5 +1,5 @@
 import { getConsonantKey, getPhoneticKey } from './phoneticKeys';
-import type { IndexedWord, PlaceIndex } from './placeIndex';
+import { isCommonWord, type IndexedWord, type PlaceIndex } from './placeIndex';
 import { isNumber } from './tokenize';
 import { listSynonyms, parseLetterNames } from './wordLists';
 
@@ -7,10 +7,12 @@ import { listSynonyms, parseLetterNames } from './wordLists';
 const SIMILARITY = {
   phonetic: 0.94,
   synonym: 0.92,
+  /** A number matches in full only together with its neighbour, as a phrase. */
+  loneNumber: 0.8,
   prefix: 0.95,
   typingError: 0.95,
   phoneticTypingError: 0.9,
-  transliteratedConsonants: 0.8,
+  transliteratedConsonants: 0.96,
   consonants: 0.65,
 };
 const PHONETIC_PREFIX_FACTOR = 0.88;
@@ -52,12 +54,12 @@ export function findSimilarWords(index: PlaceIndex, term: QueryTerm): Map<Indexe
   }
 
   function addEquivalents(): void {
-    addWord(wordBySpelling.get(spelling), 1);
+    addWord(wordBySpelling.get(spelling), isNumber(spelling) ? SIMILARITY.loneNumber : 1);
     wordsByPhoneticKey.get(phoneticKey)?.forEach((word) => addWord(word, SIMILARITY.phonetic));
     const initialisms =
       isTransliterated && spelling.length <= MAX_LETTER_NAMES_LENGTH ? parseLetterNames(spelling) : [];
     for (const synonym of [...listSynonyms(phoneticKey), ...initialisms]) {
-      addWord(wordBySpelling.get(synonym), SIMILARITY.synonym);
+      addWord(wordBySpelling.get(synonym), isNumber(spelling) ? SIMILARITY.loneNumber : SIMILARITY.synonym);
     }
   }
 
@@ -79,13 +81,14 @@ export function findSimilarWords(index: PlaceIndex, term: QueryTerm): Map<Indexe
   }
 
   function addCorrections(): void {
-    if (spelling.length < MIN_LENGTH_FOR_ONE_EDIT - 1) return;
+    if (spelling.length < MIN_LENGTH_FOR_ONE_EDIT - 1 || isCommonWord(index, spelling)) return;
     const similarity = SIMILARITY.typingError - 1 / spelling.length;
     for (const [word] of wordBySpelling.fuzzyGet(spelling, 1).values()) addWord(word, similarity);
     for (const transposition of listTranspositions(spelling))
       addWord(wordBySpelling.get(transposition), similarity);
     if (phoneticKey.length < MIN_LENGTH_FOR_ONE_EDIT) return;
-    const maxEditCount = phoneticKey.length >= MIN_LENGTH_FOR_TWO_EDITS && !isJoined ? 2 : 1;
+    const maxEditCount =
+      phoneticKey.length >= MIN_LENGTH_FOR_TWO_EDITS && !isJoined && !wordBySpelling.has(spelling) ? 2 : 1;
     for (const [words, editCount] of wordsByPhoneticKey.fuzzyGet(phoneticKey, maxEditCount).values()) {
       words.forEach((word) =>
         addWord(word, SIMILARITY.phoneticTypingError - (1.1 * editCount) / phoneticKey.length),
@@ -96,7 +99,9 @@ export function findSimilarWords(index: PlaceIndex, term: QueryTerm): Map<Indexe
   function addConsonantMatches(): void {
     const consonantKey = getConsonantKey(phoneticKey);
     if (consonantKey.length < (isTransliterated ? 2 : 4)) return;
-    const similarity = isTransliterated ? SIMILARITY.transliteratedConsonants : SIMILARITY.consonants;
+    const similarity = isTransliterated
+      ? SIMILARITY.transliteratedConsonants - 0.4 / consonantKey.length
+      : SIMILARITY.consonants;
     wordsByConsonantKey.get(consonantKey)?.forEach((word) => addWord(word, similarity));
   }
 

@@ -1,6 +1,7 @@
 import { findSimilarWords } from './findSimilarWords';
 import {
   calculateWordWeight,
+  getNumberedPhraseKey,
   type IndexedName,
   type IndexedWord,
   type PlaceIndex,
@@ -57,7 +58,11 @@ function listSpans(
   return tokens.flatMap((_, start) => {
     const parts = tokens.slice(start, start + tokenCount);
     const isJoined = tokenCount > 1;
-    if (parts.length < tokenCount || (isJoined && parts.some(isNumber))) return [];
+    const tokenMask = ((1 << tokenCount) - 1) << start;
+    if (parts.length < tokenCount) return [];
+    if (isJoined && parts.some(isNumber)) {
+      return { spelling: getNumberedPhraseKey(parts), tokenMask, similarityByWord: new Map() };
+    }
     const spelling = parts.join('');
     const isLast = start + tokenCount === tokens.length;
     const similarityByWord = findSimilarWords(index, { spelling, isLast, isJoined, isTransliterated });
@@ -68,7 +73,7 @@ function listSpans(
         else similarityByWord.set(word, similarity * JOINED_FACTOR);
       }
     }
-    return { spelling, tokenMask: ((1 << tokenCount) - 1) << start, similarityByWord };
+    return { spelling, tokenMask, similarityByWord };
   });
 }
 
@@ -98,6 +103,8 @@ function listScoredPostings(index: PlaceIndex, span: Span, weight: number): Scor
   }
   const initialism = index.postingsByInitialism.get(spelling);
   if (initialism) scoredPostings.push({ ...initialism, score: weight * INITIALISM_SIMILARITY, tokenMask });
+  const phrase = index.postingsByNumberedPhrase.get(spelling);
+  if (phrase) scoredPostings.push({ ...phrase, score: weight, tokenMask });
   return scoredPostings;
 }
 

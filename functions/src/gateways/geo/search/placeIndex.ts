@@ -3,13 +3,14 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { PLACE_KINDS } from '../placeKinds';
 import { listNames, type PlaceRecord } from '../placeList';
 import { getConsonantKey, getPhoneticKey } from './phoneticKeys';
-import { hasIndicScript, tokenize } from './tokenize';
+import { hasIndicScript, isNumber, tokenize } from './tokenize';
 import { STOP_WORDS } from './wordLists';
 
 /** Word positions are stored as bits of a 16-bit mask. */
 const MAX_NAME_WORD_COUNT = 16;
 const MAX_INITIALISM_LENGTH = 6;
 const STOP_WORD_WEIGHT = 0.5;
+const MIN_COMMON_WORD_FREQUENCY = 100;
 const BASE_WORD_WEIGHT = 3;
 
 /** Parallel arrays: the names that contain a term, and the word positions that it covers in each. */
@@ -41,6 +42,7 @@ export interface PlaceIndex {
   wordsByPhoneticKey: SearchableMap<IndexedWord[]>;
   wordsByConsonantKey: Map<string, IndexedWord[]>;
   postingsByInitialism: Map<string, Postings>;
+  postingsByNumberedPhrase: Map<string, Postings>;
 }
 
 function getOrInsert<Value>(
@@ -51,6 +53,10 @@ function getOrInsert<Value>(
   let value = map.get(key);
   if (value === undefined) map.set(key, (value = createValue(key)));
   return value;
+}
+
+function createPostings(): Postings {
+  return { nameIds: [], wordMasks: [] };
 }
 
 function createWord(spelling: string): IndexedWord {
@@ -69,18 +75,41 @@ function addInitialisms(index: PlaceIndex, tokens: readonly string[], nameId: nu
     if (STOP_WORDS.has(token)) return;
     initialism += token.charAt(0);
     if (initialism.length < 2 || initialism.length > MAX_INITIALISM_LENGTH) return;
-    const postings = getOrInsert(index.postingsByInitialism, initialism, () => ({
-      nameIds: [],
-      wordMasks: [],
-    }));
-    addPosting(postings, nameId, (2 << position) - 1);
+    addPosting(
+      getOrInsert(index.postingsByInitialism, initialism, createPostings),
+      nameId,
+      (2 << position) - 1,
+    );
   });
+}
+
+/** Returns the same key for "4th Block" and "Block 4". */
+export function getNumberedPhraseKey(tokens: readonly string[]): string {
+  return tokens.toSorted().join(' ');
+}
+
+function addNumberedPhrases(index: PlaceIndex, tokens: readonly string[], nameId: number): void {
+  if (!tokens.some(isNumber)) return;
+  for (let position = 0; position < tokens.length - 1; position++) {
+    const pair = tokens.slice(position, position + 2);
+    if (!pair.some(isNumber)) continue;
+    addPosting(
+      getOrInsert(index.postingsByNumberedPhrase, getNumberedPhraseKey(pair), createPostings),
+      nameId,
+      0b11 << position,
+    );
+  }
 }
 
 /** Returns the importance of a word that occurs in `frequency` names: a constant plus its inverse document frequency. */
 export function calculateWordWeight(index: PlaceIndex, spelling: string, frequency: number): number {
   if (STOP_WORDS.has(spelling)) return STOP_WORD_WEIGHT;
   return BASE_WORD_WEIGHT + Math.log1p(index.names.length / (frequency + 5));
+}
+
+/** A word that many names contain is taken as typed: it is neither corrected nor split. */
+export function isCommonWord(index: PlaceIndex, spelling: string): boolean {
+  return (index.wordBySpelling.get(spelling)?.nameIds.length ?? 0) >= MIN_COMMON_WORD_FREQUENCY;
 }
 
 export function buildPlaceIndex(places: readonly PlaceRecord[]): PlaceIndex {
@@ -90,6 +119,7 @@ export function buildPlaceIndex(places: readonly PlaceRecord[]): PlaceIndex {
     wordsByPhoneticKey: new SearchableMap(),
     wordsByConsonantKey: new Map(),
     postingsByInitialism: new Map(),
+    postingsByNumberedPhrase: new Map(),
   };
   const vocabulary = new Map<string, IndexedWord>();
   const nameIdsByContext = new Map<string, number[]>();
@@ -101,6 +131,7 @@ export function buildPlaceIndex(places: readonly PlaceRecord[]): PlaceIndex {
       const words = tokens.map((token) => getOrInsert(vocabulary, token, createWord));
       words.forEach((word, position) => addPosting(word, nameId, 1 << position));
       if (tokens.length > 2 && !hasIndicScript(name)) addInitialisms(index, tokens, nameId);
+      addNumberedPhrases(index, tokens, nameId);
       getOrInsert(nameIdsByContext, PLACE_KINDS[place.kind].keywords, () => []).push(nameId);
       if (place.locality) getOrInsert(nameIdsByContext, place.locality, () => []).push(nameId);
       index.names.push({ place, words });

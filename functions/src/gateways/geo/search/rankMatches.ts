@@ -1,4 +1,5 @@
 import { calculateDistanceM, type Point } from '@/domain/geo/point';
+import { MAX_TRIP_DISTANCE_M } from '@/domain/ride/tripLimits';
 
 import { isAreaKind, PLACE_KINDS } from '../placeKinds';
 import type { PlaceRecord } from '../placeList';
@@ -9,11 +10,12 @@ const NAME_COVERAGE_WEIGHT = 0.22;
 const FIRST_WORD_BONUS = 0.03;
 const PROMINENCE_WEIGHT = 0.2;
 const CURATED_BONUS = 0.08;
-const DISTANCE_WEIGHT = 0.03;
+const DISTANCE_WEIGHT = 0.04;
+/** Riders cross the city for a well-known place, but mean the closest branch of a chain. */
+const WELL_KNOWN_DISTANCE_WEIGHT = 0.03;
 const OUT_OF_RANGE_PENALTY = 0.25;
 
 const DISTANCE_SCALE_M = 2000;
-const RIDE_RANGE_M = 100_000;
 const MAX_SCORE_DEFICIT = 0.35;
 const MAX_CANDIDATE_COUNT = 40;
 const MAX_ANCHOR_COUNT = 4;
@@ -24,6 +26,10 @@ const TOWN_ANCHOR_RADIUS_M = 10_000;
 export interface RankedPlace {
   place: PlaceRecord;
   rank: number;
+}
+
+function isWellKnown({ kind, isCurated = false }: PlaceRecord): boolean {
+  return isCurated || isAreaKind(kind);
 }
 
 function calculateNameCoverage({ name, wordMask }: NameMatch): number {
@@ -40,11 +46,15 @@ function isWholeNameMatched({ name, wordMask }: NameMatch): boolean {
   return wordMask !== 0 && wordMask === (1 << name.words.length) - 1;
 }
 
+function isFirstWordMatched({ name, wordMask }: NameMatch): boolean {
+  return Boolean(wordMask & (name.words[0]?.spelling === 'the' ? 0b10 : 0b1));
+}
+
 function calculateRelevance(match: NameMatch): number {
   const { kind, isCurated } = match.name.place;
   const bonus =
     NAME_COVERAGE_WEIGHT * calculateNameCoverage(match) +
-    FIRST_WORD_BONUS * (match.wordMask & 1) +
+    (isFirstWordMatched(match) ? FIRST_WORD_BONUS : 0) +
     PROMINENCE_WEIGHT * PLACE_KINDS[kind].prominence +
     (isCurated ? CURATED_BONUS : 0);
   return match.score * (1 + bonus);
@@ -53,9 +63,10 @@ function calculateRelevance(match: NameMatch): number {
 function calculateDistancePenalty(match: NameMatch, biasPoint: Point | undefined): number {
   if (!biasPoint) return 0;
   const distanceM = calculateDistanceM(match.name.place, biasPoint);
-  const penalty = DISTANCE_WEIGHT * Math.log1p(Math.min(distanceM, RIDE_RANGE_M) / DISTANCE_SCALE_M);
+  const weight = isWellKnown(match.name.place) ? WELL_KNOWN_DISTANCE_WEIGHT : DISTANCE_WEIGHT;
+  const penalty = weight * Math.log1p(Math.min(distanceM, MAX_TRIP_DISTANCE_M) / DISTANCE_SCALE_M);
   const isNamedInFull = match.score > 0.999 && isWholeNameMatched(match);
-  return distanceM > RIDE_RANGE_M && !isNamedInFull ? penalty + OUT_OF_RANGE_PENALTY : penalty;
+  return distanceM > MAX_TRIP_DISTANCE_M && !isNamedInFull ? penalty + OUT_OF_RANGE_PENALTY : penalty;
 }
 
 /** Returns the `count` best of `matches` in order, without sorting the rest. */
@@ -90,7 +101,7 @@ function addAnchorScores({ matches, tokenWeights }: QueryMatches, biasPoint: Poi
   const candidates = matches.filter(
     (match) =>
       isWholeNameMatched(match) &&
-      (match.name.place.isCurated || isAreaKind(match.name.place.kind)) &&
+      isWellKnown(match.name.place) &&
       match.score >= MIN_ANCHOR_SIMILARITY * sumTokenWeights(tokenWeights, match.tokenMask),
   );
   const anchors = selectBestMatches(candidates, MAX_ANCHOR_COUNT, biasPoint).map(({ match }) => ({

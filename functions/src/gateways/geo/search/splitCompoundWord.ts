@@ -1,5 +1,5 @@
 import { getPhoneticKey } from './phoneticKeys';
-import type { PlaceIndex } from './placeIndex';
+import { isCommonWord, type PlaceIndex } from './placeIndex';
 import { isNumber } from './tokenize';
 
 const MIN_COMPOUND_LENGTH = 5;
@@ -25,10 +25,11 @@ function calculatePartCost(index: PlaceIndex, part: string): number {
 
 /**
  * Returns the most probable division of `token` into two or more indexed words, or `[token]` if it has
- * none. The last part may be unknown, since it may be incomplete or mistyped.
+ * none. Unless `token` is indexed itself, its last part may be unknown: incomplete or mistyped.
  */
 export function splitCompoundWord(index: PlaceIndex, token: string): string[] {
-  if (token.length < MIN_COMPOUND_LENGTH || isNumber(token)) return [token];
+  if (token.length < MIN_COMPOUND_LENGTH || isNumber(token) || isCommonWord(index, token)) return [token];
+  const isIndexed = index.wordBySpelling.has(token);
   const bestByLength = new Map<number, Segmentation>([[0, { parts: [], cost: 0 }]]);
   for (let start = 0; start < token.length; start++) {
     const head = bestByLength.get(start);
@@ -37,7 +38,7 @@ export function splitCompoundWord(index: PlaceIndex, token: string): string[] {
     for (let end = Math.min(start + MIN_PART_LENGTH, maxEnd); end <= maxEnd; end++) {
       const part = token.slice(start, end);
       const unknownCost =
-        end === token.length ? UNKNOWN_PART_COST + UNKNOWN_LETTER_COST * part.length : Infinity;
+        end === token.length && !isIndexed ? UNKNOWN_PART_COST + UNKNOWN_LETTER_COST * part.length : Infinity;
       const cost = head.cost + Math.min(calculatePartCost(index, part), unknownCost);
       if (cost < (bestByLength.get(end)?.cost ?? Infinity))
         bestByLength.set(end, { parts: [...head.parts, part], cost });
