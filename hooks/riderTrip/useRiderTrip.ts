@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import type { Ride } from '@/domain/ride/ride';
-import { useDriverPhoto } from '@/hooks/account/useDriverPhoto';
 import { useRiderCancellation, type RiderCancellation } from '@/hooks/riderTrip/useRiderCancellation';
 import { useServices } from '@/hooks/useServices';
 import { bookingApi } from '@/store/api/bookingApi';
@@ -20,7 +19,7 @@ export function useRiderTrip(ride: Ride): RiderTrip {
 
   return {
     otp: currentData?.value?.otp,
-    photoUri: useDriverPhoto(ride.driver?.photoId ?? null),
+    photoUri: null,
     cancellation: useRiderCancellation(ride),
   };
 }
