@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import type { Ride } from '@/domain/ride/ride';
 import { CollectionCard } from '@/features/driver/CollectionCard';
+import { FareBreakdown } from '@/features/money/FareBreakdown';
 import { useCollection } from '@/hooks/driver/useCollection';
 import { useDismissTrip } from '@/hooks/driver/useDismissTrip';
 
@@ -30,10 +31,10 @@ export function CollectScreen({ ride }: { ride: Ride }): ReactElement {
   const footer =
     state === 'awaiting_cash' ? (
       <>
-        <Button size="large" label={t('driverTrip.collect.cashCollected')} onPress={confirmCash} />
+        <Button size="large" label={t('earnings.unconfirmed.collected.action')} onPress={confirmCash} />
         <Button
           variant="text"
-          label={t('driverTrip.collect.notPaid')}
+          label={t('earnings.unconfirmed.notPaid.action')}
           onPress={() => setIsDisputeOpen(true)}
         />
       </>
@@ -56,13 +57,14 @@ export function CollectScreen({ ride }: { ride: Ride }): ReactElement {
         isProvisional={isProvisional}
       />
       {isQueued && <Banner icon="cloud-upload" message={t('driverTrip.collect.queued')} />}
+      <FareBreakdown ride={billedRide} />
       <Dialog
         isVisible={isDisputeOpen && state === 'awaiting_cash'}
         tone="danger"
-        title={t('driverTrip.collect.disputeTitle', { name: ride.riderFirstName })}
-        message={t('driverTrip.collect.disputeMessage', { amountDue })}
+        title={t('earnings.unconfirmed.notPaid.title', { amount: amountDue })}
+        message={t('earnings.unconfirmed.notPaid.message')}
         confirmAction={{
-          label: t('driverTrip.collect.disputeConfirm'),
+          label: t('earnings.unconfirmed.notPaid.confirm'),
           isLoading: isDisputing,
           onPress: disputeCash,
         }}

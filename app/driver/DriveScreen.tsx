@@ -1,3 +1,4 @@
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,20 +10,29 @@ import { MapScreen } from '@/components/ui/MapScreen';
 import { AvailabilityHeader } from '@/features/driver/AvailabilityHeader';
 import { BatteryAdviceDialog } from '@/features/driver/BatteryAdviceDialog';
 import { LocationFaultBanner } from '@/features/driver/LocationFaultBanner';
+import { TodaySummary } from '@/features/driver/TodaySummary';
+import { VehicleSummary } from '@/features/driver/VehicleSummary';
+import { UnconfirmedCashCard } from '@/features/money/UnconfirmedCashCard';
 import { useRiderLocation } from '@/hooks/booking/useRiderLocation';
 import { useDeviceAdvice } from '@/hooks/driver/useDeviceAdvice';
 import { useAvailability, useDriverProfile, useHasQueuedRideCommand } from '@/hooks/driver/useDriverState';
 import { useLocationFault } from '@/hooks/driver/useLocationFault';
 import { useOnlineToggle } from '@/hooks/driver/useOnlineToggle';
+import { useTodayEarnings } from '@/hooks/driver/useTodayEarnings';
+import { useUnconfirmedCash } from '@/hooks/money/useUnconfirmedCash';
+import type { TabParamList } from '@/types/routes';
 
 export function DriveScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation<NavigationProp<TabParamList>>();
   const profile = useDriverProfile();
   const availability = useAvailability();
   const { isOnline, isPending, setOnline } = useOnlineToggle();
   const { areOffersSilent, openSettings, batteryAdvice } = useDeviceAdvice();
   const locationFault = useLocationFault();
   const hasQueuedRideCommand = useHasQueuedRideCommand();
+  const today = useTodayEarnings();
+  const unconfirmedCash = useUnconfirmedCash();
   const { point } = useRiderLocation();
   if (!profile || !availability) return <LoadingScreen />;
 
@@ -62,6 +72,12 @@ export function DriveScreen(): ReactElement {
           message={t('driver.silentOffers')}
           action={{ label: t('driver.openSettings'), onPress: openSettings }}
         />
+      )}
+      <UnconfirmedCashCard {...unconfirmedCash} />
+      {availability === 'pending' ? (
+        <VehicleSummary vehicle={profile} />
+      ) : (
+        <TodaySummary today={today} onPress={() => navigation.navigate('Earnings')} />
       )}
       <BatteryAdviceDialog {...batteryAdvice} />
     </MapScreen>

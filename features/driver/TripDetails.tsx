@@ -42,7 +42,7 @@ export function TripDetails({ ride, leg, contactActions }: TripDetailsProps): Re
           <Text variant="small" tone="muted">
             {t('driverTrip.fareSummary', {
               estFare,
-              paymentMethod: t(`driverTrip.paymentMethods.${paymentMethod}`),
+              paymentMethod: t(`payment.methods.${paymentMethod}`),
             })}
           </Text>
         </View>

@@ -52,7 +52,7 @@ export function OfferCard({
             {formatRupees(estFare)}
           </Text>
           <View>
-            <StatusBadge label={t(`driverTrip.paymentMethods.${offer.paymentMethod}`)} />
+            <StatusBadge label={t(`payment.methods.${offer.paymentMethod}`)} />
           </View>
         </View>
       </View>

@@ -44,7 +44,7 @@ export function useCollection(ride: Ride): Collection {
   const isPaidInCash = status === 'settled' ? ride.paymentMethod === 'cash' : isCashCollected;
 
   return {
-    billedRide: isAwaitingFare ? null : { ...ride, ...provisionalBill },
+    billedRide: isAwaitingFare ? null : { ...ride, ...provisionalBill, status: 'completed' },
     state: isPaidInCash ? 'cash_collected' : status,
     isProvisional,
     isQueued: hasQueuedCommand && (isProvisional || !isConnected),

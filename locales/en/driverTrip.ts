@@ -6,7 +6,6 @@ export const driverTrip = {
   navigateError: 'Could not open a maps app on this phone.',
   pickupNote: 'Note from {{name}}',
   fareSummary: 'About {{estFare, rupees}} · {{paymentMethod}}',
-  paymentMethods: { cash: 'Cash', upi: 'UPI', wallet: 'Wallet' },
   otherPhone: 'Your location for this ride comes from your other phone.',
   arrived: 'Arrived',
   farArrival: {
@@ -53,11 +52,5 @@ export const driverTrip = {
     },
     provisionalFare: 'Provisional fare',
     queued: 'Saved on this phone. It is sent as soon as you have signal.',
-    tripLength: '{{actualDistanceM, distance}} · {{actualDurationS, duration}}',
-    cashCollected: 'Cash collected',
-    notPaid: 'Not paid',
-    disputeTitle: 'Did {{name}} not pay?',
-    disputeMessage: 'Tipahi will look into the {{amountDue, rupees}} that is due.',
-    disputeConfirm: 'Mark as not paid',
   },
 } as const;

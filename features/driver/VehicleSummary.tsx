@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { NumberPlate } from '@/components/ui/NumberPlate';
+import { Text } from '@/components/ui/Text';
+import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
+import type { Vehicle } from '@/domain/account/vehicle';
+import { styles } from '@/features/driver/driver.styles';
+
+export function VehicleSummary({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  return (
+    <Card style={styles.row}>
+      <VehicleArtwork vehicleType={vehicle.vehicleType} width={84} />
+      <View style={styles.vehicleDetails}>
+        <Text variant="bodyStrong">{vehicle.makeModel}</Text>
+        <NumberPlate regNumber={vehicle.regNumber} size="small" />
+      </View>
+    </Card>
+  );
+}
