@@ -10,7 +10,7 @@ import { suggestTopUpAmount } from '@/domain/money/wallet';
 import { resolvePaymentChoice, type PaymentChoice } from '@/domain/ride/booking';
 import { useBookingBlocker } from '@/hooks/booking/useBookingBlocker';
 import type { DraftStops } from '@/hooks/booking/useDraftStops';
-import { useFareEstimate, type FareEstimateState } from '@/hooks/booking/useFareEstimate';
+import { useFareEstimate } from '@/hooks/booking/useFareEstimate';
 import { useIsPaymentAvailable } from '@/hooks/money/useIsPaymentAvailable';
 import { useWalletBalance } from '@/hooks/money/useWalletBalance';
 import { usePointDescription } from '@/hooks/places/usePointDescription';
@@ -25,7 +25,7 @@ import {
   vehicleTypeChosen,
 } from '@/store/slices/bookingSlice';
 import { rideOpened } from '@/store/slices/rideFlowSlice';
-import type { BookingBlocker, BookingRefusal } from '@/types/booking';
+import type { BookingBlocker, BookingRefusal, FareEstimateState } from '@/types/booking';
 
 interface FareSelect {
   /** Undefined while the detected pickup is being reverse geocoded. */
