@@ -4,6 +4,7 @@ import type { BackendClient } from '@/services/backend/client';
 import type { LocationService } from '@/services/device/location';
 import type { NetworkService } from '@/services/device/network';
 import type { OfferAlertService } from '@/services/device/offerAlert';
+import type { PhotoPickerService } from '@/services/device/photoPicker';
 import type { PowerService } from '@/services/device/power';
 import type { SystemService } from '@/services/device/system';
 import type { TrackingService } from '@/services/device/tracking';
@@ -16,6 +17,7 @@ export interface AppServices {
   map: MapComponents;
   network: NetworkService;
   offerAlert: OfferAlertService;
+  photoPicker: PhotoPickerService;
   power: PowerService;
   system: SystemService;
   tracking: TrackingService;

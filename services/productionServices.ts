@@ -9,6 +9,7 @@ import { deviceLocation } from '@/services/device/location';
 import { nativeMapComponents } from '@/services/device/map';
 import { deviceNetwork } from '@/services/device/network';
 import { deviceOfferAlert } from '@/services/device/offerAlert';
+import { devicePhotoPicker } from '@/services/device/photoPicker';
 import { devicePower } from '@/services/device/power';
 import { deviceSystem } from '@/services/device/system';
 import { deviceTracking } from '@/services/device/tracking';
@@ -24,6 +25,7 @@ export function createProductionServices(connection: FirebaseConnection): AppSer
     map: nativeMapComponents,
     network: deviceNetwork,
     offerAlert: deviceOfferAlert,
+    photoPicker: devicePhotoPicker,
     power: devicePower,
     system: deviceSystem,
     tracking: deviceTracking,

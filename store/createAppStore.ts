@@ -3,6 +3,7 @@ import { rememberReducer } from 'redux-remember';
 
 import type { AppServices } from '@/services/appServices';
 import { baseApi } from '@/store/api/baseApi';
+import { startAccountEffects } from '@/store/effects/accountEffects';
 import { startBookingEffects } from '@/store/effects/bookingEffects';
 import { startDriverEffects } from '@/store/effects/driverEffects';
 import { startOutboxEffects } from '@/store/effects/outboxEffects';
@@ -20,6 +21,7 @@ export function createAppStore(services: AppServices): AppStore {
     extra: services,
   });
   startSessionEffects(startListening);
+  startAccountEffects(startListening);
   startBookingEffects(startListening);
   startDriverEffects(startListening);
   startOutboxEffects(startListening);

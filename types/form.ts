@@ -11,3 +11,14 @@ export interface SubmitModel {
 export interface FormModel<Values extends FieldValues> extends SubmitModel {
   form: UseFormReturn<Values>;
 }
+
+export interface DiscardModel {
+  isVisible: boolean;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+/** A form that edits stored values, and asks before it drops changes. */
+export interface EditorModel<Values extends FieldValues> extends FormModel<Values> {
+  discard: DiscardModel;
+}

@@ -19,13 +19,18 @@ export type TabParamList = {
 /** Routes in alphabetical order. */
 export type RootStackParamList = {
   AddMoney: { suggestedAmount?: number } | undefined;
+  DeleteData: undefined;
+  DriverRides: undefined;
   DriverWallet: undefined;
+  EditProfile: undefined;
+  EditVehicle: undefined;
   FareSelect: undefined;
   LocationDisclosure: undefined;
   Main: NavigatorScreenParams<TabParamList> | undefined;
   PlacePin: { target: PlaceTarget; center: Point | null };
   PlaceSearch: { target: PlaceTarget };
   Receipt: { rideId: string };
+  RideDetail: { rideId: string };
   SavedPlaces: undefined;
 };
 

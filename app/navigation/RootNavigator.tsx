@@ -1,7 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { DeleteDataScreen } from '@/app/account/DeleteDataScreen';
+import { EditProfileScreen } from '@/app/account/EditProfileScreen';
+import { EditVehicleScreen } from '@/app/account/EditVehicleScreen';
 import { LocationDisclosureScreen } from '@/app/driver/LocationDisclosureScreen';
+import { RideDetailScreen } from '@/app/history/RideDetailScreen';
+import { RidesScreen } from '@/app/history/RidesScreen';
 import { AddMoneyScreen } from '@/app/money/AddMoneyScreen';
 import { ReceiptScreen } from '@/app/money/ReceiptScreen';
 import { WalletScreen } from '@/app/money/WalletScreen';
@@ -27,12 +32,17 @@ export function RootNavigator(): ReactElement {
           {/* These routes close when the active screen changes. */}
           <Stack.Group navigationKey={activeScreen}>
             <Stack.Screen name="AddMoney" component={AddMoneyScreen} />
+            <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
+            <Stack.Screen name="DriverRides" component={RidesScreen} />
             <Stack.Screen name="DriverWallet" component={WalletScreen} />
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
             <Stack.Screen name="LocationDisclosure" component={LocationDisclosureScreen} />
             <Stack.Screen name="FareSelect" component={FareSelectScreen} />
             <Stack.Screen name="PlacePin" component={PlacePinScreen} />
             <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
             <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+            <Stack.Screen name="RideDetail" component={RideDetailScreen} />
           </Stack.Group>
           {/* These routes stay open until the user leaves them. */}
           <Stack.Group>

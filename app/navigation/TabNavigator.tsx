@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountScreen } from '@/app/account/AccountScreen';
 import { DriveScreen } from '@/app/driver/DriveScreen';
+import { RidesScreen } from '@/app/history/RidesScreen';
 import { EarningsScreen } from '@/app/money/EarningsScreen';
 import { WalletScreen } from '@/app/money/WalletScreen';
 import { HomeScreen } from '@/app/rider/HomeScreen';
@@ -42,11 +44,23 @@ export function TabNavigator(): ReactElement {
       />
       {!isDriver && (
         <Tab.Screen
+          name="Rides"
+          component={RidesScreen}
+          options={{ title: t('history.tab'), tabBarIcon: createTabIcon('receipt-outline') }}
+        />
+      )}
+      {!isDriver && (
+        <Tab.Screen
           name="Wallet"
           component={WalletScreen}
           options={{ title: t('wallet.title'), tabBarIcon: createTabIcon('wallet-outline') }}
         />
       )}
+      <Tab.Screen
+        name="Account"
+        component={AccountScreen}
+        options={{ title: t('account.title'), tabBarIcon: createTabIcon('person-outline') }}
+      />
     </Tab.Navigator>
   );
 }

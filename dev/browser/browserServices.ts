@@ -8,6 +8,7 @@ import { createBackendClient, type BackendClient } from '@/services/backend/clie
 import { createFirebaseConnection } from '@/services/backend/connection';
 import type { LocationService } from '@/services/device/location';
 import { deviceNetwork } from '@/services/device/network';
+import { devicePhotoPicker } from '@/services/device/photoPicker';
 
 import { browserSystem } from './browserSystem';
 import { browserPower, createBrowserOfferAlert } from './driverServices';
@@ -26,6 +27,7 @@ export function createBrowserServices(backend: BackendClient, location: Location
     map: leafletMapComponents,
     network: deviceNetwork,
     offerAlert: createBrowserOfferAlert(),
+    photoPicker: devicePhotoPicker,
     power: browserPower,
     system: browserSystem,
     tracking: createForegroundTracking(location),

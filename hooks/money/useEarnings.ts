@@ -10,7 +10,7 @@ import {
   type WeeklyEarnings,
 } from '@/domain/money/earnings';
 import type { DailyEarnings, LedgerEntry } from '@/domain/money/ledger';
-import { useStatement, type Statement } from '@/hooks/money/useStatement';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useAppSelector } from '@/hooks/useStore';
 import { queryLedgerEntries } from '@/services/backend/queries/moneyQueries';
@@ -24,7 +24,7 @@ interface EarningsModel {
   /** 0 is this week and -1 the previous one. */
   weekOffset: number;
   selectWeekOffset: (weekOffset: number) => void;
-  statement: Statement<LedgerEntry>;
+  statement: PagedQuery<LedgerEntry>;
 }
 
 export function useEarnings(): EarningsModel {
@@ -33,7 +33,7 @@ export function useEarnings(): EarningsModel {
   const [weekOffset, selectWeekOffset] = useState(0);
   const storedBalance = moneyApi.useWatchDriverBalanceQuery(uid ?? skipToken).data?.value;
   const { data: firstPage } = moneyApi.useWatchLedgerEntriesQuery(uid ?? skipToken);
-  const statement = useStatement(queryLedgerEntries(uid ?? ''), firstPage);
+  const statement = usePagedQuery(queryLedgerEntries(uid ?? ''), firstPage);
 
   const balance = storedBalance === null ? createDriverBalance(uid ?? '') : storedBalance;
   const summary = balance

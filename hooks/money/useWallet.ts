@@ -3,8 +3,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 
 import type { WalletTxn } from '@/domain/money/types';
 import { useIsPaymentAvailable } from '@/hooks/money/useIsPaymentAvailable';
-import { useStatement, type Statement } from '@/hooks/money/useStatement';
 import { useWalletBalance } from '@/hooks/money/useWalletBalance';
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useAppSelector } from '@/hooks/useStore';
 import { queryWalletTxns } from '@/services/backend/queries/moneyQueries';
 import { moneyApi } from '@/store/api/moneyApi';
@@ -13,7 +13,7 @@ import { selectUid } from '@/store/slices/sessionSlice';
 interface WalletModel {
   balance: number | undefined;
   isPaymentAvailable: boolean;
-  statement: Statement<WalletTxn>;
+  statement: PagedQuery<WalletTxn>;
   openAddMoney: () => void;
   openReceipt: (rideId: string) => void;
 }
@@ -26,7 +26,7 @@ export function useWallet(): WalletModel {
   return {
     balance: useWalletBalance(),
     isPaymentAvailable: useIsPaymentAvailable(),
-    statement: useStatement(queryWalletTxns(uid ?? ''), firstPage),
+    statement: usePagedQuery(queryWalletTxns(uid ?? ''), firstPage),
     openAddMoney: () => navigation.navigate('AddMoney'),
     openReceipt: (rideId) => navigation.navigate('Receipt', { rideId }),
   };

@@ -11,6 +11,12 @@ export const common = {
   loadErrorTitle: 'Could not load this',
   loadErrorMessage: 'Check your internet and try again.',
   loadMoreError: 'Could not update this list.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   badgeLabel: '{{label}}, {{badgeCount}} unread',
   holdHint: 'Press and hold',
   keepHolding: 'Keep holding until the bar fills',

@@ -27,7 +27,9 @@ export const deletion = {
   keepAccount: 'Keep my account',
   pendingTitle: 'Deletion pending',
   pendingDate: 'Your data will be deleted on {{date}}.',
-  pendingMessage: 'Until then you cannot start a new ride, and you can still change your mind.',
+  pendingMessage:
+    'Your data will be deleted on {{date}}. Until then you cannot start a new ride, and you can still change your mind.',
+  review: 'Review or withdraw',
   withdrawn: 'Your account will not be deleted.',
   page: {
     intro:

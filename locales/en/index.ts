@@ -1,3 +1,4 @@
+export { account } from '@/locales/en/account';
 export { accountValidation } from '@/locales/en/accountValidation';
 export { booking } from '@/locales/en/booking';
 export { codeSms } from '@/locales/en/codeSms';
@@ -8,6 +9,7 @@ export { driver } from '@/locales/en/driver';
 export { driverTrip } from '@/locales/en/driverTrip';
 export { earnings } from '@/locales/en/earnings';
 export { errors } from '@/locales/en/errors';
+export { history } from '@/locales/en/history';
 export { notificationMessages } from '@/locales/en/notificationMessages';
 export { offer } from '@/locales/en/offer';
 export { payment } from '@/locales/en/payment';

@@ -1,4 +1,3 @@
-import { createPage, type Page, type PageCursor, type QuerySpec } from '@/domain/data/query';
 import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
 import type { Wallet, WalletTxn } from '@/domain/money/types';
 import type { Ride } from '@/domain/ride/ride';
@@ -7,10 +6,8 @@ import {
   queryUnconfirmedCash,
   queryWalletTxns,
 } from '@/services/backend/queries/moneyQueries';
-import { baseApi, createCommandTags } from '@/store/api/baseApi';
+import { baseApi } from '@/store/api/baseApi';
 import { defineListener } from '@/store/api/defineListener';
-
-export type StatementName = 'walletTxns' | 'driverLedger';
 
 export const moneyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -53,20 +50,5 @@ export const moneyApi = baseApi.injectEndpoints({
         backend.watchQuery(queryUnconfirmedCash(uid), observer),
       ),
     ),
-    /** The pages that follow a statement's live first page, from `startAfter` of the argument. */
-    getOlderStatementPages: build.infiniteQuery<
-      Page<WalletTxn | LedgerEntry>,
-      QuerySpec<StatementName>,
-      PageCursor | null
-    >({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: ({ nextCursor }) => nextCursor },
-      query:
-        ({ queryArg, pageParam }) =>
-        async (backend) => {
-          const spec = { ...queryArg, startAfter: pageParam ?? queryArg.startAfter };
-          return createPage(spec, await backend.fetchQuery(spec));
-        },
-      providesTags: createCommandTags('confirmCashPayment', 'disputeCashPayment'),
-    }),
   }),
 });

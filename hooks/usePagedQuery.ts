@@ -1,14 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 
-import type { DocumentOf } from '@/domain/data/collections';
+import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import { createPage, type QuerySpec } from '@/domain/data/query';
 import { useIsConnected } from '@/hooks/useSession';
 import type { ListenerState } from '@/store/api/defineListener';
-import { moneyApi, type StatementName } from '@/store/api/moneyApi';
+import { pagesApi } from '@/store/api/pagesApi';
 
 /** Matches the props of PagedList. */
-export interface Statement<Item> {
+export interface PagedQuery<Item> {
   items: Item[];
   keyExtractor: (item: Item) => string;
   isLoading: boolean;
@@ -24,16 +24,16 @@ function getItemKey({ id }: { id: string }): string {
 }
 
 /** Joins the live first page of `spec` to older pages, which are fetched on request. */
-export function useStatement<Name extends StatementName>(
+export function usePagedQuery<Name extends CollectionName>(
   spec: QuerySpec<Name>,
   firstPage: ListenerState<DocumentOf<Name>[]> | undefined,
-): Statement<DocumentOf<Name>> {
+): PagedQuery<DocumentOf<Name>> {
   const isConnected = useIsConnected();
   const [isExpanded, setIsExpanded] = useState(false);
   const firstItems = firstPage?.value;
   const startAfter = createPage(spec, firstItems ?? []).nextCursor;
-  const older = moneyApi.useGetOlderStatementPagesInfiniteQuery(
-    isExpanded && startAfter ? ({ ...spec, startAfter } as QuerySpec<StatementName>) : skipToken,
+  const older = pagesApi.useGetOlderPagesInfiniteQuery(
+    isExpanded && startAfter ? ({ ...spec, startAfter } as QuerySpec<CollectionName>) : skipToken,
   );
   const olderPages = older.currentData?.pages;
   const items = useMemo(

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { User } from '@/domain/account/user';
+import { MenuSection } from '@/features/account/MenuSection';
+
+interface AccountMenuProps {
+  user: User;
+  /** Undefined until the driver profile has loaded. */
+  makeModel: string | undefined;
+  onEditPhoto: () => void;
+  onSignOut: () => void;
+}
+
+export function AccountMenu({ user, makeModel, onEditPhoto, onSignOut }: AccountMenuProps): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+
+  return (
+    <>
+      {user.role === 'driver' && (
+        <>
+          <MenuSection
+            title={t('account.drivingSection')}
+            rows={[
+              {
+                icon: 'car-outline',
+                title: t('account.vehicle'),
+                subtitle: makeModel,
+                isDisabled: !makeModel,
+                onPress: () => navigate('EditVehicle'),
+              },
+              {
+                icon: 'camera-outline',
+                title: t('account.photo'),
+                subtitle: t('account.photoHint'),
+                onPress: onEditPhoto,
+              },
+            ]}
+          />
+          <MenuSection
+            title={t('account.ridingSection')}
+            rows={[
+              { icon: 'receipt-outline', title: t('history.title'), onPress: () => navigate('DriverRides') },
+              { icon: 'wallet-outline', title: t('wallet.title'), onPress: () => navigate('DriverWallet') },
+            ]}
+          />
+        </>
+      )}
+      <MenuSection
+        title={t('account.settingsSection')}
+        rows={[
+          { icon: 'person-outline', title: t('account.editProfile'), onPress: () => navigate('EditProfile') },
+          {
+            icon: 'bookmark-outline',
+            title: t('places.savedPlaces'),
+            onPress: () => navigate('SavedPlaces'),
+          },
+        ]}
+      />
+      <MenuSection
+        title={t('account.dataSection')}
+        rows={[
+          { icon: 'log-out-outline', title: t('account.signOut'), onPress: onSignOut },
+          {
+            icon: 'trash-outline',
+            tone: 'danger',
+            title: t('deletion.title'),
+            onPress: () => navigate('DeleteData'),
+          },
+        ]}
+      />
+    </>
+  );
+}

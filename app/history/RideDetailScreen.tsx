@@ -1,0 +1,54 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { SkeletonList } from '@/components/ui/SkeletonList';
+import { PastDriverCard } from '@/features/history/PastDriverCard';
+import { PastRideButtons } from '@/features/history/PastRideButtons';
+import { RideFacts } from '@/features/history/RideFacts';
+import { RideMap } from '@/features/history/RideMap';
+import { FareBreakdown } from '@/features/money/FareBreakdown';
+import { useDriverPhoto } from '@/hooks/account/useDriverPhoto';
+import { usePastRide } from '@/hooks/history/usePastRide';
+import { usePastRideActions } from '@/hooks/history/usePastRideActions';
+import type { RootStackParamList } from '@/types/routes';
+
+export function RideDetailScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootStackParamList, 'RideDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const { ride, isError, reloadRide } = usePastRide(route.params.rideId);
+  const photoUri = useDriverPhoto(ride?.driver?.photoId);
+  const actions = usePastRideActions();
+  const screenProps = { testID: 'ride-detail', title: t('history.detailsTitle'), onBack: navigation.goBack };
+  if (!ride)
+    return (
+      <Screen {...screenProps}>{isError ? <ErrorState onRetry={reloadRide} /> : <SkeletonList />}</Screen>
+    );
+
+  return (
+    <Screen
+      {...screenProps}
+      actions={
+        ride.status === 'completed' && (
+          <Button
+            variant="text"
+            size="small"
+            label={t('receipt.title')}
+            onPress={() => navigation.navigate('Receipt', route.params)}
+          />
+        )
+      }
+      footer={<PastRideButtons {...actions} ride={ride} />}
+    >
+      <RideMap ride={ride} />
+      <RideFacts ride={ride} />
+      <PastDriverCard ride={ride} photoUri={photoUri} onRate={actions.onOpenPayment} />
+      <FareBreakdown ride={ride} />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FormProvider, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DiscardDialog } from '@/components/ui/DiscardDialog';
+import { Screen } from '@/components/ui/Screen';
+import { SubmitFooter } from '@/components/ui/SubmitFooter';
+import type { EditorModel } from '@/types/form';
+
+interface EditorLayoutProps<Values extends FieldValues> extends EditorModel<Values> {
+  title: string;
+  onBack: () => void;
+  children: ReactNode;
+}
+
+export function EditorLayout<Values extends FieldValues>({
+  title,
+  onBack,
+  form,
+  discard,
+  children,
+  ...submit
+}: EditorLayoutProps<Values>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={title} onBack={onBack} footer={<SubmitFooter {...submit} label={t('common.save')} />}>
+      <FormProvider {...form}>{children}</FormProvider>
+      <DiscardDialog {...discard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Ride } from '@/domain/ride/ride';
+import { useIsConnected } from '@/hooks/useSession';
+import { useAppSelector } from '@/hooks/useStore';
+import { historyApi } from '@/store/api/historyApi';
+import { selectUid } from '@/store/slices/sessionSlice';
+import { selectSnapshot } from '@/store/slices/snapshotsSlice';
+
+interface PastRideModel {
+  ride: Ride | undefined;
+  /** Tells a failure from loading while `ride` is undefined. */
+  isError: boolean;
+  reloadRide: () => void;
+}
+
+/** Returns the live ride, or its stored copy until that arrives. */
+export function usePastRide(rideId: string): PastRideModel {
+  const isConnected = useIsConnected();
+  const { currentData, refetch } = historyApi.useWatchPastRideQuery(rideId);
+  const storedRide = useAppSelector(
+    (state) =>
+      selectSnapshot(state, 'rideHistory', selectUid(state))?.find(({ id }) => id === rideId) ??
+      selectSnapshot(state, 'ride', rideId),
+  );
+
+  return {
+    ride: currentData?.value ?? storedRide ?? undefined,
+    isError: !isConnected || Boolean(currentData?.error) || currentData?.value !== undefined,
+    reloadRide: () => void refetch(),
+  };
+}
