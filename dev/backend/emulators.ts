@@ -26,7 +26,7 @@ const ROUTINE_LINES = [
   /^\s*$|[│┌├└]/,
   /^[i✔] (?!.*downloading)/i,
   /verification passed|Emulator (UI|Hub)|reserved ports|Issues\? Report|Env variable override|Java version < 21/,
-  /emulators are not running|"node" version|function ignored because the pubsub/,
+  /emulators are not running|"node" version|function ignored because the pubsub|CLI MOTD/,
 ];
 
 // A small heap, one collector thread and the quick compiler keep the Firestore emulator near 500 MB.
@@ -89,8 +89,7 @@ export async function startEmulators({
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '90',
         METADATA_SERVER_DETECTION: 'none',
-        // Stops the CLI from fetching its update notice and message of the day.
-        CI: 'true',
+        NO_UPDATE_NOTIFIER: '1',
       },
       onLine: (line) => {
         if (READY_LINE.test(line)) resolve();

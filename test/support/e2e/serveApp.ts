@@ -41,6 +41,8 @@ export async function serveE2eApp() {
   await assertPortsAvailable(['e2eApp'], LOOPBACK_HOST);
   const fingerprint = calculateSourceFingerprint();
   if (!existsSync(FINGERPRINT_PATH) || readFileSync(FINGERPRINT_PATH, 'utf8') !== fingerprint) {
+    console.log('Exporting the e2e entry');
+    const outputLines: string[] = [];
     await runProcess({
       name: 'expo export',
       command: [
@@ -54,9 +56,9 @@ export async function serveE2eApp() {
         'dev/e2e',
       ],
       env: { CI: '1', EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
-      onLine: (line) => {
-        if (!/^\s*$|\([\d.]+ ?[kKM]?B\)$/.test(line)) console.log(`[export] ${line}`);
-      },
+      onLine: (line) => outputLines.push(line),
+    }).catch((error) => {
+      throw new Error([...outputLines, error.message].join('\n'));
     });
     writeFileSync(FINGERPRINT_PATH, fingerprint);
   }
