@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import type { Ride } from '@/domain/ride/ride';
+import { useDriverPhoto } from '@/hooks/account/useDriverPhoto';
 import { useRiderCancellation, type RiderCancellation } from '@/hooks/riderTrip/useRiderCancellation';
 import { useServices } from '@/hooks/useServices';
 import { bookingApi } from '@/store/api/bookingApi';
@@ -19,7 +20,7 @@ export function useRiderTrip(ride: Ride): RiderTrip {
 
   return {
     otp: currentData?.value?.otp,
-    photoUri: null,
+    photoUri: useDriverPhoto(ride.driver?.photoId),
     cancellation: useRiderCancellation(ride),
   };
 }
