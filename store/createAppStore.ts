@@ -34,6 +34,7 @@ export function createAppStore(services: AppServices): AppStore {
       getDefaultMiddleware({ thunk: { extraArgument: services } })
         .prepend(middleware)
         .concat(baseApi.middleware),
-    enhancers: (getDefaultEnhancers) => getDefaultEnhancers().concat(createPersistenceEnhancer()),
+    // Placed first, so that its rehydration action passes through the middleware.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers().prepend(createPersistenceEnhancer()),
   });
 }
