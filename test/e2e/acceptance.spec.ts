@@ -1,7 +1,8 @@
 import { createWrongCode } from '@/test/support/createWrongCode';
-import { expect, test } from '@/test/support/e2e';
+import { captureScreen, expect, getPointNearPickup, test } from '@/test/support/e2e';
 import { enterSignInCode, openDeleteData, openTab, requestSignInCode } from '@/test/support/e2e/accountSteps';
-import { getButton } from '@/test/support/e2e/driverSteps';
+import { acceptOffer, arriveAtPickup, enterOtp, getButton, goOnline } from '@/test/support/e2e/driverSteps';
+import { bookRide, readOtp } from '@/test/support/e2e/riderSteps';
 
 test('1. Sign-in', async ({ server, openApp }) => {
   const page = await openApp();
@@ -11,6 +12,53 @@ test('1. Sign-in', async ({ server, openApp }) => {
   await expect(page.getByText('Invalid code')).toBeVisible();
   await enterSignInCode(page, code);
   await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+});
+
+test('4. Matching and 5. Offer expiry', async ({ server, openApp }) => {
+  test.slow();
+  const driver = await server.createDriver({ vehicleType: 'bike', online: false });
+  const driverPage = await openApp(driver, { position: getPointNearPickup(1000) });
+  const riderPage = await openApp(await server.createRider());
+  await goOnline(driverPage);
+  await bookRide(riderPage, { vehicleType: 'bike' });
+
+  await expect(driverPage.getByTestId('offer-card')).toContainText(/1(\.0)? km away/);
+  await expect(driverPage.getByRole('timer')).toHaveText(/^(1[0-5]|[1-9])$/);
+  const offer = await server.getPendingOffer(driver);
+  const { requestedAt } = await server.getDocument('rides', offer.rideId);
+  expect(offer.sentAt - requestedAt).toBeLessThan(5_000);
+  expect(offer.expiresAt - offer.sentAt).toBe(15_000);
+
+  await expect(driverPage.getByTestId('offer-card')).toBeHidden();
+  await expect.poll(() => server.getDocument('offers', offer.id)).toMatchObject({ response: 'expired' });
+  await expect(riderPage.getByRole('heading', { name: 'No drivers nearby' })).toBeVisible({
+    timeout: 100_000,
+  });
+  const { status, endedAt } = await server.getDocument('rides', offer.rideId);
+  expect(status).toBe('no_driver');
+  expect(endedAt! - requestedAt).toBeGreaterThanOrEqual(90_000);
+});
+
+test('6. OTP check', async ({ server, openApp }) => {
+  const driverPage = await openApp(await server.createDriver({ online: false }));
+  const riderPage = await openApp(await server.createRider());
+  await goOnline(driverPage);
+  await bookRide(riderPage);
+  await acceptOffer(driverPage);
+  await arriveAtPickup(driverPage);
+  const otp = await readOtp(riderPage);
+
+  await enterOtp(driverPage, createWrongCode(otp));
+  await expect(driverPage.getByText('Wrong OTP')).toBeVisible();
+  await expect(getButton(driverPage, 'Start ride')).toBeDisabled();
+  expect(await server.listDocuments('rides')).toMatchObject([{ status: 'arrived', otpVerified: false }]);
+
+  await enterOtp(driverPage, otp);
+  await expect(getButton(driverPage, 'Start ride')).toBeEnabled();
+  await expect
+    .poll(() => server.listDocuments('rides'))
+    .toMatchObject([{ status: 'started', otpVerified: true }]);
+  await captureScreen(driverPage, 'driver-trip-otp-verified');
 });
 
 test('10. Ride history', async ({ server, openApp }) => {
@@ -34,6 +82,17 @@ test('10. Ride history', async ({ server, openApp }) => {
   await getButton(page, 'Close').click();
   await openTab(page, 'Rides');
   await expect(page.getByTestId('ride-card')).toContainText(/₹105.*Completed.*MG Road.*Indiranagar/);
+});
+
+test('11. Driver cannot go online', async ({ server, openApp }) => {
+  const driver = await server.createDriver({ online: false });
+  const page = await openApp(driver, { position: null });
+  await page.getByRole('switch', { name: 'Online' }).click();
+
+  await expect(page.getByText('Tipahi needs your location to find rides near you')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Online' })).not.toBeChecked();
+  expect(await server.getDocument('driverProfiles', driver.uid)).toMatchObject({ online: false });
+  await captureScreen(page, 'drive-location-denied');
 });
 
 test('12. Data deletion', async ({ server, openApp }) => {

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { movePoint, type Point } from '@/domain/geo/point';
 import { formatRupees } from '@/domain/money/rupees';
+import { createWrongCode } from '@/test/support/createWrongCode';
 import {
   captureScreen,
   expect,
@@ -16,7 +17,6 @@ import {
   acceptOffer,
   arriveAtPickup,
   collectCash,
-  createWrongOtp,
   dismissTrip,
   endRide,
   enterOtp,
@@ -83,7 +83,7 @@ test('a driver with a wrong clock and a small screen answers offers and loses ri
     await getButton(page, 'Arrived').click();
     await captureScreen(page, 'driver-trip-far-arrival');
     await getButton(page, 'Yes, I am here').click();
-    const wrongOtp = createWrongOtp((await server.getDocument('rideOtps', rideId)).otp);
+    const wrongOtp = createWrongCode((await server.getDocument('rideOtps', rideId)).otp);
     for (const remainingCount of [4, 3, 2, 1]) {
       await enterOtp(page, wrongOtp);
       await expect(page.getByText(`Tries left: ${remainingCount}`)).toBeVisible();

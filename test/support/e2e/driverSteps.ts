@@ -55,7 +55,3 @@ export async function dismissTrip(page: Page) {
   await getButton(page, 'Done').click();
   await expect(page.getByTestId('driver-home')).toBeVisible();
 }
-
-export function createWrongOtp(otp: string) {
-  return otp === '0000' ? '1111' : '0000';
-}
