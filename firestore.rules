@@ -59,6 +59,48 @@ service cloud.firestore {
       allow read: if request.auth != null;
     }
 
+    match /messages/{messageId} {
+      function getRide(message) {
+        return get(/databases/$(database)/documents/rides/$(message.rideId)).data;
+      }
+
+      function isParty(ride) {
+        return isUser(ride.riderId) || isUser(ride.driverId);
+      }
+
+      function isChatOpen(ride) {
+        return ride.status in ['accepted', 'arrived', 'started']
+          || (ride.driverId != null && request.time < ride.endedAt + duration.value(1, 'h'));
+      }
+
+      function isValidMessage(message) {
+        return message.keys().hasOnly(['rideId', 'senderId', 'text', 'quickReplyKey', 'sentAt'])
+          && message.rideId is string
+          && message.text is string && message.text.trim().size() > 0 && message.text.size() <= 500
+          && message.get('quickReplyKey', '').matches('[A-Za-z]{0,40}')
+          && message.sentAt > request.time - duration.value(1, 'm')
+          && message.sentAt < request.time + duration.value(5, 's');
+      }
+
+      allow read: if isParty(getRide(resource.data));
+      allow create: if isUser(request.resource.data.senderId)
+        && isValidMessage(request.resource.data)
+        && isParty(getRide(request.resource.data))
+        && isChatOpen(getRide(request.resource.data));
+    }
+
+    match /notifications/{notificationId} {
+      function isValidUpdate(notification, changedKeys) {
+        return changedKeys.hasOnly(['read', 'acknowledgedAt'])
+          && notification.read is bool
+          && (!('acknowledgedAt' in changedKeys) || notification.acknowledgedAt == request.time);
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow update: if isUser(resource.data.userId)
+        && isValidUpdate(request.resource.data, request.resource.data.diff(resource.data).affectedKeys());
+    }
+
     match /offers/{offerId} {
       allow read: if isUser(resource.data.driverId);
     }

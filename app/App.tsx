@@ -1,24 +1,37 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { BookingCoordinator } from '@/components/coordinators/BookingCoordinator';
 import { DriverCoordinator } from '@/components/coordinators/DriverCoordinator';
+import { NotificationCoordinator } from '@/components/coordinators/NotificationCoordinator';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { useNavigationTheme } from '@/components/ui/theme';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { OfflineBannerHost } from '@/features/connection/OfflineBannerHost';
+import { useOfflineMessage } from '@/hooks/connection/useOfflineMessage';
+import { useSplashDismissal } from '@/hooks/useSplashDismissal';
 
 export function App(): ReactElement {
+  useSplashDismissal();
+
   return (
     <NavigationContainer theme={useNavigationTheme()} documentTitle={{ enabled: false }}>
       <StatusBar style="auto" />
-      <DialogHost>
-        <RootNavigator />
-      </DialogHost>
-      <BookingCoordinator />
-      <DriverCoordinator />
-      <ToastHost />
+      <ConnectionBanner>
+        <DialogHost>
+          <RootNavigator />
+        </DialogHost>
+        <BookingCoordinator />
+        <DriverCoordinator />
+        <NotificationCoordinator />
+        <ToastHost />
+      </ConnectionBanner>
     </NavigationContainer>
   );
+}
+
+function ConnectionBanner({ children }: { children: ReactNode }): ReactElement {
+  return <OfflineBannerHost message={useOfflineMessage()}>{children}</OfflineBannerHost>;
 }

@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import { defineLocationTask } from '@/store/driver/defineLocationTask';
 
 /** Creates the store outside React, so that it works while nothing is rendered. Returns the root component. */
 export function registerApp(services: AppServices): () => ReactElement {
+  void SplashScreen.preventAutoHideAsync();
   const store = createAppStore(services);
   defineLocationTask(store, services.tracking);
 

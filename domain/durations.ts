@@ -11,6 +11,7 @@ export const DEFAULT_DURATIONS = {
   freeCancelPeriodMs: 3 * millisecondsInMinute,
   pickupTimeoutMs: 45 * millisecondsInMinute,
   tripTimeoutMs: 6 * millisecondsInHour,
+  acknowledgementTimeoutMs: 10_000,
   paymentOrderTimeoutMs: 15 * millisecondsInMinute,
   cashConfirmationTimeoutMs: 24 * millisecondsInHour,
 };

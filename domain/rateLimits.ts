@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 export interface RateLimit {
   maxCount: number;
@@ -10,6 +10,7 @@ export interface RateLimit {
 
 /** Every limit is above real use. None is keyed by IP address, since many subscribers share one. */
 export const RATE_LIMITS = {
+  callsPerRideParty: { maxCount: 10, windowMs: 10 * millisecondsInMinute },
   codeFailuresPerPhone: { maxCount: 20, windowMs: millisecondsInHour },
   codesInTotal: { maxCount: 6_400, windowMs: millisecondsInHour, shardCount: 128 },
   codesPerPhoneDaily: { maxCount: 25, windowMs: millisecondsInDay },

@@ -1,13 +1,7 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
-import type { Unsubscribe } from '@/services/subscription';
-
-function subscribeToAppState(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { isAppInForeground, subscribeToAppState } from '@/services/device/appState';
 
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  return useSyncExternalStore(subscribeToAppState, isAppInForeground);
 }

@@ -6,6 +6,7 @@ import type { NetworkService } from '@/services/device/network';
 import type { OfferAlertService } from '@/services/device/offerAlert';
 import type { PhotoPickerService } from '@/services/device/photoPicker';
 import type { PowerService } from '@/services/device/power';
+import type { PushService } from '@/services/device/push';
 import type { SystemService } from '@/services/device/system';
 import type { TrackingService } from '@/services/device/tracking';
 import type { MapComponents } from '@/types/map';
@@ -19,6 +20,7 @@ export interface AppServices {
   offerAlert: OfferAlertService;
   photoPicker: PhotoPickerService;
   power: PowerService;
+  push: PushService;
   system: SystemService;
   tracking: TrackingService;
 }

@@ -11,6 +11,7 @@ import { deviceNetwork } from '@/services/device/network';
 import { deviceOfferAlert } from '@/services/device/offerAlert';
 import { devicePhotoPicker } from '@/services/device/photoPicker';
 import { devicePower } from '@/services/device/power';
+import { createDevicePush } from '@/services/device/push';
 import { deviceSystem } from '@/services/device/system';
 import { deviceTracking } from '@/services/device/tracking';
 
@@ -27,6 +28,7 @@ export function createProductionServices(connection: FirebaseConnection): AppSer
     offerAlert: deviceOfferAlert,
     photoPicker: devicePhotoPicker,
     power: devicePower,
+    push: createDevicePush(),
     system: deviceSystem,
     tracking: deviceTracking,
   };

@@ -5,7 +5,10 @@ import type { AppServices } from '@/services/appServices';
 import { baseApi } from '@/store/api/baseApi';
 import { startAccountEffects } from '@/store/effects/accountEffects';
 import { startBookingEffects } from '@/store/effects/bookingEffects';
+import { startChatEffects } from '@/store/effects/chatEffects';
+import { startConnectionEffects } from '@/store/effects/connectionEffects';
 import { startDriverEffects } from '@/store/effects/driverEffects';
+import { startNotificationEffects } from '@/store/effects/notificationEffects';
 import { startOutboxEffects } from '@/store/effects/outboxEffects';
 import { startPaymentEffects } from '@/store/effects/paymentEffects';
 import { startSessionEffects } from '@/store/effects/sessionEffects';
@@ -20,10 +23,13 @@ export function createAppStore(services: AppServices): AppStore {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch, AppServices>({
     extra: services,
   });
+  startConnectionEffects(startListening);
   startSessionEffects(startListening);
   startAccountEffects(startListening);
   startBookingEffects(startListening);
+  startChatEffects(startListening);
   startDriverEffects(startListening);
+  startNotificationEffects(startListening);
   startOutboxEffects(startListening);
   startPaymentEffects(startListening);
   startTrackingEffects(startListening);

@@ -2,6 +2,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { baseApi } from '@/store/api/baseApi';
 import { bookingSlice } from '@/store/slices/bookingSlice';
+import { chatSlice } from '@/store/slices/chatSlice';
 import { deviceSlice } from '@/store/slices/deviceSlice';
 import { driverPromptsSlice } from '@/store/slices/driverPromptsSlice';
 import { driverTripSlice } from '@/store/slices/driverTripSlice';
@@ -17,6 +18,7 @@ import { trackingSlice } from '@/store/slices/trackingSlice';
 const combinedReducer = combineSlices({
   api: baseApi.reducer,
   booking: bookingSlice.reducer,
+  chat: chatSlice.reducer,
   device: deviceSlice.reducer,
   driverPrompts: driverPromptsSlice.reducer,
   driverTrip: driverTripSlice.reducer,

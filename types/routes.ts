@@ -19,6 +19,7 @@ export type TabParamList = {
 /** Routes in alphabetical order. */
 export type RootStackParamList = {
   AddMoney: { suggestedAmount?: number } | undefined;
+  Chat: { rideId: string };
   DeleteData: undefined;
   DriverRides: undefined;
   DriverWallet: undefined;
@@ -27,6 +28,7 @@ export type RootStackParamList = {
   FareSelect: undefined;
   LocationDisclosure: undefined;
   Main: NavigatorScreenParams<TabParamList> | undefined;
+  Notifications: undefined;
   PlacePin: { target: PlaceTarget; center: Point | null };
   PlaceSearch: { target: PlaceTarget };
   Receipt: { rideId: string };

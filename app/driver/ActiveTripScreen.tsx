@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactButtons } from '@/app/chat/contactViews';
 import { LiveDriverMap, LiveLegHeader } from '@/app/driver/liveViews';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -66,7 +67,7 @@ export function ActiveTripScreen({ ride, step }: { ride: Ride; step: DriverStep 
           }}
         />
       )}
-      <TripDetails ride={ride} leg={leg} />
+      <TripDetails ride={ride} leg={leg} contactActions={<ContactButtons rideId={ride.id} />} />
       {canTransition(ride.status, 'cancelled') && otpEntry.status !== 'locked' && (
         <Button
           variant="dangerText"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LiveDriverMap } from '@/app/driver/liveViews';
 import { LoadingScreen } from '@/app/LoadingScreen';
+import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { MapScreen } from '@/components/ui/MapScreen';
@@ -40,6 +41,7 @@ export function DriveScreen(): ReactElement {
     <MapScreen
       testID="driver-home"
       map={<LiveDriverMap vehicleType={profile.vehicleType} fallbackPoint={point} />}
+      topRight={<NotificationBell />}
       header={
         <AvailabilityHeader
           availability={availability}

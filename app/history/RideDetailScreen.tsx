@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConversationLink } from '@/app/chat/contactViews';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
@@ -48,6 +49,7 @@ export function RideDetailScreen({
       <RideMap ride={ride} />
       <RideFacts ride={ride} />
       <PastDriverCard ride={ride} photoUri={photoUri} onRate={actions.onOpenPayment} />
+      <ConversationLink rideId={ride.id} />
       <FareBreakdown ride={ride} />
     </Screen>
   );

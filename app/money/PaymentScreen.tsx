@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConversationLink } from '@/app/chat/contactViews';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { AmountCard } from '@/features/money/AmountCard';
@@ -44,6 +45,7 @@ export function PaymentScreen(): ReactElement | null {
       {payment.action === 'finish' && <RatingCard {...payment} onChange={payment.selectRating} />}
       {!isPaid && <PaymentMethodList {...payment} onChange={payment.selectMethod} />}
       <FareBreakdown ride={ride} />
+      <ConversationLink rideId={ride.id} />
     </Screen>
   );
 }

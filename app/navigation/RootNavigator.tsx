@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { DeleteDataScreen } from '@/app/account/DeleteDataScreen';
 import { EditProfileScreen } from '@/app/account/EditProfileScreen';
 import { EditVehicleScreen } from '@/app/account/EditVehicleScreen';
+import { ChatScreen } from '@/app/chat/ChatScreen';
 import { LocationDisclosureScreen } from '@/app/driver/LocationDisclosureScreen';
 import { RideDetailScreen } from '@/app/history/RideDetailScreen';
 import { RidesScreen } from '@/app/history/RidesScreen';
@@ -11,6 +12,7 @@ import { AddMoneyScreen } from '@/app/money/AddMoneyScreen';
 import { ReceiptScreen } from '@/app/money/ReceiptScreen';
 import { WalletScreen } from '@/app/money/WalletScreen';
 import { MainScreen } from '@/app/navigation/MainScreen';
+import { NotificationsScreen } from '@/app/notifications/NotificationsScreen';
 import { FareSelectScreen } from '@/app/rider/FareSelectScreen';
 import { PlacePinScreen } from '@/app/rider/PlacePinScreen';
 import { PlaceSearchScreen } from '@/app/rider/PlaceSearchScreen';
@@ -32,6 +34,7 @@ export function RootNavigator(): ReactElement {
           {/* These routes close when the active screen changes. */}
           <Stack.Group navigationKey={activeScreen}>
             <Stack.Screen name="AddMoney" component={AddMoneyScreen} />
+            <Stack.Screen name="Chat" component={ChatScreen} />
             <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
             <Stack.Screen name="DriverRides" component={RidesScreen} />
             <Stack.Screen name="DriverWallet" component={WalletScreen} />
@@ -39,6 +42,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
             <Stack.Screen name="LocationDisclosure" component={LocationDisclosureScreen} />
             <Stack.Screen name="FareSelect" component={FareSelectScreen} />
+            <Stack.Screen name="Notifications" component={NotificationsScreen} />
             <Stack.Screen name="PlacePin" component={PlacePinScreen} />
             <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} />
             <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />

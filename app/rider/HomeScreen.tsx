@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { MapScreen } from '@/components/ui/MapScreen';
 import { DestinationButton } from '@/features/booking/DestinationButton';
 import { HomeMap } from '@/features/booking/HomeMap';
@@ -32,6 +33,7 @@ export function HomeScreen(): ReactElement {
           onPress={() => home.openSearch('pickup')}
         />
       }
+      topRight={<NotificationBell />}
       header={
         <>
           {pickup && !blocker && <NearbySummary drivers={nearbyDrivers} />}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactBar } from '@/app/chat/contactViews';
 import { LiveTripMap, LiveTripStatus } from '@/app/rider/liveTripViews';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
@@ -32,6 +33,7 @@ function RiderTrip({ ride }: { ride: Ride }): ReactElement {
     >
       {isWaiting && <OtpPanel otp={otp} isLocked={isOtpLocked(ride)} />}
       {ride.driver && <DriverCard driver={ride.driver} vehicleType={ride.vehicleType} photoUri={photoUri} />}
+      <ContactBar rideId={ride.id} />
       <Divider />
       <BookingSummary
         ride={ride}

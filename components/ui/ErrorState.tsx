@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
+import type { IllustrationName } from './Illustration';
 
 interface ErrorStateProps {
   onRetry: () => void;
+  illustration?: IllustrationName;
   title?: string;
   message?: string;
   isRetrying?: boolean;
@@ -13,6 +15,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   onRetry,
+  illustration = 'error',
   title,
   message,
   isRetrying,
@@ -22,7 +25,7 @@ export function ErrorState({
 
   return (
     <EmptyState
-      illustration="error"
+      illustration={illustration}
       title={title ?? t('common.loadErrorTitle')}
       message={message ?? t('common.loadErrorMessage')}
       action={{

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
+import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { interactionStyles } from './interactionStyles';
-import { Text } from './Text';
-import { createThemedStyles } from './theme';
-import type { ForegroundTone } from './tones';
-
-const MAX_BADGE_COUNT = 9;
+import { createThemedStyles, useTheme } from './theme';
+import { getForegroundColor, type ForegroundTone } from './tones';
 
 interface IconButtonProps {
   icon: IconName;
@@ -19,6 +17,8 @@ interface IconButtonProps {
   tone?: ForegroundTone;
   /** An unread count, which is also appended to the accessibility label. */
   badgeCount?: number;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -31,12 +31,14 @@ export function IconButton({
   variant = 'plain',
   tone = 'neutral',
   badgeCount = 0,
+  isLoading = false,
   isDisabled = false,
   style,
   testID,
 }: IconButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const color = getForegroundColor(useTheme().colors, variant === 'filled' ? 'onAccent' : tone);
   const hasBadge = badgeCount > 0;
 
   return (
@@ -45,7 +47,8 @@ export function IconButton({
       aria-label={
         hasBadge ? t('common.badgeLabel', { label: accessibilityLabel, badgeCount }) : accessibilityLabel
       }
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       testID={testID}
       style={({ pressed }) => [
@@ -56,14 +59,8 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon name={icon} tone={variant === 'filled' ? 'onAccent' : tone} />
-      {hasBadge && (
-        <View aria-hidden style={styles.badge}>
-          <Text variant="captionStrong" tone="onAccent" maxFontSizeMultiplier={1.2}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
-      )}
+      {isLoading ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} color={color} />}
+      {hasBadge && <CountBadge count={badgeCount} style={styles.badge} />}
     </Pressable>
   );
 }
@@ -85,16 +82,5 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     boxShadow: `0 2px 8px ${colors.shadow}`,
   },
   filled: { backgroundColor: colors.accent },
-  badge: {
-    position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.xs,
-    minWidth: 22,
-    alignItems: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.accent,
-  },
+  badge: { position: 'absolute', top: -spacing.xs, right: -spacing.xs, borderColor: colors.card },
 }));

@@ -10,6 +10,7 @@ import type { LocationService } from '@/services/device/location';
 import { deviceNetwork } from '@/services/device/network';
 import { devicePhotoPicker } from '@/services/device/photoPicker';
 
+import { createBrowserPush } from './browserPush';
 import { browserSystem } from './browserSystem';
 import { browserPower, createBrowserOfferAlert } from './driverServices';
 import { leafletMapComponents } from './map';
@@ -29,6 +30,7 @@ export function createBrowserServices(backend: BackendClient, location: Location
     offerAlert: createBrowserOfferAlert(),
     photoPicker: devicePhotoPicker,
     power: browserPower,
+    push: createBrowserPush(),
     system: browserSystem,
     tracking: createForegroundTracking(location),
   };

@@ -1,6 +1,8 @@
 /** Maps each refusal, in alphabetical order, to its callable status. `errors` in locales/ holds the text. */
 export const ERROR_STATUSES = {
   already_rated: 'failed-precondition',
+  call_failed: 'unavailable',
+  call_unavailable: 'failed-precondition',
   cancel_fee_not_accepted: 'failed-precondition',
   cash_not_due: 'failed-precondition',
   code_expired: 'failed-precondition',

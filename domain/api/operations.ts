@@ -2,6 +2,7 @@ import type { InferType } from 'yup';
 
 import { moneyOperations } from '@/domain/api/moneyOperations';
 import { accountOperations } from '@/domain/api/accountOperations';
+import { callOperations } from '@/domain/api/callOperations';
 import { placeOperations } from '@/domain/api/placeOperations';
 import { rideOperations } from '@/domain/api/rideOperations';
 import { signInOperations } from '@/domain/api/signInOperations';
@@ -17,6 +18,7 @@ export const CALLABLE_OPERATIONS = {
     ...rideOperations,
     ...moneyOperations,
     ...accountOperations,
+    ...callOperations,
     ...statusOperations,
   },
 };

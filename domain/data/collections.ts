@@ -3,6 +3,7 @@ import type { DriverPhoto } from '@/domain/account/driverPhoto';
 import type { SignInCode } from '@/domain/account/signInCode';
 import type { User } from '@/domain/account/user';
 import type { VehicleRegistration } from '@/domain/account/vehicle';
+import type { Message } from '@/domain/chat/message';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
 import type { FareRule, PaymentOrder, Wallet, WalletTxn } from '@/domain/money/types';
@@ -22,6 +23,7 @@ interface Collections {
   driverPhotos: DriverPhoto;
   driverProfiles: DriverProfile;
   fareRules: FareRule;
+  messages: Message;
   notifications: AppNotification;
   offers: Offer;
   paymentOrders: PaymentOrder;

@@ -1,3 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+export const NOTIFICATION_RETENTION_MS = 90 * millisecondsInDay;
+
 /** Maps each `messageKey` to its kind. `notificationMessages` in locales/ holds the text. */
 export const NOTIFICATION_KINDS = {
   driverAssigned: 'booking',
@@ -34,5 +38,9 @@ export interface AppNotification {
   body: string;
   rideId: string | null;
   read: boolean;
+  /** When the app reported that the user could see it. Set only for keys with an SMS fallback. */
+  acknowledgedAt?: number;
+  smsSentAt?: number;
   createdAt: number;
+  purgeAt: number;
 }

@@ -11,6 +11,8 @@ const NEXT_STATUSES: Record<RideStatus, readonly RideStatus[]> = {
   no_driver: [],
 };
 
+export const RIDE_STATUSES = Object.keys(NEXT_STATUSES) as RideStatus[];
+
 export function canTransition(from: RideStatus, to: RideStatus): boolean {
   return NEXT_STATUSES[from].includes(to);
 }

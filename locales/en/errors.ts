@@ -2,6 +2,8 @@ import type { ApiError } from '@/domain/api/errors';
 
 export const errors = {
   already_rated: 'You have already rated this ride.',
+  call_failed: 'The call could not be connected. Try again, or send a message.',
+  call_unavailable: 'Calls are not available right now. You can send a message instead.',
   cancel_fee_not_accepted: 'Cancelling now costs {{cancelFee, rupees}}.',
   cash_not_due: 'The rider is paying online. Do not collect cash.',
   code_expired: 'This code has expired. Ask for a new one.',

@@ -9,6 +9,8 @@ import {
 } from '@/domain/api/operations';
 import type { FirebaseConnection } from '@/services/backend/connection';
 import { createBackendReads, type BackendReads } from '@/services/backend/reads';
+import { createBackendSync, type BackendSync } from '@/services/backend/sync';
+import { createMessagingWrites, type MessagingWrites } from '@/services/backend/writes/messagingWrites';
 import { createPlaceWrites, type PlaceWrites } from '@/services/backend/writes/placeWrites';
 import { createPositionWrites, type PositionWrites } from '@/services/backend/writes/positionWrites';
 import { createUserWrites, type UserWrites } from '@/services/backend/writes/userWrites';
@@ -17,7 +19,8 @@ import type { Unsubscribe } from '@/services/subscription';
 const CALL_TIMEOUT_MS = 30_000;
 
 /** The only way to the backend. Methods reject with Firebase errors, which `convertToApiError` classifies. */
-export interface BackendClient extends BackendReads, PlaceWrites, PositionWrites, UserWrites {
+export interface BackendClient
+  extends BackendReads, BackendSync, MessagingWrites, PlaceWrites, PositionWrites, UserWrites {
   callOperation<Name extends OperationName>(
     operation: Name,
     input: OperationInput<Name>,
@@ -32,6 +35,8 @@ export function createBackendClient(connection: FirebaseConnection): BackendClie
   const { auth, functions } = connection;
   return {
     ...createBackendReads(connection),
+    ...createBackendSync(connection),
+    ...createMessagingWrites(connection),
     ...createPlaceWrites(connection),
     ...createPositionWrites(connection),
     ...createUserWrites(connection),

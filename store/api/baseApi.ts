@@ -31,7 +31,7 @@ const sendRequest: BaseQueryFn<BackendRequest, unknown, ApiError> = async (reque
 /** The one API. Each domain injects its queries and listeners; every command goes through `runCommand`. */
 export const baseApi = createApi({
   baseQuery: sendRequest,
-  tagTypes: ['Command'],
+  tagTypes: ['Command', 'Pages'],
   endpoints: (build) => ({
     runCommand: build.mutation<unknown, OperationRequest>({
       query: (request) => request,

@@ -1,4 +1,4 @@
-import type { Dispatch } from '@reduxjs/toolkit';
+import type { Dispatch, UnknownAction } from '@reduxjs/toolkit';
 
 import type { ApiError } from '@/domain/api/errors';
 import type { AppServices } from '@/services/appServices';
@@ -36,14 +36,24 @@ interface ListenerDefinition<Value> {
   onCacheEntryAdded: (id: string, api: CacheEntryApi<Value>) => Promise<void>;
 }
 
+const pendingRetries = new Set<() => void>();
+
+export function restartFailedListeners(): void {
+  for (const restartListener of [...pendingRetries]) restartListener();
+}
+
 /**
  * Defines a query endpoint that holds a Firestore listener open while it has subscribers. Its argument is
- * a uid or a ride id. With `snapshotName`, the latest value is also stored on the device.
+ * a uid or a ride id. With `storage`, the latest value is also stored on the device: as the snapshot of that
+ * name, or by the action that it creates.
  */
 export function defineListener<Value>(
   subscribe: (backend: BackendClient, id: string, observer: Observer<Value>) => Unsubscribe,
-  snapshotName?: { [Name in SnapshotName]: Value extends Snapshots[Name] ? Name : never }[SnapshotName],
+  storage?:
+    | { [Name in SnapshotName]: Value extends Snapshots[Name] ? Name : never }[SnapshotName]
+    | ((id: string, value: Value) => UnknownAction),
 ): ListenerDefinition<Value> {
+  const snapshotName: SnapshotName | undefined = typeof storage === 'function' ? undefined : storage;
   return {
     keepUnusedDataFor: 5,
     queryFn(id, { getState }) {
@@ -54,17 +64,27 @@ export function defineListener<Value>(
     async onCacheEntryAdded(id, { dispatch, extra, cacheDataLoaded, cacheEntryRemoved, updateCachedData }) {
       let retryDelayMs = MIN_RETRY_DELAY_MS;
       let retryTimer: ReturnType<typeof setTimeout> | undefined;
+      function cancelRetry(): void {
+        clearTimeout(retryTimer);
+        pendingRetries.delete(restartListener);
+      }
+      function restartListener(): void {
+        cancelRetry();
+        unsubscribe = startListener();
+      }
       const startListener = (): Unsubscribe =>
         subscribe((extra as AppServices).backend, id, {
           next(value) {
             retryDelayMs = MIN_RETRY_DELAY_MS;
             updateCachedData((state) => void Object.assign(state, { value, error: null }));
             if (snapshotName) dispatch(snapshotReceived({ [snapshotName]: { id, value } }));
+            if (typeof storage === 'function') dispatch(storage(id, value));
           },
           // Firestore never restarts a listener that has failed.
           error(error) {
             updateCachedData((state) => void (state.error = convertToApiError(error)));
-            retryTimer = setTimeout(() => (unsubscribe = startListener()), retryDelayMs);
+            pendingRetries.add(restartListener);
+            retryTimer = setTimeout(restartListener, retryDelayMs);
             retryDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
           },
         });
@@ -72,7 +92,7 @@ export function defineListener<Value>(
       await cacheDataLoaded;
       let unsubscribe = startListener();
       await cacheEntryRemoved;
-      clearTimeout(retryTimer);
+      cancelRetry();
       unsubscribe();
     },
   };

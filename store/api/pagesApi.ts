@@ -17,7 +17,10 @@ export const pagesApi = baseApi.injectEndpoints({
           const spec = { ...queryArg, startAfter: pageParam ?? queryArg.startAfter };
           return createPage(spec, await backend.fetchQuery(spec));
         },
-      providesTags: createCommandTags('confirmCashPayment', 'disputeCashPayment', 'payRide'),
+      providesTags: (_result, _error, { collection }) => [
+        { type: 'Pages', id: collection },
+        ...createCommandTags('confirmCashPayment', 'disputeCashPayment', 'payRide'),
+      ],
     }),
   }),
 });

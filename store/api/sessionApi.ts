@@ -10,6 +10,9 @@ export const sessionApi = baseApi.injectEndpoints({
     getServiceStatus: build.query<OperationResult<'getServiceStatus'>, void>({
       query: () => ({ operation: 'getServiceStatus', input: {} }),
     }),
+    watchSyncState: build.query(
+      defineListener<boolean>((backend, uid, observer) => backend.watchSyncState(uid, observer)),
+    ),
     watchUser: build.query(
       defineListener<User | null>(
         (backend, uid, observer) => backend.watchDocument('users', uid, observer),

@@ -1,22 +1,31 @@
+import { shallowEqual } from 'react-redux';
+
 import type { AppThunk, RootState, StartListening } from '@/store/types';
 
 interface ListenerEndpoint {
   initiate(id: string): AppThunk<{ unsubscribe(): void }>;
 }
 
-/** Holds a subscription to `endpoint` for the id that `selectId` returns, with no component mounted. */
+/** Holds a subscription to `endpoint` for the id or ids that `selectIds` returns, with no component mounted. */
 export function keepSubscribed(
   startListening: StartListening,
   endpoint: ListenerEndpoint,
-  selectId: (state: RootState) => string | null,
+  selectIds: (state: RootState) => string | string[] | null,
 ): void {
-  let subscription: { unsubscribe(): void } | undefined;
+  const subscriptions = new Map<string, { unsubscribe(): void }>();
+  const listIds = (state: RootState): string[] => [selectIds(state) ?? []].flat();
   startListening({
-    predicate: (_action, state, previousState) => selectId(state) !== selectId(previousState),
+    predicate: (_action, state, previousState) => !shallowEqual(listIds(state), listIds(previousState)),
     effect(_action, { dispatch, getState }) {
-      subscription?.unsubscribe();
-      const id = selectId(getState());
-      subscription = id === null ? undefined : dispatch(endpoint.initiate(id));
+      const ids = listIds(getState());
+      for (const [id, subscription] of subscriptions) {
+        if (ids.includes(id)) continue;
+        subscriptions.delete(id);
+        subscription.unsubscribe();
+      }
+      for (const id of ids) {
+        if (!subscriptions.has(id)) subscriptions.set(id, dispatch(endpoint.initiate(id)));
+      }
     },
   });
 }

@@ -1,13 +1,13 @@
 import { showErrorToast } from '@/services/toast';
 import { flushOutbox } from '@/store/outbox/flushOutbox';
 import { outboxEntryRefused } from '@/store/slices/outboxSlice';
-import { selectIsConnected, selectUid } from '@/store/slices/sessionSlice';
+import { selectHasNetwork, selectUid } from '@/store/slices/sessionSlice';
 import type { RootState, StartListening } from '@/store/types';
 
 const RETRY_INTERVAL_MS = 3_000;
 
 function selectCanFlush(state: RootState): boolean {
-  return state.outbox.length > 0 && selectUid(state) !== null && selectIsConnected(state);
+  return state.outbox.length > 0 && selectUid(state) !== null && selectHasNetwork(state);
 }
 
 /** Timers can pause in the background, where each location tick flushes the outbox instead. */

@@ -5,8 +5,8 @@ import { sessionApi } from '@/store/api/sessionApi';
 import { keepSubscribed } from '@/store/effects/keepSubscribed';
 import { selectCurrentRideId, selectUser } from '@/store/selectors/session';
 import { rideDismissed } from '@/store/slices/rideFlowSlice';
-import { connectivityChanged, selectUid, uidChanged } from '@/store/slices/sessionSlice';
-import type { RootState, StartListening } from '@/store/types';
+import { selectUid, uidChanged } from '@/store/slices/sessionSlice';
+import type { AppThunk, RootState, StartListening } from '@/store/types';
 
 const { getServiceStatus, watchCurrentRide, watchDriverProfile, watchUser } = sessionApi.endpoints;
 
@@ -16,24 +16,29 @@ function selectIsOpenedRideDenied(state: RootState): boolean {
   return rideId !== null && watchCurrentRide.select(rideId)(state).data?.error?.code === 'forbidden';
 }
 
+function changeUser(uid: string | null): AppThunk {
+  return (dispatch, getState) => {
+    const previousUid = selectUid(getState());
+    if (uid && uid === previousUid) return;
+    // Closes the previous user's listeners.
+    if (previousUid) dispatch(baseApi.util.resetApiState());
+    dispatch(uidChanged(uid));
+    if (uid)
+      void dispatch(
+        getServiceStatus.initiate(undefined, { subscriptionOptions: { refetchOnReconnect: true } }),
+      );
+  };
+}
+
 export function startSessionEffects(startListening: StartListening): void {
   startListening({
     type: REMEMBER_REHYDRATED,
     effect(_action, { dispatch, getState, extra }) {
-      extra.network.watchConnectivity((isConnected) => {
-        dispatch(connectivityChanged(isConnected));
-        dispatch(isConnected ? baseApi.internalActions.onOnline() : baseApi.internalActions.onOffline());
-      });
-      extra.backend.watchUid((uid) => {
-        // Closes the previous user's listeners.
-        if (selectUid(getState())) dispatch(baseApi.util.resetApiState());
-        dispatch(uidChanged(uid));
-        if (uid) {
-          void dispatch(
-            getServiceStatus.initiate(undefined, { subscriptionOptions: { refetchOnReconnect: true } }),
-          );
-        }
-      });
+      // Auth reports a stored user only after a request to its server, which can hang for a minute on a weak
+      // signal. Until then the app runs as the owner of the stored state; Firestore and callables wait for Auth.
+      const storedUid = getState().snapshots.user?.value?.id;
+      if (storedUid) dispatch(changeUser(storedUid));
+      extra.backend.watchUid((uid) => dispatch(changeUser(uid)));
     },
   });
 

@@ -10,6 +10,8 @@ type SendThunk = AppThunk<Promise<ApiError | null>>;
 const SENDERS: { [Kind in OutboxKind]: (payload: OutboxPayloads[Kind]) => SendThunk } = {
   confirmCashPayment: (input) => sendCommand('confirmCashPayment', input),
   endRide: (input) => sendCommand('endRide', input),
+  message: (message) => (_dispatch, _getState, services) =>
+    services.backend.createMessage(message).then(() => null, convertToApiError),
   pings: (pings) => (_dispatch, _getState, services) =>
     services.backend.createPings(pings).then(() => null, convertToApiError),
 };

@@ -1,6 +1,7 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { ApiError } from '@/domain/api/errors';
+import type { NewMessage } from '@/domain/chat/message';
 import type { Point } from '@/domain/geo/point';
 import type { NewPing } from '@/domain/ride/ping';
 
@@ -11,6 +12,7 @@ export const MAX_PING_BATCH_SIZE = 20;
 export interface OutboxPayloads {
   confirmCashPayment: { rideId: string };
   endRide: { rideId: string; endedAt: number; position: Point | null };
+  message: NewMessage;
   pings: NewPing[];
 }
 

@@ -4,6 +4,7 @@ import type { User } from '@/domain/account/user';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
 import type { Wallet, WalletTxn } from '@/domain/money/types';
+import type { AppNotification } from '@/domain/notification/notification';
 import type { RecentPlace, SavedPlace } from '@/domain/places/userPlaces';
 import type { Offer } from '@/domain/ride/offer';
 import type { Ride, RideOtp } from '@/domain/ride/ride';
@@ -13,6 +14,7 @@ export interface Snapshots {
   driverBalance: DriverBalance | null;
   driverLedger: LedgerEntry[];
   driverProfile: DriverProfile | null;
+  notifications: AppNotification[];
   pendingOffer: Offer | null;
   recentPlaces: RecentPlace[];
   ride: Ride | null;

@@ -4,6 +4,7 @@ import { processDataDeletions } from '@/functions/src/operations/deletion/proces
 import { sweepStaleDrivers } from '@/functions/src/operations/drivers/sweepStaleDrivers';
 import { advanceMatching } from '@/functions/src/operations/matching/advanceMatching';
 import { expirePaymentOrders, settleOverdueCash } from '@/functions/src/operations/money/sweepPayments';
+import { sendFallbackSms } from '@/functions/src/operations/notifications/sendFallbackSms';
 import { sweepOverdueRides } from '@/functions/src/operations/rides/sweepOverdueRides';
 
 type TaskHandler<Payload> = (context: ServerContext, task: Payload) => Promise<void>;
@@ -11,6 +12,7 @@ type Job = (context: ServerContext) => Promise<void>;
 
 const TASK_HANDLERS: { [Name in Task['name']]: TaskHandler<Extract<Task, { name: Name }>> } = {
   advanceMatching,
+  sendFallbackSms,
 };
 
 const SWEEP_JOBS: Job[] = [sweepOverdueRides, sweepStaleDrivers, expirePaymentOrders, settleOverdueCash];

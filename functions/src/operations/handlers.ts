@@ -8,6 +8,7 @@ import type { ServerContext, UserContext } from '@/functions/src/context';
 import { createProfile } from '@/functions/src/operations/account/createProfile';
 import { setDriverPhoto } from '@/functions/src/operations/account/setDriverPhoto';
 import { updateVehicle } from '@/functions/src/operations/account/updateVehicle';
+import { createCallSession } from '@/functions/src/operations/calls/createCallSession';
 import {
   requestDataDeletion,
   withdrawDataDeletion,
@@ -43,6 +44,7 @@ export const OPERATION_HANDLERS: OperationHandlers = {
   bookRide,
   cancelRide,
   confirmCashPayment,
+  createCallSession,
   createProfile,
   createTopUp,
   declineOffer,

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { NOTIFICATION_KINDS, type AppNotification } from '@/domain/notification/notification';
+import { isAwaitingAcknowledgement } from '@/domain/notification/fallbackSms';
+import {
+  NOTIFICATION_KINDS,
+  NOTIFICATION_RETENTION_MS,
+  type AppNotification,
+} from '@/domain/notification/notification';
 import type { ServerContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
 import { i18n } from '@/locales';
@@ -14,8 +19,10 @@ export function createNotification(
   transaction: Transaction,
   { userId, messageKey, messageParams = {}, rideId = null }: NotificationRequest,
 ): void {
-  transaction.set('notifications', {
-    id: randomUUID(),
+  const id = randomUUID();
+  const now = context.clock.now();
+  const notification: AppNotification = {
+    id,
     userId,
     kind: NOTIFICATION_KINDS[messageKey],
     messageKey,
@@ -23,6 +30,18 @@ export function createNotification(
     ...translateNotification(i18n.getFixedT('en'), { messageKey, messageParams }),
     rideId,
     read: false,
-    createdAt: context.clock.now(),
-  });
+    createdAt: now,
+    purgeAt: now + NOTIFICATION_RETENTION_MS,
+  };
+  transaction.set('notifications', notification);
+
+  if (isAwaitingAcknowledgement(notification)) {
+    transaction.runAfterCommit(() =>
+      context.taskScheduler.scheduleTask({
+        id: `${id}-sms`,
+        task: { name: 'sendFallbackSms', notificationId: id },
+        runAt: now + context.durations.acknowledgementTimeoutMs,
+      }),
+    );
+  }
 }

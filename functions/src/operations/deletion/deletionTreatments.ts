@@ -54,6 +54,7 @@ export const DELETION_TREATMENTS: { [Name in CollectionName]: DeletionTreatment<
   driverPhotos: [deleteWhere('driverId')],
   driverProfiles: [deleteOwnDocument()],
   fareRules: { exemptionReason: 'holds no personal data' },
+  messages: [deleteWhere('senderId'), deleteWithRide('rideId')],
   // The other party's notifications can quote a name, a registration or a message.
   notifications: [deleteWhere('userId'), deleteWithRide('rideId')],
   offers: [deleteWhere('driverId'), deleteWithRide('rideId')],

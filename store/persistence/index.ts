@@ -1,24 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { StoreEnhancer } from '@reduxjs/toolkit';
-import { rememberEnhancer } from 'redux-remember';
+import { rememberEnhancer, type Driver } from 'redux-remember';
 
+import { parseStoredSlice, PERSISTED_SLICE_NAMES } from '@/store/persistence/parseStoredSlice';
 import type { RootState } from '@/store/types';
 
+/** A new version needs a migration, since the outbox can hold a ride's end. See docs/offline.md. */
 const STORAGE_FORMAT_VERSION = 1;
 const KEY_PREFIX = `tipahi.v${STORAGE_FORMAT_VERSION}.`;
-const PERSISTED_SLICES: (keyof RootState)[] = [
-  'booking',
-  'device',
-  'driverPrompts',
-  'driverTrip',
-  'outbox',
-  'rideFlow',
-  'signIn',
-  'snapshots',
-];
+
+const driver: Driver = {
+  // One rejected read would make redux-remember discard every slice.
+  getItem: (key) => AsyncStorage.getItem(key).catch(() => null),
+  setItem: (key, value: string) => AsyncStorage.setItem(key, value),
+};
 
 export function createPersistenceEnhancer(): StoreEnhancer {
-  return rememberEnhancer(AsyncStorage, PERSISTED_SLICES, { prefix: KEY_PREFIX });
+  return rememberEnhancer(driver, PERSISTED_SLICE_NAMES, {
+    prefix: KEY_PREFIX,
+    unserialize: parseStoredSlice,
+  });
 }
 
 /** Writes `slices` at once. The enhancer throttles its writes with a timer, which can pause in the background. */

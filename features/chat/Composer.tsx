@@ -1,0 +1,97 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextField } from '@/components/ui/TextField';
+import type { Role } from '@/domain/account/user';
+import { MAX_MESSAGE_LENGTH, QUICK_REPLY_KEYS, type NewMessage } from '@/domain/chat/message';
+import { useChatStyles } from '@/features/chat/chat.styles';
+
+const DRAFT_SAVE_DELAY_MS = 400;
+/** The counter appears when this many characters are left. */
+const COUNTER_THRESHOLD = 50;
+
+interface ComposerProps {
+  role: Role;
+  initialDraft: string;
+  onDraftChange: (draft: string) => void;
+  onSend: (content: Pick<NewMessage, 'text' | 'quickReplyKey'>) => void;
+}
+
+export function Composer({ role, initialDraft, onDraftChange, onSend }: ComposerProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useChatStyles();
+  const [draft, setDraft] = useState(initialDraft);
+  const saveDraft = useDebouncedCallback(onDraftChange, DRAFT_SAVE_DELAY_MS);
+  const text = draft.trim();
+  const remainingCount = MAX_MESSAGE_LENGTH - text.length;
+  const canSend = text !== '' && remainingCount >= 0;
+
+  useEffect(() => () => saveDraft.flush(), [saveDraft]);
+
+  function changeDraft(newDraft: string): void {
+    setDraft(newDraft);
+    saveDraft(newDraft);
+  }
+
+  function sendDraft(): void {
+    onSend({ text });
+    changeDraft('');
+    saveDraft.flush();
+  }
+
+  return (
+    <>
+      {draft === '' && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          style={styles.quickReplies}
+          contentContainerStyle={styles.quickRepliesContent}
+        >
+          {QUICK_REPLY_KEYS[role].map((quickReplyKey) => {
+            const label = t(`chat.quickReplies.${quickReplyKey}`);
+            return (
+              <Chip
+                key={quickReplyKey}
+                label={label}
+                onPress={() => onSend({ text: label, quickReplyKey })}
+              />
+            );
+          })}
+        </ScrollView>
+      )}
+      <View style={styles.inputRow}>
+        <TextField
+          isLabelHidden
+          multiline
+          label={t('chat.inputLabel')}
+          placeholder={t('chat.inputPlaceholder')}
+          value={draft}
+          onChangeText={changeDraft}
+          hint={
+            remainingCount <= COUNTER_THRESHOLD ? t('chat.remainingLength', { remainingCount }) : undefined
+          }
+          error={
+            remainingCount < 0
+              ? t('chat.tooLong', { maxLength: MAX_MESSAGE_LENGTH, excessCount: -remainingCount })
+              : undefined
+          }
+          style={styles.fill}
+        />
+        <IconButton
+          icon="send"
+          variant="filled"
+          accessibilityLabel={t('chat.send')}
+          isDisabled={!canSend}
+          onPress={sendDraft}
+          style={styles.sendButton}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { error as logError } from 'firebase-functions/logger';
+
+import { OperationError } from '@/domain/api/errors';
+import type { OperationInput, OperationResult } from '@/domain/api/operations';
+import { isActiveStatus } from '@/domain/ride/stateMachine';
+import type { UserContext } from '@/functions/src/context';
+import { consumeRateLimit } from '@/functions/src/transactions/rateLimits';
+import { requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
+
+/** Works from acceptance until the ride ends. Only the gateway receives the two phone numbers. */
+export async function createCallSession(
+  context: UserContext,
+  { rideId }: OperationInput<'createCallSession'>,
+): Promise<OperationResult<'createCallSession'>> {
+  const { callMasking, db, uid } = context;
+  const { status, riderId, driverId } = await requireRide(db, rideId, uid);
+  if (!driverId || !isActiveStatus(status)) {
+    throw new OperationError('invalid_ride_status', `ride ${rideId} allows no call in status ${status}`, {
+      status,
+    });
+  }
+  if (!callMasking) throw new OperationError('call_unavailable', 'no call masking gateway is configured');
+
+  const [caller, callee] = await Promise.all([
+    requireUser(db, uid),
+    requireUser(db, uid === riderId ? driverId : riderId),
+    db.runTransaction((transaction) =>
+      consumeRateLimit(context, transaction, 'callsPerRideParty', `${rideId}:${uid}`),
+    ),
+  ]);
+  try {
+    const { proxyPhone } = await callMasking.createSession({
+      rideId,
+      callerPhone: caller.phone,
+      calleePhone: callee.phone,
+    });
+    return { proxyPhone };
+  } catch (error) {
+    logError(`the call masking gateway failed for ride ${rideId}`, error);
+    throw new OperationError('call_failed', 'the call masking gateway did not create a session');
+  }
+}
