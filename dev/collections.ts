@@ -3,6 +3,8 @@ export const DEV_SMS_COLLECTION = 'devSmsMessages';
 export const DEV_TASK_COLLECTION = 'devTasks';
 
 export interface DevSmsMessage {
+  id: string;
   phone: string;
   text: string;
+  sentAt: number;
 }

@@ -52,16 +52,19 @@ function writeEmulatorConfig(host: string, functionsDirectory: string): string {
   return configPath;
 }
 
+export async function assertEmulatorsCanStart(names: readonly EmulatorName[], host: string): Promise<void> {
+  assertBackendPrerequisites();
+  await assertPortsAvailable([...names, 'firestoreWebsocket'], host);
+  await assertPortsAvailable(INTERNAL_EMULATORS, LOOPBACK_HOST);
+}
+
 /** Starts the emulators in `names` on `host`, and resolves when they accept requests. */
 export async function startEmulators({
   names,
   host = LOOPBACK_HOST,
   functionsDirectory = baseConfig.functions.source,
 }: EmulatorOptions): Promise<void> {
-  assertBackendPrerequisites();
-  await assertPortsAvailable([...names, 'firestoreWebsocket'], host);
-  await assertPortsAvailable(INTERNAL_EMULATORS, LOOPBACK_HOST);
-
+  await assertEmulatorsCanStart(names, host);
   const configPath = writeEmulatorConfig(host, functionsDirectory);
   const logDirectory = path.join(REPOSITORY_ROOT, '.cache', `emulators-${getPortOffset()}`);
   mkdirSync(logDirectory, { recursive: true });

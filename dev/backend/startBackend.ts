@@ -1,8 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { assertPortsAvailable } from '@/dev/cli/prerequisites';
 import { registerCleanup } from '@/dev/cli/supervisor';
 import { DEV_SMS_COLLECTION, type DevSmsMessage } from '@/dev/collections';
 import { startCheckoutServer } from '@/dev/payments/checkoutServer';
+import { LOOPBACK_HOST } from '@/dev/ports';
 import { DEFAULT_FARE_RULES } from '@/domain/money/fares';
 
 import { getEmulatorAdmin } from './admin';
@@ -35,7 +37,8 @@ function logSmsMessages(firestore: Firestore): () => void {
 }
 
 /** Starts empty emulators with the dev functions, and resolves when the functions are warm. */
-export async function startBackend({ host, isInteractive }: BackendOptions): Promise<void> {
+export async function startBackend({ host = LOOPBACK_HOST, isInteractive }: BackendOptions): Promise<void> {
+  await assertPortsAvailable(['checkout'], host);
   await buildDevFunctions({ shouldWatch: isInteractive });
   await startEmulators({ names: ALL_EMULATORS, host });
   const { firestore } = getEmulatorAdmin();

@@ -27,6 +27,7 @@ function calculateSourceFingerprint() {
   for (const sourcePath of [
     ...sourcePaths,
     'dev/ports.ts',
+    'functions/data/places/bengaluru.json',
     'dev/foregroundTracking.ts',
     'app.json',
     'package-lock.json',
