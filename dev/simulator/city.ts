@@ -47,6 +47,10 @@ export class City {
     );
   }
 
+  isDriverOnline(driverId: string): boolean {
+    return this.onlineDrivers.some(({ id }) => id === driverId);
+  }
+
   listHumanRides(): Ride[] {
     return this.activeRides.filter(({ riderId }) => !this.simulatedUserIds.includes(riderId));
   }

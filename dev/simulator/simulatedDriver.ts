@@ -72,6 +72,8 @@ export class SimulatedDriver {
     } else if (Date.now() - this.positionSentAt < IDLE_PING_INTERVAL_MS) {
       return;
     }
+    // The sweep sets drivers offline after the computer has been asleep.
+    if (!this.city.isDriverOnline(this.account.uid)) await this.goOnline();
     await this.account.client.updateDriverPosition(
       this.account.uid,
       pickPointNear(this.point, 0, MAX_IDLE_MOVE_M),

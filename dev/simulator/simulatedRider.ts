@@ -103,10 +103,9 @@ export class SimulatedRider {
 
   private async shareOtp(rideId: string, driverId: string): Promise<void> {
     const { client, name } = this.account;
-    const { log, smsGateway } = this.city.options;
+    const { smsGateway } = this.city.options;
     const otp = (await client.fetchDocument('rideOtps', rideId))?.otp;
     const text = `${name} says: my OTP is ${otp}`;
-    log(text);
     const driver = await this.city.db.get('users', driverId);
     if (driver) await smsGateway.sendMessage({ phone: driver.phone, template: 'simulatedOtp', text });
   }

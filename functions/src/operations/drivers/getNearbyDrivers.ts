@@ -1,16 +1,12 @@
 import { VEHICLE_TYPES } from '@/domain/account/vehicle';
 import type { OperationResult } from '@/domain/api/operations';
-import { isInIndia, type Point } from '@/domain/geo/point';
+import { isInIndia, roundPoint, type Point } from '@/domain/geo/point';
 import type { UserContext } from '@/functions/src/context';
 import { findNearestDrivers } from '@/functions/src/operations/matching/findNearestDrivers';
 
 const MAX_COUNT_PER_VEHICLE_TYPE = 3;
 /** Three decimal places are about 110 m. */
 const COORDINATE_DECIMAL_COUNT = 3;
-
-function roundCoordinate(degrees: number): number {
-  return Number(degrees.toFixed(COORDINATE_DECIMAL_COUNT));
-}
 
 export async function getNearbyDrivers(
   context: UserContext,
@@ -30,8 +26,7 @@ export async function getNearbyDrivers(
   return {
     drivers: candidateLists.flat().map(({ driver, point }) => ({
       vehicleType: driver.vehicleType,
-      lat: roundCoordinate(point.lat),
-      lng: roundCoordinate(point.lng),
+      ...roundPoint(point, COORDINATE_DECIMAL_COUNT),
     })),
   };
 }
