@@ -2,4 +2,6 @@ import { registerApp } from '@/app/registerApp';
 import { getAppEnvironment } from '@/config/environment';
 import { createDeviceConnection, createProductionServices } from '@/services/productionServices';
 
-registerApp(createProductionServices(createDeviceConnection(getAppEnvironment().firebase)));
+const { firebase, sentryDsn } = getAppEnvironment();
+
+registerApp(createProductionServices(createDeviceConnection(firebase), sentryDsn));

@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 
 import type { BackendClient } from '@/services/backend/client';
+import type { CrashReporter } from '@/services/device/crashReporter';
 import type { LocationService } from '@/services/device/location';
 import type { NetworkService } from '@/services/device/network';
 import type { OfferAlertService } from '@/services/device/offerAlert';
@@ -14,6 +15,7 @@ import type { MapComponents } from '@/types/map';
 /** What an entry hands to `registerApp`, in alphabetical order. */
 export interface AppServices {
   backend: BackendClient;
+  crashReporter: CrashReporter;
   location: LocationService;
   map: MapComponents;
   network: NetworkService;

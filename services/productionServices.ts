@@ -5,6 +5,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 import type { AppServices } from '@/services/appServices';
 import { createBackendClient } from '@/services/backend/client';
 import { createFirebaseConnection, type FirebaseConnection } from '@/services/backend/connection';
+import { createCrashReporter } from '@/services/device/crashReporter';
 import { deviceLocation } from '@/services/device/location';
 import { nativeMapComponents } from '@/services/device/map';
 import { deviceNetwork } from '@/services/device/network';
@@ -19,9 +20,13 @@ export function createDeviceConnection(options: FirebaseOptions): FirebaseConnec
   return createFirebaseConnection(options, getReactNativePersistence(AsyncStorage));
 }
 
-export function createProductionServices(connection: FirebaseConnection): AppServices {
+export function createProductionServices(
+  connection: FirebaseConnection,
+  sentryDsn: string | null = null,
+): AppServices {
   return {
     backend: createBackendClient(connection),
+    crashReporter: createCrashReporter(sentryDsn),
     location: deviceLocation,
     map: nativeMapComponents,
     network: deviceNetwork,

@@ -24,6 +24,8 @@ export function createBrowserBackend(ports: Ports): BackendClient {
 export function createBrowserServices(backend: BackendClient, location: LocationService): AppServices {
   return {
     backend,
+    // Raises the error as an uncaught one, which fails an e2e test.
+    crashReporter: { reportError: (error) => window.reportError(error) },
     location,
     map: leafletMapComponents,
     network: deviceNetwork,

@@ -11,6 +11,8 @@ export const common = {
   loadErrorTitle: 'Could not load this',
   loadErrorMessage: 'Check your internet and try again.',
   loadMoreError: 'Could not update this list.',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your ride and your money are not affected. Try again.',
   discard: {
     title: 'Discard your changes?',
     message: 'They have not been saved.',
