@@ -35,8 +35,8 @@ export type SkipCause =
 /** Reads decimal degrees with a point or a comma, or degrees, minutes and seconds. Returns NaN otherwise. */
 function parseCoordinate(text = ''): number {
   const match =
-    /^'?([+-]?)(\d+(?:\.\d+)?(?:e[+-]?\d+)?) ?(?:° ?(?:([\d.]+) ?['′] ?(?:([\d.]+) ?["″] ?)?)?)?([NESW]?)$/i.exec(
-      text.replace(',', '.'),
+    /^'?([+-]?)(\d+(?:\.\d+)?(?:e[+-]?\d+)?) ?(?:° ?(?:([\d.]+) ?['′] ?(?:([\d.]+) ?" ?)?)?)?([NESW]?)$/i.exec(
+      text.replace('″', '"').normalize('NFKC').replace(',', '.'),
     );
   if (!match) return NaN;
   const [, sign, degrees, minutes = 0, seconds = 0, hemisphere = ''] = match;

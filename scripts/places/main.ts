@@ -34,7 +34,7 @@ async function runImport(): Promise<void> {
     },
   });
   if (values.help) return console.log(USAGE);
-  if (positionals.length === 0) throw new ImportError(`${USAGE}\n`);
+  if (positionals.length === 0) throw new ImportError(`Name at least one file.\n\n${USAGE}`);
   const kind = parsePlaceKind(values.kind);
   if (values.kind && !kind) {
     throw new ImportError(
@@ -53,6 +53,6 @@ async function runImport(): Promise<void> {
 }
 
 runImport().catch((error: Error) => {
-  console.error(`${error.message}\nNothing was imported.`);
+  console.error(`Nothing was imported. ${error.message}`);
   process.exitCode = 1;
 });

@@ -20,7 +20,7 @@ export function readTextFile(filePath: string): string {
   // ASCII text in UTF-16 is valid UTF-8 with a NUL after each character.
   if (!isUtf8(bytes) || bytes.includes(0)) {
     throw new ImportError(
-      'the encoding is not UTF-8. Save the file as "CSV UTF-8" or convert it with iconv.',
+      'the file is not UTF-8 text. Save the file as "CSV UTF-8" or convert it with iconv.',
     );
   }
   return new TextDecoder().decode(bytes);

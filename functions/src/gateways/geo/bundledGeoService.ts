@@ -4,8 +4,14 @@ import path from 'node:path';
 import { estimateRoute, routeSettingsSchema, type RouteSettings } from '@/domain/geo/estimateRoute';
 import { isInIndia, type Point } from '@/domain/geo/point';
 
-import { describePoint, findLocalityName, getLocalityLabel } from './describePoint';
-import type { GeoService } from './geoService';
+import {
+  buildAreaIndex,
+  buildLandmarkIndex,
+  describePoint,
+  findLocalityName,
+  getLocalityLabel,
+} from './describePoint';
+import type { GeoService, PointDescription } from './geoService';
 import { loadAreas, loadPlaces } from './placeFiles';
 import { buildPlaceIndex } from './search/placeIndex';
 import { searchPlaceIndex } from './search/searchPlaceIndex';
@@ -30,15 +36,21 @@ function readRouteSettings(dataDirectory: string): RouteSettings {
 /** Loads each file on first use, so that ride commands never pay for the places or their index. */
 export function createBundledGeoService(dataDirectory: string): GeoService {
   const getRouteSettings = memoize(() => readRouteSettings(dataDirectory));
-  const getAreas = memoize(() => loadAreas(dataDirectory));
+  const getAreas = memoize(async () => buildAreaIndex(await loadAreas(dataDirectory)));
   const getPlaceList = memoize(() => loadPlaces(dataDirectory));
+  const getLandmarks = memoize(async () => buildLandmarkIndex((await getPlaceList()).places));
   const getIndex = memoize(async () => buildPlaceIndex((await getPlaceList()).places));
+
+  async function reverseGeocode(point: Point): Promise<PointDescription> {
+    const [landmarks, areas] = await Promise.all([getLandmarks(), getAreas()]);
+    return describePoint(landmarks, areas, point);
+  }
 
   return {
     async searchPlaces(query, biasPoint) {
-      const [{ places, credits }, areas] = await Promise.all([getPlaceList(), getAreas()]);
+      const [{ credits }, areas] = await Promise.all([getPlaceList(), getAreas()]);
       const point = parseCoordinates(query);
-      if (point) return { places: [{ ...describePoint(places, areas, point), ...point }], credits };
+      if (point) return { places: [{ ...(await reverseGeocode(point)), ...point }], credits };
       const suggestions = searchPlaceIndex(await getIndex(), query, biasPoint).map((place) => ({
         label: place.name,
         localityLabel: getLocalityLabel(areas, place),
@@ -47,10 +59,7 @@ export function createBundledGeoService(dataDirectory: string): GeoService {
       }));
       return { places: suggestions, credits };
     },
-    async reverseGeocode(point) {
-      const [{ places }, areas] = await Promise.all([getPlaceList(), getAreas()]);
-      return describePoint(places, areas, point);
-    },
+    reverseGeocode,
     findLocality: async (point) => findLocalityName(await getAreas(), point),
     estimateRoute: (from, to, departureAt) => estimateRoute(from, to, departureAt, getRouteSettings()),
   };

@@ -1,6 +1,6 @@
 import type { Point } from '@/domain/geo/point';
 
-import type { PlaceKind } from './placeKinds';
+import { isAreaKind, type PlaceKind } from './placeKinds';
 
 export interface PlaceRecord extends Point {
   name: string;
@@ -24,6 +24,10 @@ export interface PlaceList {
 /** Returns a key that is equal for names that differ only in case, spacing or punctuation. */
 export function getNameKey(name: string): string {
   return name.toLowerCase().replace(/[^\p{L}\p{M}\p{N}]+/gu, '');
+}
+
+export function isWellKnown({ kind, isCurated = false }: PlaceRecord): boolean {
+  return isCurated || isAreaKind(kind);
 }
 
 export function listNames({ name, aliases = [] }: PlaceRecord): string[] {

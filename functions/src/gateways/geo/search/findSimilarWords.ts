@@ -1,5 +1,5 @@
 import { getConsonantKey, getPhoneticKey } from './phoneticKeys';
-import { isCommonWord, type IndexedWord, type PlaceIndex } from './placeIndex';
+import { findHomophones, isCommonWord, type IndexedWord, type PlaceIndex } from './placeIndex';
 import { isNumber } from './tokenize';
 import { listSynonyms, parseLetterNames } from './wordLists';
 
@@ -21,9 +21,11 @@ const MIN_PREFIX_LENGTH = 3;
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 const MAX_LETTER_NAMES_LENGTH = 16;
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
 export interface QueryTerm {
   spelling: string;
+  precedingToken?: string;
   /** The term ends the query, so the user may still be typing it. */
   isLast: boolean;
   /** The term is the concatenation of adjacent tokens. */
@@ -31,22 +33,27 @@ export interface QueryTerm {
   isTransliterated: boolean;
 }
 
-function listTranspositions(spelling: string): string[] {
-  return Array.from(
-    { length: spelling.length - 1 },
-    (_, offset) =>
-      spelling.slice(0, offset) +
-      spelling.charAt(offset + 1) +
-      spelling.charAt(offset) +
-      spelling.slice(offset + 2),
-  );
+/** Lists each deletion, transposition, substitution and insertion. Looking these up is faster than a tree search. */
+function listSingleEdits(spelling: string): string[] {
+  const edits: string[] = [];
+  for (let offset = 0; offset <= spelling.length; offset++) {
+    const [head, tail, rest] = [
+      spelling.slice(0, offset),
+      spelling.slice(offset),
+      spelling.slice(offset + 1),
+    ];
+    edits.push(head + rest, head + rest.charAt(0) + tail.charAt(0) + rest.slice(1));
+    for (const letter of ALPHABET) edits.push(head + letter + rest, head + letter + tail);
+  }
+  return edits;
 }
 
 /** Returns the indexed words that `term` may stand for, each with a similarity from 0 to 1. */
 export function findSimilarWords(index: PlaceIndex, term: QueryTerm): Map<IndexedWord, number> {
   const { spelling, isLast, isJoined, isTransliterated } = term;
-  const { wordBySpelling, wordsByPhoneticKey, wordsByConsonantKey } = index;
+  const { wordBySpelling, spellingTree, wordsByConsonantKey } = index;
   const phoneticKey = getPhoneticKey(spelling);
+  const phoneticTree = index.phoneticTrees.get(phoneticKey.charAt(0));
   const similarityByWord = new Map<IndexedWord, number>();
 
   function addWord(word: IndexedWord | undefined, similarity: number): void {
@@ -55,7 +62,7 @@ export function findSimilarWords(index: PlaceIndex, term: QueryTerm): Map<Indexe
 
   function addEquivalents(): void {
     addWord(wordBySpelling.get(spelling), isNumber(spelling) ? SIMILARITY.loneNumber : 1);
-    wordsByPhoneticKey.get(phoneticKey)?.forEach((word) => addWord(word, SIMILARITY.phonetic));
+    phoneticTree?.get(phoneticKey)?.forEach((word) => addWord(word, SIMILARITY.phonetic));
     const initialisms =
       isTransliterated && spelling.length <= MAX_LETTER_NAMES_LENGTH ? parseLetterNames(spelling) : [];
     for (const synonym of [...listSynonyms(phoneticKey), ...initialisms]) {
@@ -71,11 +78,22 @@ export function findSimilarWords(index: PlaceIndex, term: QueryTerm): Map<Indexe
     );
   }
 
+  /** Thousands of words start with one or two given letters, so only names with the preceding token are tried. */
+  function addShortCompletions(precedingToken: string): void {
+    for (const nameId of findHomophones(index, precedingToken).flatMap(({ nameIds }) => nameIds)) {
+      index.names[nameId]?.words.forEach(
+        (word) => word.spelling.startsWith(spelling) && addCompletion(word, 1),
+      );
+    }
+  }
+
   function addCompletions(): void {
-    if (!isLast && spelling.length < MIN_PREFIX_LENGTH) return;
-    for (const word of wordBySpelling.atPrefix(spelling).values()) addCompletion(word, 1);
-    if (phoneticKey.length < MIN_PREFIX_LENGTH) return;
-    for (const words of wordsByPhoneticKey.atPrefix(phoneticKey).values()) {
+    if (spelling.length < MIN_PREFIX_LENGTH && !isLast) return;
+    if (spelling.length < MIN_PREFIX_LENGTH && term.precedingToken)
+      return addShortCompletions(term.precedingToken);
+    for (const word of spellingTree.atPrefix(spelling).values()) addCompletion(word, 1);
+    if (!phoneticTree || phoneticKey.length < MIN_PREFIX_LENGTH) return;
+    for (const words of phoneticTree.atPrefix(phoneticKey).values()) {
       words.forEach((word) => addCompletion(word, PHONETIC_PREFIX_FACTOR));
     }
   }
@@ -83,13 +101,12 @@ export function findSimilarWords(index: PlaceIndex, term: QueryTerm): Map<Indexe
   function addCorrections(): void {
     if (spelling.length < MIN_LENGTH_FOR_ONE_EDIT - 1 || isCommonWord(index, spelling)) return;
     const similarity = SIMILARITY.typingError - 1 / spelling.length;
-    for (const [word] of wordBySpelling.fuzzyGet(spelling, 1).values()) addWord(word, similarity);
-    for (const transposition of listTranspositions(spelling))
-      addWord(wordBySpelling.get(transposition), similarity);
-    if (phoneticKey.length < MIN_LENGTH_FOR_ONE_EDIT) return;
+    if (!isJoined)
+      for (const edit of listSingleEdits(spelling)) addWord(wordBySpelling.get(edit), similarity);
+    if (!phoneticTree || phoneticKey.length < MIN_LENGTH_FOR_ONE_EDIT) return;
     const maxEditCount =
       phoneticKey.length >= MIN_LENGTH_FOR_TWO_EDITS && !isJoined && !wordBySpelling.has(spelling) ? 2 : 1;
-    for (const [words, editCount] of wordsByPhoneticKey.fuzzyGet(phoneticKey, maxEditCount).values()) {
+    for (const [words, editCount] of phoneticTree.fuzzyGet(phoneticKey, maxEditCount).values()) {
       words.forEach((word) =>
         addWord(word, SIMILARITY.phoneticTypingError - (1.1 * editCount) / phoneticKey.length),
       );

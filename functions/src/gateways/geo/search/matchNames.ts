@@ -1,12 +1,6 @@
 import { findSimilarWords } from './findSimilarWords';
-import {
-  calculateWordWeight,
-  getNumberedPhraseKey,
-  type IndexedName,
-  type IndexedWord,
-  type PlaceIndex,
-  type Postings,
-} from './placeIndex';
+import type { MatchTable } from './matchTable';
+import { calculateWordWeight, getNumberedPhraseKey, type IndexedWord, type PlaceIndex } from './placeIndex';
 import { isNumber } from './tokenize';
 
 const MAX_JOINED_TOKEN_COUNT = 3;
@@ -15,20 +9,12 @@ const INITIALISM_SIMILARITY = 0.8;
 /** A word of a place's locality or kind counts for this fraction of a word of its name. */
 export const CONTEXT_FACTOR = 0.9;
 const MIN_CONTEXT_SIMILARITY = 0.75;
+const MAX_CONTEXT_WEIGHT = 0.9;
 const MIN_CONTEXT_TERM_LENGTH = 2;
 
-export interface NameMatch {
-  name: IndexedName;
-  /** The sum of weight × similarity over the matched query tokens: 1 if all match exactly. */
-  score: number;
-  /** One bit for each matched token of the query. */
-  tokenMask: number;
-  /** One bit for each matched word of the name. */
-  wordMask: number;
-}
-
 export interface QueryMatches {
-  matches: NameMatch[];
+  /** Valid until the next query on the same index. */
+  table: MatchTable;
   /** The weights of the query tokens, which add up to 1. */
   tokenWeights: number[];
 }
@@ -40,7 +26,10 @@ interface Span {
   similarityByWord: Map<IndexedWord, number>;
 }
 
-interface ScoredPostings extends Postings {
+interface ScoredPostings {
+  nameIds: number[];
+  /** Null for a match of the locality or kind, which covers no word of the name. */
+  wordMasks: number[] | null;
   score: number;
   tokenMask: number;
 }
@@ -65,7 +54,13 @@ function listSpans(
     }
     const spelling = parts.join('');
     const isLast = start + tokenCount === tokens.length;
-    const similarityByWord = findSimilarWords(index, { spelling, isLast, isJoined, isTransliterated });
+    const similarityByWord = findSimilarWords(index, {
+      spelling,
+      precedingToken: tokens[start - 1],
+      isLast,
+      isJoined,
+      isTransliterated,
+    });
     if (isJoined) {
       for (const [word, similarity] of similarityByWord) {
         // An edit must not absorb a whole token: "orion m" is not a misspelling of "orion".
@@ -92,13 +87,15 @@ function calculateTokenWeights(index: PlaceIndex, tokenSpans: readonly Span[]): 
 
 function listScoredPostings(index: PlaceIndex, span: Span, weight: number): ScoredPostings[] {
   const { spelling, tokenMask, similarityByWord } = span;
+  // A locality on its own must not match every place in it.
+  const canMatchContext = weight < MAX_CONTEXT_WEIGHT && spelling.length >= MIN_CONTEXT_TERM_LENGTH;
   const scoredPostings: ScoredPostings[] = [];
   for (const [{ nameIds, wordMasks, contextGroups }, similarity] of similarityByWord) {
     const score = weight * similarity;
     scoredPostings.push({ nameIds, wordMasks, score, tokenMask });
-    if (similarity < MIN_CONTEXT_SIMILARITY || spelling.length < MIN_CONTEXT_TERM_LENGTH) continue;
+    if (!canMatchContext || similarity < MIN_CONTEXT_SIMILARITY) continue;
     for (const group of contextGroups) {
-      scoredPostings.push({ nameIds: group, wordMasks: [], score: score * CONTEXT_FACTOR, tokenMask });
+      scoredPostings.push({ nameIds: group, wordMasks: null, score: score * CONTEXT_FACTOR, tokenMask });
     }
   }
   const initialism = index.postingsByInitialism.get(spelling);
@@ -123,23 +120,12 @@ export function matchNames(
     .flatMap((span) => listScoredPostings(index, span, sumTokenWeights(tokenWeights, span.tokenMask)))
     .sort((first, second) => second.score - first.score);
 
-  const matches: NameMatch[] = [];
-  // Holds each name's index in `matches` plus 1. A typed array is several times faster than a Map here.
-  const matchNumbers = new Uint32Array(index.names.length);
+  const table = index.matchTable;
+  table.clear();
   for (const { nameIds, wordMasks, score, tokenMask } of scoredPostings) {
-    nameIds.forEach((nameId, position) => {
-      const wordMask = wordMasks[position] ?? 0;
-      const matchNumber = matchNumbers[nameId];
-      const match = matchNumber ? matches[matchNumber - 1] : undefined;
-      if (!match) {
-        const name = index.names[nameId];
-        if (name) matchNumbers[nameId] = matches.push({ name, score, tokenMask, wordMask });
-      } else if (!(match.tokenMask & tokenMask) && !(match.wordMask & wordMask)) {
-        match.score += score;
-        match.tokenMask |= tokenMask;
-        match.wordMask |= wordMask;
-      }
-    });
+    nameIds.forEach((nameId, position) =>
+      table.addScore(nameId, score, tokenMask, wordMasks?.[position] ?? 0),
+    );
   }
-  return { matches, tokenWeights };
+  return { table, tokenWeights };
 }

@@ -28,5 +28,5 @@ export function getConsonantKey(phoneticKey: string): string {
     .replace(/^y?[aeiou]/, '_')
     .replace(/[aeiouy]/g, '')
     .replace(/[gj]/g, 'j')
-    .replace(/(.)\1+/g, '$1');
+    .replace(/(\D)\1+/g, '$1');
 }

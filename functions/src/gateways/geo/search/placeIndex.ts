@@ -1,7 +1,8 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { PLACE_KINDS } from '../placeKinds';
-import { listNames, type PlaceRecord } from '../placeList';
+import { isWellKnown, listNames, type PlaceRecord } from '../placeList';
+import { MatchTable } from './matchTable';
 import { getConsonantKey, getPhoneticKey } from './phoneticKeys';
 import { hasIndicScript, isNumber, tokenize } from './tokenize';
 import { STOP_WORDS } from './wordLists';
@@ -38,11 +39,17 @@ export interface IndexedName {
  */
 export interface PlaceIndex {
   names: IndexedName[];
-  wordBySpelling: SearchableMap<IndexedWord>;
-  wordsByPhoneticKey: SearchableMap<IndexedWord[]>;
+  wordBySpelling: Map<string, IndexedWord>;
+  spellingTree: SearchableMap<IndexedWord>;
+  /** One tree for each first letter, which makes edit-distance lookups several times faster. */
+  phoneticTrees: Map<string, SearchableMap<IndexedWord[]>>;
   wordsByConsonantKey: Map<string, IndexedWord[]>;
   postingsByInitialism: Map<string, Postings>;
   postingsByNumberedPhrase: Map<string, Postings>;
+  /** By name id: the mask of all its words if the name is of a well-known place, otherwise -1. */
+  anchorWordMasks: number[];
+  /** Reused by every query. */
+  matchTable: MatchTable;
 }
 
 function getOrInsert<Value>(
@@ -107,6 +114,11 @@ export function calculateWordWeight(index: PlaceIndex, spelling: string, frequen
   return BASE_WORD_WEIGHT + Math.log1p(index.names.length / (frequency + 5));
 }
 
+export function findHomophones(index: PlaceIndex, spelling: string): IndexedWord[] {
+  const phoneticKey = getPhoneticKey(spelling);
+  return index.phoneticTrees.get(phoneticKey.charAt(0))?.get(phoneticKey) ?? [];
+}
+
 /** A word that many names contain is taken as typed: it is neither corrected nor split. */
 export function isCommonWord(index: PlaceIndex, spelling: string): boolean {
   return (index.wordBySpelling.get(spelling)?.nameIds.length ?? 0) >= MIN_COMMON_WORD_FREQUENCY;
@@ -115,39 +127,47 @@ export function isCommonWord(index: PlaceIndex, spelling: string): boolean {
 export function buildPlaceIndex(places: readonly PlaceRecord[]): PlaceIndex {
   const index: PlaceIndex = {
     names: [],
-    wordBySpelling: new SearchableMap(),
-    wordsByPhoneticKey: new SearchableMap(),
+    wordBySpelling: new Map(),
+    spellingTree: new SearchableMap(),
+    phoneticTrees: new Map(),
     wordsByConsonantKey: new Map(),
     postingsByInitialism: new Map(),
     postingsByNumberedPhrase: new Map(),
+    anchorWordMasks: [],
+    matchTable: new MatchTable(places.reduce((nameCount, place) => nameCount + listNames(place).length, 0)),
   };
-  const vocabulary = new Map<string, IndexedWord>();
   const nameIdsByContext = new Map<string, number[]>();
 
   for (const place of places) {
     for (const name of listNames(place)) {
       const nameId = index.names.length;
       const tokens = tokenize(name).slice(0, MAX_NAME_WORD_COUNT);
-      const words = tokens.map((token) => getOrInsert(vocabulary, token, createWord));
+      const words = tokens.map((token) => getOrInsert(index.wordBySpelling, token, createWord));
       words.forEach((word, position) => addPosting(word, nameId, 1 << position));
       if (tokens.length > 2 && !hasIndicScript(name)) addInitialisms(index, tokens, nameId);
       addNumberedPhrases(index, tokens, nameId);
       getOrInsert(nameIdsByContext, PLACE_KINDS[place.kind].keywords, () => []).push(nameId);
       if (place.locality) getOrInsert(nameIdsByContext, place.locality, () => []).push(nameId);
       index.names.push({ place, words });
+      index.anchorWordMasks.push(isWellKnown(place) && words.length > 0 ? (1 << words.length) - 1 : -1);
     }
   }
 
   for (const [context, nameIds] of nameIdsByContext) {
     for (const token of tokenize(context))
-      getOrInsert(vocabulary, token, createWord).contextGroups.push(nameIds);
+      getOrInsert(index.wordBySpelling, token, createWord).contextGroups.push(nameIds);
   }
 
-  for (const word of vocabulary.values()) {
+  for (const word of index.wordBySpelling.values()) {
     const phoneticKey = getPhoneticKey(word.spelling);
     word.weight = calculateWordWeight(index, word.spelling, word.nameIds.length);
-    index.wordBySpelling.set(word.spelling, word);
-    index.wordsByPhoneticKey.fetch(phoneticKey, () => []).push(word);
+    index.spellingTree.set(word.spelling, word);
+    const phoneticTree = getOrInsert(
+      index.phoneticTrees,
+      phoneticKey.charAt(0),
+      () => new SearchableMap<IndexedWord[]>(),
+    );
+    phoneticTree.fetch(phoneticKey, () => []).push(word);
     getOrInsert(index.wordsByConsonantKey, getConsonantKey(phoneticKey), () => []).push(word);
   }
   return index;

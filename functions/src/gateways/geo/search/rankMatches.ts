@@ -1,9 +1,12 @@
 import { calculateDistanceM, type Point } from '@/domain/geo/point';
 import { MAX_TRIP_DISTANCE_M } from '@/domain/ride/tripLimits';
 
-import { isAreaKind, PLACE_KINDS } from '../placeKinds';
-import type { PlaceRecord } from '../placeList';
-import { CONTEXT_FACTOR, sumTokenWeights, type NameMatch, type QueryMatches } from './matchNames';
+import { PLACE_KINDS } from '../placeKinds';
+import { isWellKnown, type PlaceRecord } from '../placeList';
+import { getLatitudeOffsetM } from '../proximityIndex';
+import { CONTEXT_FACTOR, sumTokenWeights, type QueryMatches } from './matchNames';
+import type { Match, MatchTable } from './matchTable';
+import type { IndexedName, PlaceIndex } from './placeIndex';
 
 /** Terms of the rank, relative to a match of the whole query, which counts 1. */
 const NAME_COVERAGE_WEIGHT = 0.22;
@@ -17,7 +20,7 @@ const OUT_OF_RANGE_PENALTY = 0.25;
 
 const DISTANCE_SCALE_M = 2000;
 const MAX_SCORE_DEFICIT = 0.35;
-const MAX_CANDIDATE_COUNT = 40;
+const MAX_CANDIDATE_COUNT = 30;
 const MAX_ANCHOR_COUNT = 4;
 const MIN_ANCHOR_SIMILARITY = 0.78;
 const LANDMARK_ANCHOR_RADIUS_M = 400;
@@ -28,8 +31,23 @@ export interface RankedPlace {
   rank: number;
 }
 
-function isWellKnown({ kind, isCurated = false }: PlaceRecord): boolean {
-  return isCurated || isAreaKind(kind);
+interface NameMatch extends Match {
+  name: IndexedName;
+}
+
+function listNameMatches(
+  index: PlaceIndex,
+  table: MatchTable,
+  isIncluded: (nameId: number) => boolean,
+): NameMatch[] {
+  const matches: NameMatch[] = [];
+  for (const nameId of table.matchedNameIds) {
+    const name = isIncluded(nameId) && index.names[nameId];
+    if (!name) continue;
+    const { score, tokenMask, wordMask } = table.getMatch(nameId);
+    matches.push({ name, score, tokenMask, wordMask });
+  }
+  return matches;
 }
 
 function calculateNameCoverage({ name, wordMask }: NameMatch): number {
@@ -96,39 +114,47 @@ function getAnchorRadiusM({ kind }: PlaceRecord): number {
  * An anchor is an area or curated landmark that part of the query names in full, as in "kfc near forum
  * mall". Places around it match those tokens too: fully within its radius, and not at all at twice that.
  */
-function addAnchorScores({ matches, tokenWeights }: QueryMatches, biasPoint: Point | undefined): void {
-  if (tokenWeights.length < 2) return;
-  const candidates = matches.filter(
-    (match) =>
-      isWholeNameMatched(match) &&
-      isWellKnown(match.name.place) &&
-      match.score >= MIN_ANCHOR_SIMILARITY * sumTokenWeights(tokenWeights, match.tokenMask),
+function addAnchorScores(
+  index: PlaceIndex,
+  { table, tokenWeights }: QueryMatches,
+  minScore: number,
+  biasPoint: Point | undefined,
+): void {
+  const allTokensMask = (1 << tokenWeights.length) - 1;
+  const candidates = listNameMatches(
+    index,
+    table,
+    (nameId) => table.getMatch(nameId).wordMask === index.anchorWordMasks[nameId],
+  ).filter(
+    ({ score, tokenMask }) => score >= MIN_ANCHOR_SIMILARITY * sumTokenWeights(tokenWeights, tokenMask),
   );
-  const anchors = selectBestMatches(candidates, MAX_ANCHOR_COUNT, biasPoint).map(({ match }) => ({
-    ...match,
-  }));
-  for (const anchor of anchors) {
-    const radiusM = getAnchorRadiusM(anchor.name.place);
-    for (const match of matches) {
-      if (match.tokenMask & anchor.tokenMask || match.wordMask === 0) continue;
-      const proximity = Math.min(1, 2 - calculateDistanceM(match.name.place, anchor.name.place) / radiusM);
-      if (proximity <= 0) continue;
-      match.score += anchor.score * CONTEXT_FACTOR * proximity;
-      match.tokenMask |= anchor.tokenMask;
+  for (const { match: anchor } of selectBestMatches(candidates, MAX_ANCHOR_COUNT, biasPoint)) {
+    if (anchor.tokenMask === allTokensMask) continue;
+    const centre = anchor.name.place;
+    const radiusM = getAnchorRadiusM(centre);
+    const anchorScore = anchor.score * CONTEXT_FACTOR;
+    for (const nameId of table.matchedNameIds) {
+      const { score, tokenMask, wordMask } = table.getMatch(nameId);
+      if (tokenMask & anchor.tokenMask || wordMask === 0 || score + anchorScore < minScore) continue;
+      const place = index.names[nameId]?.place;
+      if (!place || getLatitudeOffsetM(place, centre) > 2 * radiusM) continue;
+      const proximity = Math.min(1, 2 - calculateDistanceM(place, centre) / radiusM);
+      if (proximity > 0) table.addScore(nameId, anchorScore * proximity, anchor.tokenMask, 0);
     }
   }
 }
 
 /** Ranks the matches that score at least `minScore` by match quality, prominence and distance. */
 export function rankMatches(
+  index: PlaceIndex,
   queryMatches: QueryMatches,
   minScore: number,
   biasPoint: Point | undefined,
 ): RankedPlace[] {
-  addAnchorScores(queryMatches, biasPoint);
-  const bestScore = queryMatches.matches.reduce((best, { score }) => Math.max(best, score), 0);
-  const scoreThreshold = Math.max(minScore, bestScore - MAX_SCORE_DEFICIT);
-  const matches = queryMatches.matches.filter(({ score }) => score >= scoreThreshold);
+  const { table } = queryMatches;
+  const scoreThreshold = Math.max(minScore, table.bestScore - MAX_SCORE_DEFICIT);
+  addAnchorScores(index, queryMatches, scoreThreshold, biasPoint);
+  const matches = listNameMatches(index, table, (nameId) => table.getMatch(nameId).score >= scoreThreshold);
   return selectBestMatches(matches, MAX_CANDIDATE_COUNT, biasPoint).map(({ match, rank }) => ({
     place: match.name.place,
     rank,

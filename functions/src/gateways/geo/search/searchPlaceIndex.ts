@@ -16,6 +16,8 @@ const MAX_TOKEN_COUNT = 10;
 const MAX_TOKEN_LENGTH = 40;
 
 const MIN_SCORE = 0.25;
+/** Below this rank of the best place, the query is tried again with its compound words split. */
+const CONFIDENT_RANK = 1.15;
 const MIN_SPLIT_SCORE = 0.82;
 const SPLIT_RANK_FACTOR = 0.96;
 const MAX_RANK_DEFICIT = 0.55;
@@ -23,34 +25,32 @@ const DUPLICATE_DISTANCE_M = 300;
 const AREA_DUPLICATE_DISTANCE_M = 2000;
 const PIN_CODE_PATTERN = /^\d{6}$/;
 
-interface Suggestion {
-  place: PlaceRecord;
-  nameKeys: string[];
+function listNameKeys(place: PlaceRecord): string[] {
+  return listNames(place)
+    .filter((name) => name === place.name || !hasIndicScript(name))
+    .map((name) => getConsonantKey(getPhoneticKey(tokenize(name).join(''))));
 }
 
 /** A bus stop, junction or second centre that is named after an area duplicates that area. */
-function isDuplicate(listed: Suggestion, { place, nameKeys }: Suggestion): boolean {
+function isDuplicate(listed: PlaceRecord, place: PlaceRecord): boolean {
   const isAreaNamesake =
-    isAreaKind(listed.place.kind) &&
+    isAreaKind(listed.kind) &&
     (isAreaKind(place.kind) || place.kind === 'bus_stop' || place.kind === 'junction');
-  return (
-    calculateDistanceM(listed.place, place) <
-      (isAreaNamesake ? AREA_DUPLICATE_DISTANCE_M : DUPLICATE_DISTANCE_M) &&
-    nameKeys.some((key) => listed.nameKeys.includes(key))
-  );
+  if (calculateDistanceM(listed, place) > (isAreaNamesake ? AREA_DUPLICATE_DISTANCE_M : DUPLICATE_DISTANCE_M))
+    return false;
+  const listedKeys = listNameKeys(listed);
+  return listNameKeys(place).some((key) => listedKeys.includes(key));
 }
 
 function selectDistinctPlaces(rankedPlaces: RankedPlace[]): PlaceRecord[] {
   rankedPlaces.sort((first, second) => second.rank - first.rank);
   const minRank = (rankedPlaces[0]?.rank ?? 0) - MAX_RANK_DEFICIT;
-  const suggestions: Suggestion[] = [];
+  const places: PlaceRecord[] = [];
   for (const { place, rank } of rankedPlaces) {
-    if (rank < minRank || suggestions.length === MAX_RESULT_COUNT) break;
-    const nameKeys = listNames(place).map((name) => getConsonantKey(getPhoneticKey(tokenize(name).join(''))));
-    const suggestion = { place, nameKeys };
-    if (!suggestions.some((listed) => isDuplicate(listed, suggestion))) suggestions.push(suggestion);
+    if (rank < minRank || places.length === MAX_RESULT_COUNT) break;
+    if (!places.includes(place) && !places.some((listed) => isDuplicate(listed, place))) places.push(place);
   }
-  return suggestions.map(({ place }) => place);
+  return places;
 }
 
 /** Returns the places that best match `query`, preferring those close to `biasPoint`. */
@@ -61,12 +61,14 @@ export function searchPlaceIndex(index: PlaceIndex, query: string, biasPoint?: P
     .filter((token) => !PIN_CODE_PATTERN.test(token))
     .slice(0, MAX_TOKEN_COUNT)
     .map((token) => token.slice(0, MAX_TOKEN_LENGTH));
-  const rankedPlaces = rankMatches(matchNames(index, tokens, isTransliterated), MIN_SCORE, biasPoint);
+  const rankedPlaces = rankMatches(index, matchNames(index, tokens, isTransliterated), MIN_SCORE, biasPoint);
+
+  if ((rankedPlaces[0]?.rank ?? 0) >= CONFIDENT_RANK) return selectDistinctPlaces(rankedPlaces);
 
   const splitTokens = tokens.flatMap((token) => splitCompoundWord(index, token));
   if (splitTokens.length > tokens.length && splitTokens.length <= MAX_TOKEN_COUNT) {
     const splitMatches = matchNames(index, splitTokens, isTransliterated);
-    for (const { place, rank } of rankMatches(splitMatches, MIN_SPLIT_SCORE, biasPoint)) {
+    for (const { place, rank } of rankMatches(index, splitMatches, MIN_SPLIT_SCORE, biasPoint)) {
       rankedPlaces.push({ place, rank: rank * SPLIT_RANK_FACTOR });
     }
   }

@@ -1,5 +1,4 @@
-import { getPhoneticKey } from './phoneticKeys';
-import { isCommonWord, type PlaceIndex } from './placeIndex';
+import { findHomophones, isCommonWord, type PlaceIndex } from './placeIndex';
 import { isNumber } from './tokenize';
 
 const MIN_COMPOUND_LENGTH = 5;
@@ -16,7 +15,7 @@ interface Segmentation {
 
 /** Returns the negative log probability of `part` as a word, or Infinity if no name contains it. */
 function calculatePartCost(index: PlaceIndex, part: string): number {
-  const costs = (index.wordsByPhoneticKey.get(getPhoneticKey(part)) ?? []).map(
+  const costs = findHomophones(index, part).map(
     ({ spelling, nameIds }) =>
       Math.log(index.names.length / nameIds.length) + (spelling === part ? 0 : RESPELLING_COST),
   );
