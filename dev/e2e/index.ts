@@ -1,6 +1,7 @@
 import { registerApp } from '@/app/registerApp';
 import { createBrowserBackend, createBrowserServices } from '@/dev/browser/browserServices';
 import { browserSystem } from '@/dev/browser/browserSystem';
+import { sharePositionWatch } from '@/dev/e2e/sharePositionWatch';
 import { derivePorts, LOOPBACK_HOST } from '@/dev/ports';
 import { deviceLocation } from '@/services/device/location';
 import type { SystemService } from '@/services/device/system';
@@ -19,4 +20,7 @@ const recordingSystem: SystemService = {
 const backend = createBrowserBackend(derivePorts('e2eApp', Number(window.location.port)));
 window.signInWithToken = (customToken) => backend.signIn(customToken);
 
-registerApp({ ...createBrowserServices(backend, deviceLocation), system: recordingSystem });
+registerApp({
+  ...createBrowserServices(backend, sharePositionWatch(deviceLocation)),
+  system: recordingSystem,
+});
