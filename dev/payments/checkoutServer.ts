@@ -13,10 +13,8 @@ import { PAGE_HEADERS, renderPage, type PublicPage } from '@/functions/src/pages
 import { parseCheckoutUrl, signFakeCallback } from './fakePaymentGateway';
 
 const CHECKOUT_FORM = html`<p>This is the test checkout. No real money moves.</p>
-  <form method="post">
-    <button name="outcome" value="success">Pay</button>
-    <button name="outcome" value="failure" class="danger">Decline</button>
-  </form>`;
+  <form method="post"><button name="outcome" value="success">Pay</button></form>
+  <form method="post"><button name="outcome" value="failure">Decline</button></form>`;
 
 async function sendCallback(result: PaymentResult): Promise<void> {
   const { rawBody, signature } = signFakeCallback(result);
