@@ -20,7 +20,7 @@ export const payment = {
   stages: {
     upiPending: {
       title: 'Waiting for your UPI payment',
-      message: 'Finish paying in your UPI app. If you pay twice, the extra goes to your wallet.',
+      message: 'Finish paying in your UPI app, or choose another way to pay.',
     },
     upiFailed: {
       title: 'UPI payment failed',

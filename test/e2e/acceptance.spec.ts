@@ -2,7 +2,9 @@ import { createWrongCode } from '@/test/support/createWrongCode';
 import { captureScreen, expect, getPointNearPickup, test } from '@/test/support/e2e';
 import { enterSignInCode, openDeleteData, openTab, requestSignInCode } from '@/test/support/e2e/accountSteps';
 import { acceptOffer, arriveAtPickup, enterOtp, getButton, goOnline } from '@/test/support/e2e/driverSteps';
-import { bookRide, readOtp } from '@/test/support/e2e/riderSteps';
+import { openAddMoney, payThroughCheckout } from '@/test/support/e2e/moneySteps';
+import { bookRide, chooseDrop, readOtp } from '@/test/support/e2e/riderSteps';
+import { FLAT_AUTO_RULE, SAMPLE_AUTO_RULE } from '@/test/support/money/fareRules';
 
 test('1. Sign-in', async ({ server, openApp }) => {
   const page = await openApp();
@@ -12,6 +14,14 @@ test('1. Sign-in', async ({ server, openApp }) => {
   await expect(page.getByText('Invalid code')).toBeVisible();
   await enterSignInCode(page, code);
   await expect(page.getByRole('heading', { name: 'Set up your profile' })).toBeVisible();
+});
+
+test('2. Wallet disabled', async ({ server, openApp }) => {
+  const page = await openApp(await server.createRider());
+  await chooseDrop(page);
+
+  await expect(page.getByRole('radio', { name: 'Wallet' })).toBeDisabled();
+  await expect(page.getByRole('radio', { name: 'Cash' })).toBeEnabled();
 });
 
 test('4. Matching and 5. Offer expiry', async ({ server, openApp }) => {
@@ -61,16 +71,40 @@ test('6. OTP check', async ({ server, openApp }) => {
   await captureScreen(driverPage, 'driver-trip-otp-verified');
 });
 
+test('8. Wallet payment', async ({ server, openApp }) => {
+  await server.mergeDocument('fareRules', 'auto', FLAT_AUTO_RULE);
+  const rider = await server.createRider({ balance: 50_000 });
+  const page = await openApp(rider);
+  await bookRide(page, { paymentMethod: 'wallet' });
+  const driver = await server.createDriver();
+  await expect(() => server.getPendingOffer(driver)).toPass();
+  await server.advanceRide((await server.getPendingOffer(driver)).rideId, driver, 'completed');
+
+  await expect(page.getByTestId('amount-card')).toContainText('Paid from wallet₹120');
+  await getButton(page, 'Close').click();
+  await openTab(page, 'Wallet');
+  await expect(page.getByTestId('wallet-balance')).toHaveText('₹380');
+  await expect(page.getByTestId('wallet-txn')).toContainText(/Ride payment.*−₹120/);
+  expect(await server.listDocuments('notifications', { userId: rider.uid, kind: 'payment' })).toHaveLength(1);
+});
+
+test('9. Failed top-up', async ({ server, openApp }) => {
+  const page = await openApp(await server.createRider({ balance: 5000 }));
+  await openAddMoney(page);
+  await page.getByRole('radio', { name: '₹200' }).click();
+  await Promise.all([
+    page.getByTestId('toast').getByText('Payment failed').waitFor(),
+    payThroughCheckout(page, 'Add ₹200', 'Decline'),
+  ]);
+
+  await getButton(page, 'Back').click();
+  await expect(page.getByTestId('wallet-balance')).toHaveText('₹50');
+  await expect(page.getByTestId('wallet-txn')).toContainText('₹200Failed');
+});
+
 test('10. Ride history', async ({ server, openApp }) => {
   const [rider, driver] = [await server.createRider(), await server.createDriver()];
-  await server.mergeDocument('fareRules', 'auto', {
-    vehicleType: 'auto',
-    baseFare: 3000,
-    perKm: 1200,
-    perMin: 100,
-    minFare: 4000,
-    cancelFee: 1000,
-  });
+  await server.mergeDocument('fareRules', 'auto', SAMPLE_AUTO_RULE);
   const page = await openApp(rider);
   await openTab(page, 'Rides');
   await expect(page.getByText('No rides yet')).toBeVisible();
