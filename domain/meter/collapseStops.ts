@@ -3,16 +3,28 @@ import { calculateMedian, calculateSum } from '@/domain/statistics';
 import { getSeparationM, getTurnAngle, listSteps, type Fix, type Vector } from './track';
 
 const STOP_RADIUS_M = 55;
-/** Applies where the heading is steady, since a U-turn or a loop through a forecourt also stays in a small area. */
-const STEADY_STOP_RADIUS_M = 25;
+/** Applies where the heading is steady or the speed is high, since a U-turn or a loop through a forecourt also stays in a small area. */
+const MANOEUVRE_STOP_RADIUS_M = 25;
 const MIN_STEADINESS = 0.5;
+/** The median speed of drift after smoothing stays below this. */
+const MAX_DRIFT_SPEED_MPS = 2.2;
+const MAX_MANOEUVRE_DURATION_S = 150;
 /** Drift may leave the stop's radius for a while without ending the stop, up to this multiple of it. */
 const MAX_EXCURSION_RATIO = 2.3;
 const MIN_STOP_DURATION_S = 48;
+/** A shorter stop is recognised if its fixes mostly double back. */
+const MIN_ERRATIC_STOP_FIX_COUNT = 6;
 /** Displacement ÷ path length: slow traffic advances and lies above this, drift wanders and lies below. */
 const MIN_MOVING_STRAIGHTNESS = 0.7;
 const MIN_MOVE_M = 45;
 const DRIFT_PER_MEDIAN_OFFSET = 2;
+const MOVING_CLUSTER_ADVANCE = 0.05;
+
+/** The same consecutive fixes after and before smoothing. */
+interface Cluster {
+  smoothed: Fix[];
+  raw: Fix[];
+}
 
 /** Returns the fixes from `startIndex` to the last one that is within `radiusM` of their running centroid. */
 function findCluster(fixes: readonly Fix[], startIndex: number, radiusM: number): Fix[] {
@@ -32,9 +44,13 @@ function findCluster(fixes: readonly Fix[], startIndex: number, radiusM: number)
   return fixes.slice(startIndex, endIndex + 1);
 }
 
-function isStop(cluster: readonly Fix[], minDurationS: number): boolean {
+function getDurationS(fixes: readonly Fix[]): number {
+  return (fixes.at(-1)?.timeS ?? 0) - (fixes[0]?.timeS ?? 0);
+}
+
+function isWandering(cluster: readonly Fix[]): boolean {
   const [first, last] = [cluster[0], cluster.at(-1)];
-  if (!first || !last || last.timeS - first.timeS < minDurationS) return false;
+  if (!first || !last) return false;
   const pathLengthM = calculateSum(listSteps(cluster).map(({ distanceM }) => distanceM));
   return getSeparationM(first, last) < Math.max(MIN_MOVE_M, MIN_MOVING_STRAIGHTNESS * pathLengthM);
 }
@@ -52,36 +68,54 @@ function calculateSteadiness(fixes: readonly Fix[]): number {
   );
 }
 
-function findStop(fixes: readonly Fix[], rawFixes: readonly Fix[], startIndex: number): Fix[] | undefined {
-  const cluster = findCluster(fixes, startIndex, STOP_RADIUS_M);
-  if (!isStop(cluster, MIN_STOP_DURATION_S)) return undefined;
-  const isSteady =
-    calculateSteadiness(rawFixes.slice(startIndex, startIndex + cluster.length)) > MIN_STEADINESS;
-  if (!isSteady) return cluster;
-  const smallCluster = findCluster(fixes, startIndex, STEADY_STOP_RADIUS_M);
-  return isStop(smallCluster, MIN_STOP_DURATION_S) ? smallCluster : undefined;
+function isStop({ smoothed, raw }: Cluster): boolean {
+  const isLongEnough =
+    getDurationS(raw) >= MIN_STOP_DURATION_S ||
+    (raw.length >= MIN_ERRATIC_STOP_FIX_COUNT && calculateSteadiness(raw) < 0);
+  return isLongEnough && isWandering(smoothed);
+}
+
+function isManoeuvre({ smoothed, raw }: Cluster): boolean {
+  const steadiness = calculateSteadiness(raw);
+  if (steadiness > MIN_STEADINESS) return true;
+  const speedsMps = listSteps(smoothed).map(({ distanceM, durationS }) => distanceM / Math.max(1, durationS));
+  return (
+    steadiness > 0 &&
+    getDurationS(raw) <= MAX_MANOEUVRE_DURATION_S &&
+    calculateMedian(speedsMps) > MAX_DRIFT_SPEED_MPS
+  );
 }
 
 /** Moves the fixes of a stop to their median position, except those that approach or leave it. */
-function collapseStop(stop: readonly Fix[]): Fix[] {
-  const centre = { x: calculateMedian(stop.map(({ x }) => x)), y: calculateMedian(stop.map(({ y }) => y)) };
-  const offsetsM = stop.map((fix) => getSeparationM(centre, fix));
+function collapseStop({ smoothed, raw }: Cluster): Fix[] {
+  const centre = { x: calculateMedian(raw.map(({ x }) => x)), y: calculateMedian(raw.map(({ y }) => y)) };
+  const offsetsM = raw.map((fix) => getSeparationM(centre, fix));
   const maxDriftM = DRIFT_PER_MEDIAN_OFFSET * calculateMedian(offsetsM);
   const arrivalIndex = offsetsM.findIndex((offsetM) => offsetM <= maxDriftM);
   const departureIndex = offsetsM.findLastIndex((offsetM) => offsetM <= maxDriftM);
-  return stop.map((fix, index) =>
+  return smoothed.map((fix, index) =>
     index < arrivalIndex || index > departureIndex ? fix : { ...fix, ...centre },
   );
 }
 
 /** Removes the distance that GPS drift adds while the vehicle stands still. `rawFixes` are `fixes` before smoothing. */
 export function collapseStops(fixes: readonly Fix[], rawFixes: readonly Fix[]): Fix[] {
-  if (findCluster(fixes, 0, STOP_RADIUS_M).length === fixes.length && isStop(fixes, 0))
+  function getCluster(startIndex: number, radiusM: number): Cluster {
+    const smoothed = findCluster(fixes, startIndex, radiusM);
+    return { smoothed, raw: rawFixes.slice(startIndex, startIndex + smoothed.length) };
+  }
+
+  if (getCluster(0, STOP_RADIUS_M).raw.length === fixes.length && isWandering(fixes))
     return fixes.slice(0, 1);
   const collapsedFixes: Fix[] = [];
   for (let index = 0; index < fixes.length; index = collapsedFixes.length) {
-    const stop = findStop(fixes, rawFixes, index);
-    collapsedFixes.push(...(stop ? collapseStop(stop) : fixes.slice(index, index + 1)));
+    let cluster = getCluster(index, STOP_RADIUS_M);
+    // Advancing by a share of a moving cluster, not by one fix, keeps the time linear.
+    const movingFixCount = Math.ceil(cluster.raw.length * MOVING_CLUSTER_ADVANCE);
+    if (isStop(cluster) && isManoeuvre(cluster)) cluster = getCluster(index, MANOEUVRE_STOP_RADIUS_M);
+    collapsedFixes.push(
+      ...(isStop(cluster) ? collapseStop(cluster) : cluster.smoothed.slice(0, movingFixCount)),
+    );
   }
   return collapsedFixes;
 }

@@ -9,7 +9,7 @@ const NOISE_WINDOW_FIX_COUNT = 16;
 /** The sideways deviation that bends in the road explain, per square second between fixes. */
 const ROAD_DEVIATION_MPS2 = 0.12;
 /** Measurement noise is deviation × this ÷ speed: the slower the vehicle, the more length GPS error adds. */
-const NOISE_SCALE_MPS = 13;
+const NOISE_SCALE_MPS = 10;
 const SPEED_WINDOW_FIX_COUNT = 3;
 const MIN_NOISE_M = 0.1;
 const MAX_DEVIATION_M = 40;
