@@ -11,6 +11,9 @@ import { TopUpPrompt } from '@/features/booking/TopUpPrompt';
 import { useDraftStops, type DraftStops } from '@/hooks/booking/useDraftStops';
 import { useFareSelect } from '@/hooks/booking/useFareSelect';
 
+/** On a short screen, a notice takes its space from the map instead of from the vehicle cards. */
+const SHEET_HEIGHT_RATIO_WITH_NOTICE = 0.86;
+
 export function FareSelectScreen(): ReactElement | null {
   const stops = useDraftStops();
   return stops && <FareSelect stops={stops} />;
@@ -18,10 +21,12 @@ export function FareSelectScreen(): ReactElement | null {
 
 function FareSelect({ stops }: { stops: DraftStops }): ReactElement {
   const booking = useFareSelect(stops);
+  const hasNotice = Boolean(booking.blocker ?? booking.refusal) || booking.carriedCancelFee > 0;
 
   return (
     <MapScreen
       testID="fare-select"
+      maxSheetHeightRatio={hasNotice ? SHEET_HEIGHT_RATIO_WITH_NOTICE : undefined}
       onBack={booking.goBack}
       map={<RouteMap pickup={stops.pickupPoint} drop={stops.drop} />}
       topLeft={

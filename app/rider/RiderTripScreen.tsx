@@ -31,7 +31,7 @@ function RiderTrip({ ride }: { ride: Ride }): ReactElement {
       map={<LiveTripMap ride={ride} />}
       header={<LiveTripStatus ride={ride} />}
     >
-      {isWaiting && <OtpPanel otp={otp} isLocked={isOtpLocked(ride)} />}
+      {isWaiting && <OtpPanel otp={otp} isLocked={isOtpLocked(ride)} onCancel={cancellation.openDialog} />}
       {ride.driver && <DriverCard driver={ride.driver} vehicleType={ride.vehicleType} photoUri={photoUri} />}
       <ContactBar rideId={ride.id} />
       <Divider />

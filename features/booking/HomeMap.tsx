@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Illustration } from '@/components/ui/Illustration';
 import { MapView, OwnPositionMarker, PickupMarker, VehicleMarker } from '@/components/ui/map';
+import { MapEdgePaddingContext } from '@/components/ui/map/MapEdgePaddingContext';
 import type { NearbyDriver } from '@/domain/api/rideOperations';
 import type { Point } from '@/domain/geo/point';
 import { useHomeStyles } from '@/features/booking/home.styles';
@@ -12,14 +13,15 @@ const HOME_ZOOM = 14.5;
 interface HomeMapProps {
   pickup: Point | null;
   devicePoint: Point | null;
-  drivers: NearbyDriver[];
+  drivers: NearbyDriver[] | undefined;
 }
 
 export function HomeMap({ pickup, devicePoint, drivers }: HomeMapProps): ReactElement {
   const styles = useHomeStyles();
+  const edgePadding = use(MapEdgePaddingContext);
   if (!pickup) {
     return (
-      <View style={styles.placeholder}>
+      <View style={[styles.placeholder, edgePadding]}>
         <Illustration name="location" />
       </View>
     );
@@ -28,7 +30,7 @@ export function HomeMap({ pickup, devicePoint, drivers }: HomeMapProps): ReactEl
   return (
     <MapView camera={{ center: pickup, zoom: HOME_ZOOM }}>
       {/* The drivers are anonymous. Keys by position keep a marker from gliding to another driver. */}
-      {drivers.map((driver, index) => (
+      {drivers?.map((driver, index) => (
         <VehicleMarker
           key={`${driver.lat},${driver.lng},${index}`}
           point={driver}

@@ -9,10 +9,11 @@ import { VEHICLE_TYPES } from '@/domain/account/vehicle';
 import type { NearbyDriver } from '@/domain/api/rideOperations';
 import { useHomeStyles } from '@/features/booking/home.styles';
 
-export function NearbySummary({ drivers }: { drivers: NearbyDriver[] }): ReactElement {
+export function NearbySummary({ drivers }: { drivers: NearbyDriver[] | undefined }): ReactElement {
   const { t } = useTranslation();
   const styles = useHomeStyles();
-  const count = drivers.length;
+  const count = drivers?.length ?? 0;
+  const emptyLabel = t(drivers ? 'booking.noNearbyDrivers' : 'booking.findingDrivers');
 
   return (
     <View style={styles.nearbyRow}>
@@ -21,12 +22,12 @@ export function NearbySummary({ drivers }: { drivers: NearbyDriver[] }): ReactEl
         tone={count > 0 ? 'success' : 'muted'}
         style={styles.fill}
       >
-        {count > 0 ? t('booking.nearbyDrivers', { count }) : t('booking.noNearbyDrivers')}
+        {count > 0 ? t('booking.nearbyDrivers', { count }) : emptyLabel}
       </Text>
       {VEHICLE_TYPES.map((vehicleType) => (
         <View
           key={vehicleType}
-          style={!drivers.some((driver) => driver.vehicleType === vehicleType) && interactionStyles.disabled}
+          style={!drivers?.some((driver) => driver.vehicleType === vehicleType) && interactionStyles.disabled}
         >
           <VehicleArtwork vehicleType={vehicleType} width={42} />
         </View>

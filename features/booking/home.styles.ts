@@ -34,5 +34,5 @@ export const useHomeStyles = createThemedStyles(({ colors, spacing, radii, sizes
   // The row scrolls under the sheet's padding.
   shortcuts: { marginHorizontal: -spacing.lg },
   shortcutsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  placeholder: { height: '55%', alignItems: 'center', justifyContent: 'center', paddingTop: sizes.header },
+  placeholder: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 }));

@@ -12,9 +12,10 @@ interface OtpPanelProps {
   /** Undefined while loading. */
   otp: string | undefined;
   isLocked: boolean;
+  onCancel: () => void;
 }
 
-export function OtpPanel({ otp, isLocked }: OtpPanelProps): ReactElement {
+export function OtpPanel({ otp, isLocked, onCancel }: OtpPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useRiderTripStyles();
   if (isLocked) {
@@ -24,6 +25,7 @@ export function OtpPanel({ otp, isLocked }: OtpPanelProps): ReactElement {
         icon="lock-closed"
         title={t('riderTrip.lockedTitle')}
         message={t('riderTrip.lockedMessage')}
+        action={{ label: t('riderTrip.cancelLocked'), onPress: onCancel }}
       />
     );
   }

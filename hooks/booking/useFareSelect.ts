@@ -90,6 +90,7 @@ export function useFareSelect({ pickupPoint, drop }: DraftStops): FareSelect {
     const { error } = await bookRide.run(
       {
         rideId,
+        previousRideId: draft.previousRideId,
         pickup: { lat: pickup.lat, lng: pickup.lng, label: pickup.label },
         drop,
         vehicleType: selectedOption.vehicleType,

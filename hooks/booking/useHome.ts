@@ -23,7 +23,8 @@ const NEARBY_QUERY_DECIMAL_COUNT = 3;
 interface Home {
   location: RiderLocation;
   pickup: Place | null;
-  nearbyDrivers: NearbyDriver[];
+  /** Undefined while unknown. */
+  nearbyDrivers: NearbyDriver[] | undefined;
   savedPlaces: SavedPlace[] | undefined;
   recentPlaces: RecentPlace[];
   blocker: BookingBlocker | null;
@@ -54,7 +55,7 @@ export function useHome(): Home {
   return {
     location,
     pickup,
-    nearbyDrivers: nearby.isUninitialized || nearby.isError ? [] : (nearby.data?.drivers ?? []),
+    nearbyDrivers: nearby.isUninitialized || nearby.isError ? undefined : nearby.data?.drivers,
     savedPlaces,
     recentPlaces,
     blocker,

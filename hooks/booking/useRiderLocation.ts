@@ -14,6 +14,8 @@ import {
 } from '@/store/slices/riderLocationSlice';
 import type { LocationProblem } from '@/types/booking';
 
+const FIRST_POSITION_TIMEOUT_MS = 10_000;
+
 export interface RiderLocation {
   /** Null while unknown or outside the service area. */
   point: Point | null;
@@ -42,11 +44,17 @@ export function useRiderLocation(): RiderLocation {
   useEffect(() => {
     if (!isVisible || permission !== 'granted') return undefined;
     dispatch(watchStarted(Date.now()));
+    // With the phone's location switched off, the watch stays silent until it is switched on.
+    const timer = setTimeout(() => dispatch(watchFailed()), FIRST_POSITION_TIMEOUT_MS);
     const unsubscribe = location.watchPosition({
-      next: (position) => dispatch(pointDetected(position)),
+      next(position) {
+        clearTimeout(timer);
+        dispatch(pointDetected(position));
+      },
       error: () => dispatch(watchFailed()),
     });
     return () => {
+      clearTimeout(timer);
       unsubscribe();
       dispatch(watchStopped(Date.now()));
     };

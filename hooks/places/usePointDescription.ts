@@ -20,6 +20,6 @@ export function usePointDescription(point: Point | null): PointDescription {
   const description = currentData ?? (isError ? { label: t('places.pinnedLocation') } : null);
   return {
     place: point && description && { lat: point.lat, lng: point.lng, ...description },
-    latestLabel: data?.label,
+    latestLabel: isError ? undefined : data?.label,
   };
 }

@@ -4,7 +4,8 @@ export const booking = {
   whereTo: 'Where to?',
   nearbyDrivers_one: '{{count}} driver nearby',
   nearbyDrivers_other: '{{count}} drivers nearby',
-  noNearbyDrivers: 'Drivers near you will show here',
+  noNearbyDrivers: 'No drivers around now',
+  findingDrivers: 'Looking for drivers…',
   findingPickup: 'Finding your location…',
   typePickup: 'Type your pickup',
   changePickup: 'Pickup: {{label}}. Change',
@@ -57,7 +58,7 @@ export const booking = {
   },
   outcome: {
     noDriverTitle: 'No drivers nearby, try again',
-    noDriverMessage: 'Drivers come free all the time. Another kind of vehicle may be closer.',
+    noDriverMessage: 'Search again, or choose another kind of vehicle.',
     driverCancelledTitle: 'Your driver cancelled',
     cancelledTitle: 'Ride cancelled',
     noFee: 'No charge',

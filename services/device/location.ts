@@ -33,7 +33,8 @@ export const deviceLocation: LocationService = {
   requestPermission: async () => convertPermission(await Location.requestForegroundPermissionsAsync()),
   watchPosition({ next, error }) {
     const subscription = Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, distanceInterval: 10 },
+      // Android's settings dialog pauses the app, which restarts the watch and would show the dialog again.
+      { accuracy: Location.Accuracy.High, distanceInterval: 10, mayShowUserSettingsDialog: false },
       (location) => next(convertLocation(location)),
     ).catch(error);
     return () => void subscription.then((started) => started?.remove());

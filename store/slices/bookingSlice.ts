@@ -17,6 +17,8 @@ interface BookingDraft {
   pickupNote: string;
   /** The id of the last `bookRide` attempt. Every edit resets it, so only an identical retry repeats it. */
   rideId: string | null;
+  /** The ended ride that this draft was copied from. */
+  previousRideId: string | null;
   /** The open booking screens, which a relaunch restores. */
   routes: BookingRoute[];
   navigatedAt: number;
@@ -41,6 +43,7 @@ const EMPTY_DRAFT: BookingDraft = {
   drop: null,
   pickupNote: '',
   rideId: null,
+  previousRideId: null,
   routes: [],
   navigatedAt: 0,
 };
@@ -83,6 +86,7 @@ export const bookingSlice = createSlice({
         pickup: getPickup(ride),
         drop: getDrop(ride),
         pickupNote: ride.pickupNote ?? '',
+        previousRideId: ride.id,
         routes: [{ name: 'FareSelect' }],
         navigatedAt: now,
       };

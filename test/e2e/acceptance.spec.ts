@@ -1,10 +1,12 @@
+import { executeOperation } from '@/functions/src/entrypoints/executeOperation';
 import { createWrongCode } from '@/test/support/createWrongCode';
-import { captureScreen, expect, getPointNearPickup, test } from '@/test/support/e2e';
+import { captureScreen, DROP, expect, getPointNearPickup, setPosition, test } from '@/test/support/e2e';
 import { enterSignInCode, openDeleteData, openTab, requestSignInCode } from '@/test/support/e2e/accountSteps';
 import { acceptOffer, arriveAtPickup, enterOtp, getButton, goOnline } from '@/test/support/e2e/driverSteps';
 import { openAddMoney, payThroughCheckout } from '@/test/support/e2e/moneySteps';
 import { bookRide, chooseDrop, readOtp } from '@/test/support/e2e/riderSteps';
 import { FLAT_AUTO_RULE, SAMPLE_AUTO_RULE } from '@/test/support/money/fareRules';
+import { fakeGeoService } from '@/test/support/server/fakeGeoService';
 
 test('1. Sign-in', async ({ server, openApp }) => {
   const page = await openApp();
@@ -22,6 +24,26 @@ test('2. Wallet disabled', async ({ server, openApp }) => {
 
   await expect(page.getByRole('radio', { name: 'Wallet' })).toBeDisabled();
   await expect(page.getByRole('radio', { name: 'Cash' })).toBeEnabled();
+});
+
+test('3. Fare estimate', async ({ server, openApp }) => {
+  const rider = await server.createRider();
+  await server.mergeDocument('fareRules', 'auto', SAMPLE_AUTO_RULE);
+  await server.mergeDocument('recentPlaces', 'drop', { ...DROP, userId: rider.uid, usedAt: Date.now() });
+  const page = await openApp(rider);
+  // Travel time depends on the hour, so the real handler runs here with a GeoService of constant speed.
+  const context = { ...server.context, geo: fakeGeoService };
+  await page.route('**/handleAppRequest', async (route) => {
+    const { operation, input } = route.request().postDataJSON().data;
+    if (operation !== 'estimateFares') return route.continue();
+    const estimate = await executeOperation(context, rider.uid, 'estimateFares', input);
+    return route.fulfill({ json: { result: { ...estimate, serverTime: Date.now() } } });
+  });
+
+  await expect(page.getByTestId('pickup-marker')).toBeAttached();
+  await getButton(page, DROP.label).click();
+  await expect(page.getByRole('heading', { name: '5 km · 15 min' })).toBeVisible();
+  await expect(page.getByTestId('fare-option-auto')).toContainText('₹105');
 });
 
 test('4. Matching and 5. Offer expiry', async ({ server, openApp }) => {
@@ -69,6 +91,25 @@ test('6. OTP check', async ({ server, openApp }) => {
     .poll(() => server.listDocuments('rides'))
     .toMatchObject([{ status: 'started', otpVerified: true }]);
   await captureScreen(driverPage, 'driver-trip-otp-verified');
+});
+
+test('7. Live tracking', async ({ server, openApp }) => {
+  const rider = await server.createRider();
+  const riderPage = await openApp(rider);
+  const driverPage = await openApp(await server.createDriver({ online: false }), {
+    position: getPointNearPickup(1000),
+  });
+  await goOnline(driverPage);
+  await server.bookRide(rider);
+  await acceptOffer(driverPage);
+  const marker = riderPage.getByTestId('driver-marker');
+  await expect(marker).toBeVisible();
+
+  for (const point of [getPointNearPickup(950), getPointNearPickup(900)]) {
+    await setPosition(driverPage, point);
+    await expect.poll(() => server.listDocuments('pings', { lat: point.lat })).not.toEqual([]);
+    await expect(marker).toHaveAttribute('data-lat', String(point.lat), { timeout: 5_000 });
+  }
 });
 
 test('8. Wallet payment', async ({ server, openApp }) => {
