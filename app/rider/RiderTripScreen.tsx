@@ -30,10 +30,10 @@ function RiderTrip({ ride }: { ride: Ride }): ReactElement {
       maxSheetHeightRatio={0.66}
       map={<LiveTripMap ride={ride} />}
       header={<LiveTripStatus ride={ride} />}
+      footer={<ContactBar rideId={ride.id} />}
     >
       {isWaiting && <OtpPanel otp={otp} isLocked={isOtpLocked(ride)} onCancel={cancellation.openDialog} />}
       {ride.driver && <DriverCard driver={ride.driver} vehicleType={ride.vehicleType} photoUri={photoUri} />}
-      <ContactBar rideId={ride.id} />
       <Divider />
       <BookingSummary
         ride={ride}
