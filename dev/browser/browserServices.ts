@@ -13,6 +13,7 @@ import { devicePhotoPicker } from '@/services/device/photoPicker';
 import { createBrowserPush } from './browserPush';
 import { browserSystem } from './browserSystem';
 import { browserPower, createBrowserOfferAlert } from './driverServices';
+import './inputs.css';
 import { leafletMapComponents } from './map';
 
 export function createBrowserBackend(ports: Ports): BackendClient {

@@ -4,7 +4,6 @@ export const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    paddingHorizontal: spacing.md,
     paddingVertical: spacing.md,
   },
   readCard: { backgroundColor: colors.canvas },

@@ -18,6 +18,7 @@ export const chat = {
   waiting: 'Waiting for internet',
   sent: 'Sent',
   failed: 'Not sent. Try again',
+  notSent: 'Your message was not sent.',
   ownMessageLabel: 'You: {{text}}. {{status}}',
   peerMessageLabel: '{{name}}: {{text}}. {{status}}',
   quickReplies: {

@@ -1,4 +1,5 @@
-import { showErrorToast } from '@/services/toast';
+import { i18n } from '@/locales';
+import { showErrorToast, showToast } from '@/services/toast';
 import { flushOutbox } from '@/store/outbox/flushOutbox';
 import { outboxEntryRefused } from '@/store/slices/outboxSlice';
 import { selectHasNetwork, selectUid } from '@/store/slices/sessionSlice';
@@ -26,7 +27,8 @@ export function startOutboxEffects(startListening: StartListening): void {
   startListening({
     actionCreator: outboxEntryRefused,
     effect({ payload: { kind, error } }) {
-      if (kind !== 'pings') showErrorToast(error);
+      if (kind === 'message') showToast('error', i18n.t('chat.notSent'));
+      else if (kind !== 'pings') showErrorToast(error);
     },
   });
 }
