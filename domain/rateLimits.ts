@@ -15,6 +15,7 @@ export const RATE_LIMITS = {
   codesInTotal: { maxCount: 6_400, windowMs: millisecondsInHour, shardCount: 128 },
   codesPerPhoneDaily: { maxCount: 25, windowMs: millisecondsInDay },
   codesPerPhoneHourly: { maxCount: 10, windowMs: millisecondsInHour },
+  paymentOrdersPerUser: { maxCount: 100, windowMs: millisecondsInHour },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConversationLink } from '@/app/chat/contactViews';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
+import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { AmountCard } from '@/features/money/AmountCard';
 import { FareBreakdown } from '@/features/money/FareBreakdown';
 import { PaymentBanner } from '@/features/money/PaymentBanner';
@@ -15,6 +17,7 @@ import { usePayment } from '@/hooks/money/usePayment';
 export function PaymentScreen(): ReactElement | null {
   const { t } = useTranslation();
   const payment = usePayment();
+  useAndroidBack(() => payment?.closePayment(), useIsFocused());
   if (!payment) return null;
   const { ride } = payment;
   const isPaid = ride.paymentStatus === 'paid';

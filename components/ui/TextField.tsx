@@ -15,6 +15,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   /** Fixed text before the value, such as `+91` or `₹`. */
   prefix?: string;
+  /** Uses title-sized text, for an amount. */
+  isLarge?: boolean;
   leading?: ReactNode;
   /** Usually an IconButton. */
   trailing?: ReactNode;
@@ -29,6 +31,7 @@ export function TextField({
   error,
   icon,
   prefix,
+  isLarge = false,
   leading,
   trailing,
   style,
@@ -57,7 +60,7 @@ export function TextField({
       >
         {leading}
         {icon && <Icon name={icon} size={20} tone="muted" />}
-        {prefix ? <Text variant="bodyStrong">{prefix}</Text> : null}
+        {prefix ? <Text variant={isLarge ? 'title' : 'bodyStrong'}>{prefix}</Text> : null}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -74,7 +77,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          style={[styles.input, isLarge && styles.largeInput, inputProps.multiline && styles.multilineInput]}
         />
         {trailing}
       </View>
@@ -111,6 +114,11 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, typograph
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  largeInput: {
+    fontSize: typography.title.fontSize,
+    fontWeight: typography.title.fontWeight,
+    paddingVertical: spacing.lg,
   },
   multilineInput: { maxHeight: 132, textAlignVertical: 'top' },
 }));

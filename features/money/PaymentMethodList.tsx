@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { formatRupees } from '@/domain/money/rupees';
 import type { PaymentMethod } from '@/domain/money/types';
 
 interface PaymentMethodListProps {
@@ -22,6 +23,7 @@ export function PaymentMethodList({
   return (
     <ChoiceGroup
       label={t('payment.methodLabel')}
+      layout="tiles"
       value={method}
       onChange={onChange}
       options={[
@@ -29,20 +31,19 @@ export function PaymentMethodList({
           value: 'cash',
           icon: 'cash-outline',
           label: t('payment.methods.cash'),
-          description: t('payment.cashHint'),
         },
         {
           value: 'upi',
           icon: 'phone-portrait-outline',
           label: t('payment.methods.upi'),
-          description: t(isUpiAvailable ? 'payment.upiHint' : 'payment.unavailable'),
+          description: isUpiAvailable ? undefined : t('payment.unavailable'),
           isDisabled: !isUpiAvailable,
         },
         {
           value: 'wallet',
           icon: 'wallet-outline',
           label: t('payment.methods.wallet'),
-          description: balance === undefined ? undefined : t('wallet.currentBalance', { balance }),
+          description: balance === undefined ? undefined : formatRupees(balance),
         },
       ]}
     />

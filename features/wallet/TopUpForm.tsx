@@ -44,6 +44,7 @@ export function TopUpForm({
         label={t('wallet.amountLabel')}
         hint={t('wallet.amountHint')}
         prefix="₹"
+        isLarge
         inputMode="decimal"
         enterKeyHint="done"
         onSubmitEditing={onSubmit}
@@ -51,7 +52,7 @@ export function TopUpForm({
       <ChoiceGroup
         isLabelHidden
         label={t('wallet.quickAmounts')}
-        layout="chips"
+        layout="segments"
         options={QUICK_AMOUNT_OPTIONS}
         value={amount}
         onChange={onAmountSelect}

@@ -31,6 +31,12 @@ interface PaymentModel {
   closePayment: () => void;
 }
 
+interface Selection {
+  rideId: string;
+  method?: PaymentMethod;
+  rating?: number;
+}
+
 /** Returns null unless the current ride is completed. */
 export function usePayment(): PaymentModel | null {
   const dispatch = useAppDispatch();
@@ -42,13 +48,15 @@ export function usePayment(): PaymentModel | null {
   const openCheckout = useOpenCheckout();
   const payRide = useCommand('payRide');
   const rateRide = useCommand('rateRide');
-  const [selectedMethod, selectMethod] = useState<PaymentMethod | null>(null);
-  const [selectedRating, selectRating] = useState<number | null>(null);
+  const [selection, setSelection] = useState<Selection>();
   if (!ride || !isBilledRide(ride)) return null;
 
   const rideId = ride.id;
+  // A notification can open another ride while the screen stays mounted.
+  const selected: Selection = selection?.rideId === rideId ? selection : { rideId };
+  const unsentRating = ride.rating === null ? selected.rating : undefined;
   const isCashReported = ride.paymentMethod === 'cash' && ride.paymentStatus === 'pending';
-  const method = selectedMethod ?? ride.paymentMethod;
+  const method = selected.method ?? ride.paymentMethod;
   const isFinished = ride.paymentStatus === 'paid' || (isCashReported && method === 'cash');
   const shortfall =
     !isFinished && method === 'wallet' && balance !== undefined ? Math.max(0, ride.amountDue - balance) : 0;
@@ -63,8 +71,7 @@ export function usePayment(): PaymentModel | null {
     addMoney: () =>
       navigation.navigate('AddMoney', { suggestedAmount: suggestTopUpAmount(balance ?? 0, ride.amountDue) }),
     async finish() {
-      const isRatingUnsent = selectedRating !== null && ride.rating === null;
-      if (isRatingUnsent && (await rateRide.run({ rideId, rating: selectedRating })).error) return;
+      if (unsentRating && (await rateRide.run({ rideId, rating: unsentRating })).error) return;
       navigation.navigate('Receipt', { rideId });
       dispatch(rideDismissed());
     },
@@ -75,14 +82,17 @@ export function usePayment(): PaymentModel | null {
     method,
     balance,
     shortfall,
-    rating: ride.rating ?? selectedRating,
+    rating: ride.rating ?? selected.rating ?? null,
     action,
     isActionPending: payRide.isPending || rateRide.isPending,
     isConnected,
     isUpiAvailable,
-    selectMethod,
-    selectRating,
+    selectMethod: (value) => setSelection({ ...selected, method: value }),
+    selectRating: (value) => setSelection({ ...selected, rating: value }),
     runAction: () => void actions[action](),
-    closePayment: () => dispatch(rideDismissed()),
+    closePayment() {
+      if (unsentRating) void rateRide.run({ rideId, rating: unsentRating });
+      dispatch(rideDismissed());
+    },
   };
 }

@@ -1,6 +1,5 @@
 import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
 import type { Wallet, WalletTxn } from '@/domain/money/types';
-import type { Ride } from '@/domain/ride/ride';
 import {
   queryLedgerEntries,
   queryUnconfirmedCash,
@@ -26,11 +25,6 @@ export const moneyApi = baseApi.injectEndpoints({
       defineListener<WalletTxn[]>(
         (backend, uid, observer) => backend.watchQuery(queryWalletTxns(uid), observer),
         'walletTxns',
-      ),
-    ),
-    watchReceiptRide: build.query(
-      defineListener<Ride | null>((backend, rideId, observer) =>
-        backend.watchDocument('rides', rideId, observer),
       ),
     ),
     watchDriverBalance: build.query(

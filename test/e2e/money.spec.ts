@@ -6,6 +6,7 @@ import { captureScreen, expect, getSystemRequests, setOffline, test } from '@/te
 import { getField, openTab } from '@/test/support/e2e/accountSteps';
 import { collectCash, getButton, goOnline } from '@/test/support/e2e/driverSteps';
 import { openAddMoney, payThroughCheckout, rateRide } from '@/test/support/e2e/moneySteps';
+import { chooseDrop } from '@/test/support/e2e/riderSteps';
 import { takeRide } from '@/test/support/money';
 import { FLAT_AUTO_RULE, SAMPLE_AUTO_RULE } from '@/test/support/money/fareRules';
 
@@ -157,4 +158,35 @@ test('Earnings separates cash from what is owed, and pages through trips', async
     expect(await screen.getByTestId('ledger-entry').count()).toBe(25);
   }).toPass();
   await captureScreen(page, 'earnings-trips');
+});
+
+test('UPI and Add money are shown as unavailable without a gateway', async ({ server, openApp }) => {
+  const [rider, driver] = [await server.createRider(), await server.createDriver()];
+  const page = await openApp();
+  await page.route('**/handleAppRequest', async (route) => {
+    if (route.request().postDataJSON()?.data.operation !== 'getServiceStatus') return route.continue();
+    const response = await route.fetch();
+    const { result } = await response.json();
+    return route.fulfill({ response, json: { result: { ...result, isPaymentAvailable: false } } });
+  });
+  await page.evaluate(
+    (token) => window.signInWithToken(token),
+    await server.context.auth.createCustomToken(rider.uid),
+  );
+
+  await openTab(page, 'Wallet');
+  await expect(page.getByText('Adding money is unavailable')).toBeVisible();
+  await captureScreen(page, 'wallet-unavailable');
+  await openTab(page, 'Home');
+  await chooseDrop(page);
+  await expect(page.getByRole('radio', { name: 'UPI' })).toBeDisabled();
+  await page.getByTestId('book-ride').click();
+  await expect(page.getByTestId('searching')).toBeVisible();
+  await expect(() => server.getPendingOffer(driver)).toPass();
+  await server.advanceRide((await server.getPendingOffer(driver)).rideId, driver, 'completed');
+  await expect(page.getByRole('button', { name: 'Pay driver' })).toBeEnabled();
+  await expect(page.getByRole('radio', { name: 'UPI' })).toContainText('Unavailable');
+  await setOffline(page, true);
+  await expect(page.getByText('You can still hand cash to your driver')).toBeVisible();
+  await captureScreen(page, 'payment-offline');
 });

@@ -5,6 +5,7 @@ import type { OrderTarget, PaymentOrder } from '@/domain/money/types';
 import type { ServerContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
 import type { PaymentGateway } from '@/functions/src/gateways/types';
+import { consumeRateLimit } from '@/functions/src/transactions/rateLimits';
 
 export function requirePaymentGateway({ paymentGateway }: ServerContext): PaymentGateway {
   if (!paymentGateway) throw new OperationError('payment_unavailable', 'no payment gateway is configured');
@@ -12,12 +13,13 @@ export function requirePaymentGateway({ paymentGateway }: ServerContext): Paymen
 }
 
 /** Stores an order before the gateway hears of it, so that every callback finds its order. */
-export function createPaymentOrder(
+export async function createPaymentOrder(
   context: ServerContext,
   transaction: Transaction,
   request: { userId: string; amount: number } & OrderTarget,
-): PaymentOrder {
+): Promise<PaymentOrder> {
   requirePaymentGateway(context);
+  await consumeRateLimit(context, transaction, 'paymentOrdersPerUser', request.userId);
   const now = context.clock.now();
   const order: PaymentOrder = {
     ...request,

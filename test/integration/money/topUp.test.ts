@@ -2,6 +2,7 @@ import { fakePaymentGateway, signFakeCallback } from '@/dev/payments/fakePayment
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import { signBody } from '@/functions/src/gateways/signedRequest';
 import { processPaymentCallback } from '@/functions/src/operations/money/processPaymentCallback';
+import { getRateLimitKey } from '@/functions/src/transactions/rateLimits';
 import { getBalance, getOrder, sendCallback, startTopUp } from '@/test/support/money';
 import { setUpMoneyTest } from '@/test/support/money/setUpMoneyTest';
 
@@ -76,6 +77,14 @@ describe('createTopUp', () => {
     await expect(driver.call('createTopUp', { txnId, amount: 1000 })).rejects.toMatchObject(refusal);
     await expect(rider.call('createTopUp', { txnId: 'ride:1', amount: 1000 })).rejects.toMatchObject(refusal);
     expect(await server.listDocuments('paymentOrders')).toHaveLength(1);
+  });
+
+  it('refuses an order above the hourly limit', async () => {
+    const { server, rider } = await createScenario();
+    const [, counterId] = getRateLimitKey('paymentOrdersPerUser', rider.uid);
+    await server.mergeDocument('rateLimits', counterId, { count: 99, purgeAt: server.clock.now() + 1000 });
+    await startTopUp(rider, 1000);
+    await expect(startTopUp(rider, 1000)).rejects.toMatchObject({ code: 'rate_limited' });
   });
 
   it('fails the transaction when the gateway does not create the order', async () => {

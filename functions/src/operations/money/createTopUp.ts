@@ -5,6 +5,7 @@ import type { UserContext } from '@/functions/src/context';
 import { openCheckout } from '@/functions/src/operations/money/openCheckout';
 import { createPaymentOrder } from '@/functions/src/transactions/createPaymentOrder';
 import { postWalletTransaction } from '@/functions/src/transactions/postWalletTransaction';
+import { getRateLimitKey } from '@/functions/src/transactions/rateLimits';
 import { requireUser } from '@/functions/src/transactions/requireDocuments';
 import { isOrderOpen } from '@/functions/src/transactions/resolvePaymentOrder';
 
@@ -14,7 +15,12 @@ export async function createTopUp(
 ): Promise<CheckoutResult> {
   const { uid: userId } = context;
   const order = await context.db.runTransaction(async (transaction) => {
-    await transaction.prefetch(['users', userId], ['walletTxns', txnId], ['wallets', userId]);
+    await transaction.prefetch(
+      ['users', userId],
+      ['walletTxns', txnId],
+      ['wallets', userId],
+      getRateLimitKey('paymentOrdersPerUser', userId),
+    );
     await requireUser(transaction, userId);
     const txn = await transaction.get('walletTxns', txnId);
     if (txn) {
@@ -25,7 +31,7 @@ export async function createTopUp(
         field: 'txnId',
       });
     }
-    const newOrder = createPaymentOrder(context, transaction, { userId, amount, rideId: null, txnId });
+    const newOrder = await createPaymentOrder(context, transaction, { userId, amount, rideId: null, txnId });
     await postWalletTransaction(context, transaction, {
       id: txnId,
       userId,
