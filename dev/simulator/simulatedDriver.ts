@@ -1,6 +1,7 @@
 import type { SignedInAccount } from '@/dev/seed/seedAccount';
 import type { City } from '@/dev/simulator/city';
 import { pickPointNear, planRoute, type RoutePoint } from '@/dev/simulator/route';
+import { sendChatMessage } from '@/dev/simulator/sendChatMessage';
 import { calculateDistanceM, type Point } from '@/domain/geo/point';
 import { shouldCollectCash } from '@/domain/money/ridePayment';
 import type { Offer } from '@/domain/ride/offer';
@@ -95,6 +96,7 @@ export class SimulatedDriver {
     await client.callOperation('acceptOffer', { offerId });
     this.activeRideId = rideId;
     this.city.options.log(`${name} accepted ${ride.riderFirstName}'s ride to ${ride.dropLabel}`);
+    await sendChatMessage(this.account, rideId, 'I am on my way.');
   }
 
   private async advanceRide(rideId: string): Promise<void> {

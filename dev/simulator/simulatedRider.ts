@@ -3,6 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { completeCheckout, type SignedInAccount } from '@/dev/seed/seedAccount';
 import type { City } from '@/dev/simulator/city';
 import { pickPointNear } from '@/dev/simulator/route';
+import { sendChatMessage } from '@/dev/simulator/sendChatMessage';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { Place, Point } from '@/domain/geo/point';
 import { shouldCollectCash } from '@/domain/money/ridePayment';
@@ -105,6 +106,8 @@ export class SimulatedRider {
     const { client, name } = this.account;
     const { smsGateway } = this.city.options;
     const otp = (await client.fetchDocument('rideOtps', rideId))?.otp;
+    await sendChatMessage(this.account, rideId, `My OTP is ${otp}`);
+    // The terminal and the dev panel show every SMS.
     const text = `${name} says: my OTP is ${otp}`;
     const driver = await this.city.db.get('users', driverId);
     if (driver) await smsGateway.sendMessage({ phone: driver.phone, template: 'simulatedOtp', text });
