@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactButtons } from '@/app/chat/contactViews';
-import { LiveDriverMap, LiveLegHeader } from '@/app/driver/liveViews';
+import { LiveDriverMap, LiveLegHeader, LiveUnconfirmedCashCard } from '@/app/driver/liveViews';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { MapScreen } from '@/components/ui/MapScreen';
@@ -67,6 +67,8 @@ export function ActiveTripScreen({ ride, step }: { ride: Ride; step: DriverStep 
           }}
         />
       )}
+      {/* An offer can be accepted before the previous rider has paid. */}
+      {step === 'pickup' && <LiveUnconfirmedCashCard />}
       <TripDetails ride={ride} leg={leg} contactActions={<ContactButtons rideId={ride.id} />} />
       {canTransition(ride.status, 'cancelled') && otpEntry.status !== 'locked' && (
         <Button

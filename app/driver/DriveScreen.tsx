@@ -2,7 +2,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LiveDriverMap } from '@/app/driver/liveViews';
+import { LiveDriverMap, LiveUnconfirmedCashCard } from '@/app/driver/liveViews';
 import { LoadingScreen } from '@/app/LoadingScreen';
 import { NotificationBell } from '@/app/notifications/NotificationBell';
 import { Banner } from '@/components/ui/Banner';
@@ -13,14 +13,13 @@ import { BatteryAdviceDialog } from '@/features/driver/BatteryAdviceDialog';
 import { LocationFaultBanner } from '@/features/driver/LocationFaultBanner';
 import { TodaySummary } from '@/features/driver/TodaySummary';
 import { VehicleSummary } from '@/features/driver/VehicleSummary';
-import { UnconfirmedCashCard } from '@/features/money/UnconfirmedCashCard';
 import { useRiderLocation } from '@/hooks/booking/useRiderLocation';
-import { useDeviceAdvice } from '@/hooks/driver/useDeviceAdvice';
+import { useBatteryAdvice } from '@/hooks/driver/useBatteryAdvice';
 import { useAvailability, useDriverProfile, useHasQueuedRideCommand } from '@/hooks/driver/useDriverState';
 import { useLocationFault } from '@/hooks/driver/useLocationFault';
 import { useOnlineToggle } from '@/hooks/driver/useOnlineToggle';
 import { useTodayEarnings } from '@/hooks/driver/useTodayEarnings';
-import { useUnconfirmedCash } from '@/hooks/money/useUnconfirmedCash';
+import { usePushPermission } from '@/hooks/notifications/usePushPermission';
 import type { TabParamList } from '@/types/routes';
 
 export function DriveScreen(): ReactElement {
@@ -29,11 +28,11 @@ export function DriveScreen(): ReactElement {
   const profile = useDriverProfile();
   const availability = useAvailability();
   const { isOnline, isPending, setOnline } = useOnlineToggle();
-  const { areOffersSilent, openSettings, batteryAdvice } = useDeviceAdvice();
+  const batteryAdvice = useBatteryAdvice();
+  const pushPermission = usePushPermission();
   const locationFault = useLocationFault();
   const hasQueuedRideCommand = useHasQueuedRideCommand();
   const today = useTodayEarnings();
-  const unconfirmedCash = useUnconfirmedCash();
   const { point } = useRiderLocation();
   if (!profile || !availability) return <LoadingScreen />;
 
@@ -67,15 +66,15 @@ export function DriveScreen(): ReactElement {
       ) : null}
       <LocationFaultBanner {...locationFault} />
       {hasQueuedRideCommand && <Banner icon="cloud-upload" message={t('driver.queuedRide')} />}
-      {areOffersSilent && (
+      {isOnline && !pushPermission.isGranted && (
         <Banner
           tone="warning"
           icon="notifications-off"
           message={t('driver.silentOffers')}
-          action={{ label: t('driver.openSettings'), onPress: openSettings }}
+          action={{ label: t('driver.allowNotifications'), onPress: pushPermission.requestPermission }}
         />
       )}
-      <UnconfirmedCashCard {...unconfirmedCash} />
+      <LiveUnconfirmedCashCard />
       {availability === 'pending' ? (
         <VehicleSummary vehicle={profile} />
       ) : (

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import type { Point } from '@/domain/geo/point';
 import { DriverMap, type DriverMapProps } from '@/features/driver/DriverMap';
 import { LegHeader, type LegHeaderProps } from '@/features/driver/LegHeader';
+import { UnconfirmedCashCard } from '@/features/money/UnconfirmedCashCard';
 import { useDriverPosition } from '@/hooks/driver/useDriverState';
+import { useUnconfirmedCash } from '@/hooks/money/useUnconfirmedCash';
 
-// These subscribe to the position themselves, so that a location tick does not render a whole screen.
+// These hold their own subscriptions, so that an update does not render a whole screen.
 
 type LiveDriverMapProps = Omit<DriverMapProps, 'position'> & { fallbackPoint?: Point | null };
 
@@ -15,4 +17,8 @@ export function LiveDriverMap({ fallbackPoint = null, ...mapProps }: LiveDriverM
 
 export function LiveLegHeader(props: Omit<LegHeaderProps, 'position'>): ReactElement {
   return <LegHeader {...props} position={useDriverPosition()} />;
+}
+
+export function LiveUnconfirmedCashCard(): ReactElement {
+  return <UnconfirmedCashCard {...useUnconfirmedCash()} />;
 }

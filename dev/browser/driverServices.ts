@@ -13,7 +13,6 @@ export const browserPower: PowerService = {
 export function createBrowserOfferAlert(): OfferAlertService {
   const audio = new Audio(Asset.fromModule(offerSound).uri);
   return {
-    isAudible: () => Promise.resolve(true),
     startAlert() {
       audio.currentTime = 0;
       // A browser refuses to play sound before the first click on the page.

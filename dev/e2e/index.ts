@@ -1,6 +1,7 @@
 import { registerApp } from '@/app/registerApp';
 import { createBrowserBackend, createBrowserServices } from '@/dev/browser/browserServices';
 import { browserSystem } from '@/dev/browser/browserSystem';
+import { addAndroidPrompts } from '@/dev/e2e/androidPrompts';
 import { sharePositionWatch } from '@/dev/e2e/sharePositionWatch';
 import { derivePorts, LOOPBACK_HOST } from '@/dev/ports';
 import { deviceLocation } from '@/services/device/location';
@@ -20,7 +21,8 @@ const recordingSystem: SystemService = {
 const backend = createBrowserBackend(derivePorts('e2eApp', Number(window.location.port)));
 window.signInWithToken = (customToken) => backend.signIn(customToken);
 
-registerApp({
+const services = {
   ...createBrowserServices(backend, sharePositionWatch(deviceLocation)),
   system: recordingSystem,
-});
+};
+registerApp(window.location.search === '?androidPrompts' ? addAndroidPrompts(services) : services);

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { DropMarker, MapView, PickupMarker, RouteLine, VehicleMarker } from '@/components/ui/map';
+import {
+  DropMarker,
+  MapPlaceholder,
+  MapView,
+  PickupMarker,
+  RouteLine,
+  VehicleMarker,
+} from '@/components/ui/map';
 import type { StopKind } from '@/components/ui/StopSymbol';
 import type { VehicleType } from '@/domain/account/vehicle';
 import type { Point } from '@/domain/geo/point';
@@ -12,10 +19,9 @@ export interface DriverMapProps {
   destination?: Point;
 }
 
-/** Draws nothing while neither `position` nor `destination` is known. */
-export function DriverMap({ vehicleType, position, leg, destination }: DriverMapProps): ReactElement | null {
+export function DriverMap({ vehicleType, position, leg, destination }: DriverMapProps): ReactElement {
   const center = position ?? destination;
-  if (!center) return null;
+  if (!center) return <MapPlaceholder />;
   const route = position && destination ? [position, destination] : null;
   const DestinationMarker = leg === 'drop' ? DropMarker : PickupMarker;
 

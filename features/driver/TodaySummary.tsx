@@ -4,12 +4,10 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { typography } from '@/constants/theme';
 import type { DailyEarnings } from '@/domain/money/ledger';
+import { formatRupees } from '@/domain/money/rupees';
 import { styles } from '@/features/driver/driver.styles';
-import { EarningsTotal } from '@/features/earnings/EarningsTotal';
 
 interface TodaySummaryProps {
   today: DailyEarnings | null;
@@ -21,16 +19,13 @@ export function TodaySummary({ today, onPress }: TodaySummaryProps): ReactElemen
 
   return (
     <Card onPress={onPress} style={styles.row} testID="today-summary">
-      <Text variant="bodyStrong" tone="muted">
-        {t('earnings.today')}
-      </Text>
       <View style={styles.fill}>
-        {today ? (
-          <EarningsTotal totals={today} variant="title" />
-        ) : (
-          <Skeleton height={typography.title.lineHeight} />
-        )}
+        <Text variant="bodyStrong">{t('earnings.today')}</Text>
+        <Text variant="small" tone="muted">
+          {today ? t('earnings.tripCount', { count: today.tripCount }) : t('common.loading')}
+        </Text>
       </View>
+      {today && <Text variant="title">{formatRupees(today.earnedAmount)}</Text>}
       <Icon name="chevron-forward" tone="muted" size={18} />
     </Card>
   );

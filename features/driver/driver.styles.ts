@@ -8,6 +8,5 @@ export const styles = StyleSheet.create({
   stack: { gap: spacing.md },
   centered: { alignItems: 'center', gap: spacing.xs },
   vehicleDetails: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
-  outcome: { flexGrow: 1, justifyContent: 'center' },
   actions: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,9 @@ import { formatRupees } from '@/domain/money/rupees';
 import type { Offer } from '@/domain/ride/offer';
 import { CountdownRing } from '@/features/offer/CountdownRing';
 import { useStyles } from '@/features/offer/OfferCard.styles';
+
+/** A touch this soon after the card appears was aimed at the screen behind it. */
+const TOUCH_DELAY_MS = 500;
 
 interface OfferCardProps {
   offer: Offer;
@@ -40,6 +43,11 @@ export function OfferCard({
   useAnnouncement(t('offer.alertTitle', { estFare }));
   // The back button must neither decline the offer nor act on the screen behind it.
   useAndroidBack(() => undefined);
+  const [isTouchable, setIsTouchable] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTouchable(true), TOUCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const header = (
     <View style={styles.row}>
@@ -99,6 +107,7 @@ export function OfferCard({
           />
         </Card>
       </Sheet>
+      {!isTouchable && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -3,7 +3,7 @@ export const driver = {
   onlineSwitch: 'Online',
   goOnline: 'Go online',
   useThisPhone: 'Use this phone',
-  openSettings: 'Open settings',
+  allowNotifications: 'Turn on notifications',
   statusReason: 'Reason: {{reason}}',
   availability: {
     pending: {

@@ -12,14 +12,11 @@ const VIBRATION_PATTERN_MS = [0, 600, 300, 600, 300, 600];
 
 /** Sound, vibration and a notification for an offer, in the foreground and the background. */
 export interface OfferAlertService {
-  /** Returns false if the user has turned notifications off, which also silences the sound. */
-  isAudible(): Promise<boolean>;
   startAlert(offer: Offer): Promise<void>;
   stopAlert(): Promise<void>;
 }
 
 export const deviceOfferAlert: OfferAlertService = {
-  isAudible: async () => (await Notifications.getPermissionsAsync()).granted,
   async startAlert({ estFare, pickupDistanceM, pickupLocality, dropLocality }) {
     Vibration.vibrate(VIBRATION_PATTERN_MS);
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {

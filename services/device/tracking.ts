@@ -49,6 +49,8 @@ export const deviceTracking: TrackingService = {
     Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
       accuracy: Location.Accuracy.Highest,
       timeInterval: TICK_INTERVAL_MS,
+      // iOS ignores timeInterval and reports every second. This groups its fixes in pairs in the background.
+      deferredUpdatesInterval: 0.75 * TICK_INTERVAL_MS,
       distanceInterval: 0,
       activityType: Location.ActivityType.AutomotiveNavigation,
       pausesUpdatesAutomatically: false,

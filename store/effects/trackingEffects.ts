@@ -1,4 +1,4 @@
-import { TICK_TIMEOUT_MS } from '@/domain/driver/availability';
+import { TICK_TIMEOUT_MS, type LocationFault } from '@/domain/driver/availability';
 import { findLocationFault } from '@/store/driver/availability';
 import { getServerTime } from '@/store/getServerTime';
 import { selectShouldTrack } from '@/store/selectors/driver';
@@ -28,14 +28,17 @@ export function startTrackingEffects(startListening: StartListening): void {
       }
 
       dispatch(trackingStarted(getServerTime(getState())));
+      const findFault = async (): Promise<LocationFault | null> =>
+        findLocationFault(extra, await location.getPermission());
       for (;;) {
-        const [{ status }] = await pause(Promise.allSettled([tracking.startUpdates()]));
-        let isReceivingTicks = status === 'fulfilled';
+        // Android refuses a start in the background, where a task that it has restored still delivers ticks.
+        await pause(Promise.allSettled([tracking.startUpdates()]));
+        let isReceivingTicks = (await pause(findFault())) === null;
         while (isReceivingTicks) isReceivingTicks = await condition(positionRecorded.match, TICK_TIMEOUT_MS);
 
-        const fault = await pause(findLocationFault(extra, await location.getPermission()));
+        const fault = await pause(findFault());
         dispatch(locationChecked(fault ?? 'updatesStopped'));
-        if (fault || status === 'rejected') await condition(locationChecked.match, RESTART_INTERVAL_MS);
+        if (fault) await condition(locationChecked.match, RESTART_INTERVAL_MS);
       }
     },
   });

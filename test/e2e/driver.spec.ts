@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { movePoint, type Point } from '@/domain/geo/point';
+import { movePoint } from '@/dev/simulator/route';
+import type { Point } from '@/domain/geo/point';
 import { formatRupees } from '@/domain/money/rupees';
 import { createWrongCode } from '@/test/support/createWrongCode';
 import {
@@ -142,7 +143,14 @@ test('Drive says why no offer can come', async ({ server, openApp }) => {
   await expect(page.getByRole('switch')).toBeHidden();
   await server.mergeDocument('driverProfiles', driver.uid, { status: 'approved' });
   await expectAvailability('You are offline', 'offline');
+  await page.goto('/?androidPrompts');
   await getButton(page, 'Go online').click();
+  await expect(page.getByRole('heading', { name: 'Location while you drive' })).toBeVisible();
+  await captureScreen(page, 'drive-location-disclosure');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByRole('dialog', { name: 'Keep Tipahi running' })).toBeVisible();
+  await captureScreen(page, 'drive-battery-advice');
+  await page.getByRole('dialog').getByRole('button', { name: 'Not now' }).click();
   await expectAvailability('Waiting for rides', 'online');
   await setOffline(page, true);
   await expectAvailability('No signal', 'no-signal');
@@ -221,7 +229,7 @@ test('a trip that ends without signal costs the same as with signal, within a ru
   await expect
     .poll(() => server.getDocument('rides', offline.rideId))
     .toMatchObject({ paymentStatus: 'paid' });
-  await expect(offline.page.getByTestId('today-summary')).toContainText(`${provisionalFare}1 trip`);
+  await expect(offline.page.getByTestId('today-summary')).toContainText(`1 trip${provisionalFare}`);
 
   const onlineRide = await server.getDocument('rides', online.rideId);
   const offlineRide = await server.getDocument('rides', offline.rideId);

@@ -1,3 +1,4 @@
+export { MapPlaceholder } from './MapPlaceholder';
 export { MapProvider } from './MapProvider';
 export { MapView } from './MapView';
 export { DropMarker, OwnPositionMarker, PickupMarker, VehicleMarker } from './markers';

@@ -1,0 +1,111 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import * as KeepAwake from 'expo-keep-awake';
+import { AppState, Platform } from 'react-native';
+
+import { TICK_TIMEOUT_MS } from '@/domain/driver/availability';
+import {
+  createDriverBackend,
+  createPermission,
+  DEVICE_ID,
+  DRIVER_ID,
+  flushPromises,
+  launchApp,
+  mockLocation,
+  resetDevice,
+  runTicks,
+  setForegroundPermission,
+} from '@/test/native/driver/driverApp';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn().mockResolvedValue(undefined),
+  deactivateKeepAwake: jest.fn().mockResolvedValue(undefined),
+}));
+
+const LOCATION_REASON = /Tipahi needs your location to find rides near you/;
+
+async function advanceTime(durationMs = 100) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function renderApp(state: Parameters<typeof createDriverBackend>[0]) {
+  AppState.currentState = 'active';
+  const fake = createDriverBackend(state);
+  const Root = launchApp(fake);
+  await flushPromises();
+  render(<Root />);
+  await advanceTime();
+  return fake;
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+beforeEach(resetDevice);
+
+it.each([
+  [true, 'Allow location'],
+  [false, 'Open settings'],
+])(
+  'refuses to go online when the permission is denied and canAskAgain is %s',
+  async (canAskAgain, action) => {
+    setForegroundPermission(createPermission('denied', canAskAgain));
+    const { backend } = await renderApp('offline');
+
+    await pressButton('Go online');
+
+    expect(screen.getByText(LOCATION_REASON)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: action })).toBeOnTheScreen();
+    expect(backend.callOperation).not.toHaveBeenCalledWith('setDriverOnline', expect.anything());
+  },
+);
+
+it('discloses background location before its prompt, and goes online although it is denied', async () => {
+  mockLocation.getBackgroundPermissionsAsync.mockResolvedValue(createPermission('undetermined'));
+  mockLocation.requestBackgroundPermissionsAsync.mockResolvedValue(createPermission('denied'));
+  const { backend, mergeDocument, notifyListeners } = await renderApp('offline');
+
+  await pressButton('Go online');
+  expect(screen.getByText(/even when the app is closed or not in use/)).toBeOnTheScreen();
+  expect(mockLocation.requestBackgroundPermissionsAsync).not.toHaveBeenCalled();
+
+  await pressButton('Continue');
+  expect(mockLocation.requestBackgroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(backend.callOperation).toHaveBeenCalledWith('setDriverOnline', {
+    online: true,
+    deviceId: DEVICE_ID,
+  });
+
+  mergeDocument('driverProfiles', DRIVER_ID, { online: true });
+  act(notifyListeners);
+  await advanceTime();
+  expect(mockLocation.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  expect(KeepAwake.activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  expect(screen.queryAllByText('Keep Tipahi running')).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+it('tells the driver when updates stop, and restarts them', async () => {
+  await renderApp('onRide');
+
+  await advanceTime(TICK_TIMEOUT_MS);
+  expect(screen.getByText(/Location updates stopped/)).toBeOnTheScreen();
+  expect(mockLocation.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
+
+  await act(() => runTicks(1));
+  expect(screen.queryByText(/Location updates stopped/)).not.toBeOnTheScreen();
+});
+
+it('asks for a permission that is revoked during a ride, and restarts updates once it is granted', async () => {
+  await renderApp('onRide');
+
+  setForegroundPermission(createPermission('denied'));
+  await advanceTime(TICK_TIMEOUT_MS);
+  expect(screen.getByText(LOCATION_REASON)).toBeOnTheScreen();
+  expect(mockLocation.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+
+  setForegroundPermission(createPermission('granted'));
+  await pressButton('Allow location');
+  expect(screen.queryByText(LOCATION_REASON)).not.toBeOnTheScreen();
+  expect(mockLocation.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
+});
