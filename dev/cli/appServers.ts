@@ -8,9 +8,12 @@ import { LOOPBACK_HOST } from '@/dev/ports';
 import { startProcess } from './supervisor';
 
 const EXPO_ENVIRONMENT = { EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
-// Leaflet's stylesheet refers to three images that the map does not use; each gives a warning with an excerpt.
-const ROUTINE_LINE =
-  /^\s*$|^Starting|^Waiting on|^Logs for|offline mode|^Networking has|leaflet\.css|^[> ]*\d* \|/;
+const ROUTINE_LINES = [
+  /^\s*$|^(Starting|Waiting on|Logs for|Networking has|Skipping|Web Bundled)|offline mode/,
+  /React DevTools|Running application|"rootTag"|^Development-level warnings|^Performance optimizations/,
+  // Leaflet's stylesheet refers to images that the map does not use; each gives a warning with an excerpt.
+  /^\|/,
+];
 
 /** Serves the browser entry, and resolves when its bundle is built. */
 export async function startBrowserApp(): Promise<void> {
@@ -26,7 +29,7 @@ export async function startBrowserApp(): Promise<void> {
       NODE_OPTIONS: '--dns-result-order=ipv4first',
     },
     onLine(line) {
-      if (!ROUTINE_LINE.test(line)) console.log(`[app] ${line}`);
+      if (!ROUTINE_LINES.some((pattern) => pattern.test(line))) console.log(`[app] ${line}`);
     },
   });
   await waitOn({ resources: [`tcp:${LOOPBACK_HOST}:${port}`] });

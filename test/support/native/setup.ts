@@ -13,3 +13,13 @@ NativeModules.RNMapsAirModule = {};
 // On iOS, react-native-maps renders Google markers and lines only when this view manager is linked.
 UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 setUpTests();
+
+// jest-expo's mocks are generated from Expo Go on iOS, so they lack the Android-only modules.
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelGroupManager: {},
+  ExpoNotificationChannelManager: {
+    getNotificationChannelAsync: async () => null,
+    setNotificationChannelAsync: async () => null,
+  },
+});
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
