@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import { parseCheckoutUrl, signFakeCallback } from '@/dev/payments/fakePaymentGateway';
+import type { Role } from '@/domain/account/user';
+import { processPaymentCallback } from '@/functions/src/operations/money/processPaymentCallback';
+import type { BackendClient } from '@/services/backend/client';
+import { connectClient, DROP, getPointNearPickup, PICKUP, type TestServer, type TestUser } from '@/test/support/server';
+
+type Party = TestUser & { client: BackendClient };
+type Scenario = { server: TestServer } & Record<Role, Party>;
+/** The strings that must be gone once that party is deleted. */
+type PersonalData = Partial<Record<Role, string[]>>;
+
+export async function completeCheckout(server: TestServer, checkoutUrl: string | undefined) {
+  await processPaymentCallback(server.context, signFakeCallback({ ...parseCheckoutUrl(checkoutUrl!)!, outcome: 'success' }));
+}
+
+/** A feature that stores personal data adds an entry. Each leaves the driver online and both parties free. */
+const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<PersonalData>> = {
+  async editProfiles({ server, rider, driver }) {
+    const jpegBase64 = '/9j/4AAQSkZJRg==';
+    await rider.client.updateUser(rider.uid, { name: 'Meenakshi Sundaram', email: 'meena@example.com' });
+    await driver.client.updateUser(driver.uid, { name: 'Basavaraj Patil', email: 'basava@example.com' });
+    await driver.call('setDriverPhoto', { jpegBase64 });
+    for (const { phone } of [rider, driver]) await server.callSignedOut('requestCode', { phone });
+    const { regNumber, licenceNo, lastLat } = await server.getDocument('driverProfiles', driver.uid);
+    return {
+      rider: [rider.uid, rider.phone.slice(3), 'Meenakshi', 'Sundaram', 'meena@example.com'],
+      driver: [driver.uid, driver.phone.slice(3), 'Basavaraj', 'Patil', 'basava@example.com', regNumber, licenceNo, jpegBase64, String(lastLat)],
+    };
+  },
+
+  async savePlaces({ rider, driver }) {
+    for (const [{ client, uid }, label] of [[rider, '14 Jacaranda Lane'], [driver, '9 Tamarind Cross']] as const) {
+      await client.setSavedPlace(uid, { slot: 'home', name: null }, { ...PICKUP, label });
+      await client.setRecentPlace(uid, { ...PICKUP, label });
+    }
+    return { rider: ['Jacaranda'], driver: ['Tamarind'] };
+  },
+
+  async topUpWallets({ server, rider, driver }) {
+    for (const party of [rider, driver]) {
+      const { gatewayCheckoutUrl } = await party.call('createTopUp', { txnId: randomUUID(), amount: 50_000 });
+      await completeCheckout(server, gatewayCheckoutUrl);
+    }
+    return {};
+  },
+
+  async cancelRides({ server, rider, driver }) {
+    const previousRideId = (await server.advanceRide(await server.bookRide(rider), driver, 'accepted')).id;
+    await driver.call('cancelRide', { rideId: previousRideId });
+    await rider.call('cancelRide', { rideId: await server.bookRide(rider, { previousRideId }) });
+    const { id, fareRule } = await server.advanceRide(await server.bookRide(rider), driver, 'arrived');
+    await rider.call('cancelRide', { rideId: id, acceptedCancelFee: fareRule.cancelFee });
+    return { rider: [PICKUP.label, DROP.label, String(PICKUP.lat), String(DROP.lng)] };
+  },
+
+  async completeRides({ server, rider, driver }) {
+    const point = getPointNearPickup(2000, 88);
+    for (const paymentMethod of ['cash', 'upi', 'wallet'] as const) {
+      const rideId = await server.bookRide(rider, { paymentMethod, pickupNote: 'Blue gate by the bakery' });
+      const { estDurationS } = await server.advanceRide(rideId, driver, 'started');
+      const at = server.clock.now() - (estDurationS / 2) * 1000;
+      await driver.client.createPings([{ ...point, rideId, riderId: rider.uid, driverId: driver.uid, heading: 90, accuracyM: 5, at }]);
+      await server.advanceRide(rideId, driver, 'completed');
+      if (paymentMethod === 'cash') await driver.call('confirmCashPayment', { rideId });
+      if (paymentMethod === 'upi') await completeCheckout(server, (await rider.call('payRide', { rideId, paymentMethod })).gatewayCheckoutUrl);
+      await rider.call('rateRide', { rideId, rating: 5 });
+    }
+    return { rider: ['Blue gate', String(point.lng)], driver: [String(point.lng)] };
+  },
+
+  async bookAsDriver({ server, driver }) {
+    const pickup = { ...getPointNearPickup(700, 200), label: '3 Gulmohar Street' };
+    const drop = { ...getPointNearPickup(5000, 200), label: '8 Banyan Avenue' };
+    await driver.call('cancelRide', { rideId: await server.bookRide(driver, { pickup, drop }) });
+    await driver.call('setDriverOnline', { online: true, position: getPointNearPickup(1000) });
+    return { driver: ['Gulmohar', 'Banyan', String(pickup.lat)] };
+  },
+};
+
+export async function exerciseEveryFeature(server: TestServer) {
+  const connectParty = (user: TestUser): Party => ({ ...user, client: connectClient(server, user) });
+  const parties = { rider: connectParty(await server.createRider()), driver: connectParty(await server.createDriver()) };
+  const personalData: Record<Role, string[]> = { rider: [], driver: [] };
+  for (const exerciseFeature of Object.values(FEATURE_EXERCISES)) {
+    const { rider = [], driver = [] } = await exerciseFeature({ server, ...parties });
+    personalData.rider.push(...rider);
+    personalData.driver.push(...driver);
+  }
+  return { parties, personalData };
+}
