@@ -1,3 +1,4 @@
+import { PAGE_SIZE } from '@/domain/data/query';
 import type { Point } from '@/domain/geo/point';
 import { getDrop, getPickup, type Ride } from '@/domain/ride/ride';
 
@@ -33,4 +34,11 @@ export function reverseRideStops(ride: Ride): Ride {
     dropLabel: ride.pickupLabel,
     dropLocality: ride.pickupLocality,
   };
+}
+
+/** Returns the first page of history with `ride` added or replaced. */
+export function mergeRideIntoHistory(firstPage: readonly Ride[], ride: Ride): Ride[] {
+  return [ride, ...firstPage.filter(({ id }) => id !== ride.id)]
+    .sort((first, second) => second.requestedAt - first.requestedAt)
+    .slice(0, PAGE_SIZE);
 }

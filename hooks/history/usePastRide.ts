@@ -1,7 +1,8 @@
 import type { Ride } from '@/domain/ride/ride';
 import { useIsConnected } from '@/hooks/useSession';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { historyApi } from '@/store/api/historyApi';
+import { resyncListeners } from '@/store/api/resyncListeners';
 import { selectUid } from '@/store/slices/sessionSlice';
 import { selectSnapshot } from '@/store/slices/snapshotsSlice';
 
@@ -15,7 +16,8 @@ interface PastRideModel {
 /** Returns the live ride, or its stored copy until that arrives. */
 export function usePastRide(rideId: string): PastRideModel {
   const isConnected = useIsConnected();
-  const { currentData, refetch } = historyApi.useWatchPastRideQuery(rideId);
+  const dispatch = useAppDispatch();
+  const { currentData } = historyApi.useWatchPastRideQuery(rideId);
   const storedRide = useAppSelector(
     (state) =>
       selectSnapshot(state, 'rideHistory', selectUid(state))?.find(({ id }) => id === rideId) ??
@@ -25,6 +27,6 @@ export function usePastRide(rideId: string): PastRideModel {
   return {
     ride: currentData?.value ?? storedRide ?? undefined,
     isError: !isConnected || Boolean(currentData?.error) || currentData?.value !== undefined,
-    reloadRide: () => void refetch(),
+    reloadRide: () => void dispatch(resyncListeners()),
   };
 }

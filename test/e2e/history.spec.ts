@@ -1,22 +1,48 @@
 import type { Ride } from '@/domain/ride/ride';
-import { captureScreen, DROP_POINT, expect, getPointNearPickup, PICKUP_POINT, setOffline, test } from '@/test/support/e2e';
+import {
+  captureScreen,
+  DROP_POINT,
+  expect,
+  getPointNearPickup,
+  PICKUP_POINT,
+  setOffline,
+  test,
+} from '@/test/support/e2e';
 import { openTab } from '@/test/support/e2e/accountSteps';
 import { getButton } from '@/test/support/e2e/driverSteps';
 import { seedRideHistory } from '@/test/support/server/seedRideHistory';
 
 const UNSTARTED_RIDE = { amountDue: null, startedAt: null, completedAt: null, otpVerified: false, path: [] };
 const OLDER_RIDES: Partial<Ride>[] = [
-  { ...UNSTARTED_RIDE, status: 'cancelled', cancelledBy: 'rider', cancelFee: 1000, cancelFeeStatus: 'due', vehicleType: 'bike' },
-  { vehicleType: 'cab', amountDue: 114_800, dropLabel: 'Kempegowda International Airport, Terminal 2 Departures' },
+  {
+    ...UNSTARTED_RIDE,
+    status: 'cancelled',
+    cancelledBy: 'rider',
+    cancelFee: 1000,
+    cancelFeeStatus: 'due',
+    vehicleType: 'bike',
+  },
+  {
+    vehicleType: 'cab',
+    amountDue: 114_800,
+    dropLabel: 'Kempegowda International Airport, Terminal 2 Departures',
+  },
   { ...UNSTARTED_RIDE, status: 'no_driver', driver: null },
 ];
 
-test('a rider pages through history, pays and rates a ride, reads it offline and books the return', async ({ server, openApp }) => {
+test('a rider pages through history, pays and rates a ride, reads it offline and books the return', async ({
+  server,
+  openApp,
+}) => {
   const [rider, driver] = [await server.createRider({ balance: 50_000 }), await server.createDriver()];
   const ride = await server.advanceRide(await server.bookRide(rider), driver, 'completed');
   const path = [PICKUP_POINT, getPointNearPickup(1300, 70), getPointNearPickup(2700, 98), DROP_POINT];
   await server.mergeDocument('rides', ride.id, { path });
-  await seedRideHistory(server.firestore, ride, 24, (index) => ({ paymentStatus: 'paid', cashDeadlineAt: null, ...OLDER_RIDES[index] }));
+  await seedRideHistory(server.firestore, ride, 24, (index) => ({
+    paymentStatus: 'paid',
+    cashDeadlineAt: null,
+    ...OLDER_RIDES[index],
+  }));
   const page = await openApp(rider);
   const rideCards = page.getByTestId('ride-card');
   const detail = page.getByTestId('ride-detail');
@@ -42,16 +68,16 @@ test('a rider pages through history, pays and rates a ride, reads it offline and
   await page.getByRole('radio', { name: '4 stars' }).click();
   await getButton(page, 'Submit rating').click();
   await getButton(page, 'Done').click();
+  expect(await server.getDocument('rides', ride.id)).toMatchObject({ paymentStatus: 'paid', rating: 4 });
 
-  await openTab(page, 'Rides');
-  await expect(rideCards.first()).toContainText('Completed');
   // Blocking Firestore, rather than the network, lets the page load again with only its stored state.
   await page.route('**/google.firestore.v1.Firestore/**', (route) => route.abort());
   await page.reload();
   await openTab(page, 'Rides');
   await setOffline(page, true);
   await rideCards.first().click();
-  await detail.getByLabel('Rated 4 out of 5').scrollIntoViewIfNeeded();
+  await expect(detail).toContainText(/Completed.*Wallet/);
+  await detail.getByTestId('fare-total').scrollIntoViewIfNeeded();
   await expect(getButton(page, 'Book again')).toBeDisabled();
   await captureScreen(page, 'ride-detail-offline');
 

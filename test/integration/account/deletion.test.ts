@@ -1,12 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
+import { setLogLevel } from 'firebase/firestore/lite';
+
 import { DELETION_GRACE_PERIOD_MS } from '@/domain/account/deletion';
 import { pickVehicle } from '@/domain/account/vehicle';
 import { DELETION_BATCH_SIZE } from '@/functions/src/db/queries/deletionQueries';
 import { processDataDeletions } from '@/functions/src/operations/deletion/processDataDeletions';
 import { completeCheckout } from '@/test/support/deletion/exerciseEveryFeature';
 import { scanDatabase } from '@/test/support/deletion/scanDatabase';
-import { connectClient, createTestServer, PICKUP, PICKUP_POINT, type TestServer, type TestUser } from '@/test/support/server';
+import {
+  connectClient,
+  createTestServer,
+  PICKUP,
+  PICKUP_POINT,
+  type TestServer,
+  type TestUser,
+} from '@/test/support/server';
 import { seedRideHistory } from '@/test/support/server/seedRideHistory';
 
 let server: TestServer;
@@ -47,7 +56,9 @@ describe('a deletion request', () => {
     await expect(driver.call('acceptOffer', { offerId: offer.id })).rejects.toMatchObject(refusal);
     await rider.call('cancelRide', { rideId });
     await expect(server.bookRide(rider)).rejects.toMatchObject(refusal);
-    await expect(driver.call('setDriverOnline', { online: true, position: PICKUP_POINT })).rejects.toMatchObject(refusal);
+    await expect(
+      driver.call('setDriverOnline', { online: true, position: PICKUP_POINT }),
+    ).rejects.toMatchObject(refusal);
     expect((await server.getDocument('driverProfiles', driver.uid)).online).toBe(false);
 
     await rider.call('withdrawDataDeletion', {});
@@ -79,17 +90,24 @@ describe('the scheduled deletion', () => {
     let runCount = 0;
     for (let isComplete = false; !isComplete && runCount < 50; runCount += 1) {
       const spy = jest.spyOn(db, 'runTransaction').mockRejectedValue(new Error('crash'));
-// Each run crashes one commit later than the run before it.
-for (let index = 0; index <= runCount; index += 1) spy.mockImplementationOnce(runTransaction);
-      isComplete = await processDataDeletions(server.context).then(() => true, () => false);
+      // Each run crashes one commit later than the run before it.
+      for (let index = 0; index <= runCount; index += 1) spy.mockImplementationOnce(runTransaction);
+      isComplete = await processDataDeletions(server.context).then(
+        () => true,
+        () => false,
+      );
       spy.mockRestore();
-      await expect(rider.call('createProfile', { name: 'Asha', role: 'rider' })).rejects.toMatchObject({ code: 'unauthenticated' });
+      await expect(rider.call('createProfile', { name: 'Asha', role: 'rider' })).rejects.toMatchObject({
+        code: 'unauthenticated',
+      });
     }
 
     expect(runCount).toBeGreaterThan(3);
     expect(await scanDatabase(server, [rider.uid, 'Asha', PICKUP.label])).toEqual([]);
     const [account] = await server.listDocuments('deletedAccounts');
-    expect(await server.listDocuments('rides', { riderId: account!.id })).toHaveLength(DELETION_BATCH_SIZE + 1);
+    expect(await server.listDocuments('rides', { riderId: account!.id })).toHaveLength(
+      DELETION_BATCH_SIZE + 1,
+    );
     expect((await server.getDocument('wallets', account!.id)).balance).toBe(700);
   });
 
@@ -108,7 +126,11 @@ for (let index = 0; index <= runCount; index += 1) spy.mockImplementationOnce(ru
     const { gatewayCheckoutUrl } = await rider.call('createTopUp', { txnId: randomUUID(), amount: 20_000 });
     await deleteAccount(rider);
     const [account] = await server.listDocuments('deletedAccounts');
-    expect(await server.getDocument('rides', ride.id)).toMatchObject({ riderId: account!.id, amountDue: ride.amountDue, paymentStatus: 'unpaid' });
+    expect(await server.getDocument('rides', ride.id)).toMatchObject({
+      riderId: account!.id,
+      amountDue: ride.amountDue,
+      paymentStatus: 'unpaid',
+    });
 
     await completeCheckout(server, gatewayCheckoutUrl);
     await driver.call('confirmCashPayment', { rideId: ride.id });
@@ -117,7 +139,11 @@ for (let index = 0; index <= runCount; index += 1) spy.mockImplementationOnce(ru
   });
 
   it("credits a fare that is paid after the driver's deletion to the anonymous id", async () => {
-    const ride = await server.advanceRide(await server.bookRide(rider, { paymentMethod: 'upi' }), driver, 'completed');
+    const ride = await server.advanceRide(
+      await server.bookRide(rider, { paymentMethod: 'upi' }),
+      driver,
+      'completed',
+    );
     await deleteAccount(driver);
     const { gatewayCheckoutUrl } = await rider.call('payRide', { rideId: ride.id, paymentMethod: 'upi' });
     await completeCheckout(server, gatewayCheckoutUrl);
@@ -129,6 +155,8 @@ for (let index = 0; index <= runCount; index += 1) spy.mockImplementationOnce(ru
   });
 
   it('lets a token that is still valid write nothing', async () => {
+    // The SDK logs every denied write.
+    setLogLevel('silent');
     const client = connectClient(server, driver);
     await deleteAccount(driver);
     const outcomes = await Promise.allSettled([
@@ -155,6 +183,8 @@ for (let index = 0; index <= runCount; index += 1) spy.mockImplementationOnce(ru
     await server.callSignedOut('verifyCode', { phone, code: server.smsMessages.at(-1)!.text.slice(0, 6) });
     expect((await server.context.auth.getUserByPhoneNumber(phone)).uid).not.toBe(uid);
     const newDriver = await server.createUser();
-    await expect(newDriver.call('createProfile', { name: 'Ravi', role: 'driver', vehicle })).resolves.toBeUndefined();
+    await expect(
+      newDriver.call('createProfile', { name: 'Ravi', role: 'driver', vehicle }),
+    ).resolves.toBeUndefined();
   });
 });

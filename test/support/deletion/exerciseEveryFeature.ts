@@ -4,7 +4,14 @@ import { parseCheckoutUrl, signFakeCallback } from '@/dev/payments/fakePaymentGa
 import type { Role } from '@/domain/account/user';
 import { processPaymentCallback } from '@/functions/src/operations/money/processPaymentCallback';
 import type { BackendClient } from '@/services/backend/client';
-import { connectClient, DROP, getPointNearPickup, PICKUP, type TestServer, type TestUser } from '@/test/support/server';
+import {
+  connectClient,
+  DROP,
+  getPointNearPickup,
+  PICKUP,
+  type TestServer,
+  type TestUser,
+} from '@/test/support/server';
 
 type Party = TestUser & { client: BackendClient };
 type Scenario = { server: TestServer } & Record<Role, Party>;
@@ -12,7 +19,10 @@ type Scenario = { server: TestServer } & Record<Role, Party>;
 type PersonalData = Partial<Record<Role, string[]>>;
 
 export async function completeCheckout(server: TestServer, checkoutUrl: string | undefined) {
-  await processPaymentCallback(server.context, signFakeCallback({ ...parseCheckoutUrl(checkoutUrl!)!, outcome: 'success' }));
+  await processPaymentCallback(
+    server.context,
+    signFakeCallback({ ...parseCheckoutUrl(checkoutUrl!)!, outcome: 'success' }),
+  );
 }
 
 /** A feature that stores personal data adds an entry. Each leaves the driver online and both parties free. */
@@ -26,12 +36,25 @@ const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<Personal
     const { regNumber, licenceNo, lastLat } = await server.getDocument('driverProfiles', driver.uid);
     return {
       rider: [rider.uid, rider.phone.slice(3), 'Meenakshi', 'Sundaram', 'meena@example.com'],
-      driver: [driver.uid, driver.phone.slice(3), 'Basavaraj', 'Patil', 'basava@example.com', regNumber, licenceNo, jpegBase64, String(lastLat)],
+      driver: [
+        driver.uid,
+        driver.phone.slice(3),
+        'Basavaraj',
+        'Patil',
+        'basava@example.com',
+        regNumber,
+        licenceNo,
+        jpegBase64,
+        String(lastLat),
+      ],
     };
   },
 
   async savePlaces({ rider, driver }) {
-    for (const [{ client, uid }, label] of [[rider, '14 Jacaranda Lane'], [driver, '9 Tamarind Cross']] as const) {
+    for (const [{ client, uid }, label] of [
+      [rider, '14 Jacaranda Lane'],
+      [driver, '9 Tamarind Cross'],
+    ] as const) {
       await client.setSavedPlace(uid, { slot: 'home', name: null }, { ...PICKUP, label });
       await client.setRecentPlace(uid, { ...PICKUP, label });
     }
@@ -55,16 +78,32 @@ const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<Personal
     return { rider: [PICKUP.label, DROP.label, String(PICKUP.lat), String(DROP.lng)] };
   },
 
+  async chatAndCall({ server, rider, driver }) {
+    const rideId = (await server.advanceRide(await server.bookRide(rider), driver, 'accepted')).id;
+    const texts = ['I am in a green kurta', 'Parked near the temple'] as const;
+    await rider.client.createMessage({ id: randomUUID(), rideId, senderId: rider.uid, text: texts[0] });
+    await driver.client.createMessage({ id: randomUUID(), rideId, senderId: driver.uid, text: texts[1] });
+    for (const party of [rider, driver]) await party.call('createCallSession', { rideId });
+    await rider.call('cancelRide', { rideId });
+    return { rider: [...texts], driver: [...texts] };
+  },
+
   async completeRides({ server, rider, driver }) {
     const point = getPointNearPickup(2000, 88);
     for (const paymentMethod of ['cash', 'upi', 'wallet'] as const) {
       const rideId = await server.bookRide(rider, { paymentMethod, pickupNote: 'Blue gate by the bakery' });
       const { estDurationS } = await server.advanceRide(rideId, driver, 'started');
       const at = server.clock.now() - (estDurationS / 2) * 1000;
-      await driver.client.createPings([{ ...point, rideId, riderId: rider.uid, driverId: driver.uid, heading: 90, accuracyM: 5, at }]);
+      await driver.client.createPings([
+        { ...point, rideId, riderId: rider.uid, driverId: driver.uid, heading: 90, accuracyM: 5, at },
+      ]);
       await server.advanceRide(rideId, driver, 'completed');
       if (paymentMethod === 'cash') await driver.call('confirmCashPayment', { rideId });
-      if (paymentMethod === 'upi') await completeCheckout(server, (await rider.call('payRide', { rideId, paymentMethod })).gatewayCheckoutUrl);
+      if (paymentMethod === 'upi')
+        await completeCheckout(
+          server,
+          (await rider.call('payRide', { rideId, paymentMethod })).gatewayCheckoutUrl,
+        );
       await rider.call('rateRide', { rideId, rating: 5 });
     }
     return { rider: ['Blue gate', String(point.lng)], driver: [String(point.lng)] };
@@ -81,7 +120,10 @@ const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<Personal
 
 export async function exerciseEveryFeature(server: TestServer) {
   const connectParty = (user: TestUser): Party => ({ ...user, client: connectClient(server, user) });
-  const parties = { rider: connectParty(await server.createRider()), driver: connectParty(await server.createDriver()) };
+  const parties = {
+    rider: connectParty(await server.createRider()),
+    driver: connectParty(await server.createDriver()),
+  };
   const personalData: Record<Role, string[]> = { rider: [], driver: [] };
   for (const exerciseFeature of Object.values(FEATURE_EXERCISES)) {
     const { rider = [], driver = [] } = await exerciseFeature({ server, ...parties });
