@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { PLACE_KINDS } from '@/functions/src/gateways/geo/placeKinds';
 
+import { resolveArgumentPath } from '../resolveArgumentPath';
 import { parsePlaceKind } from './classifyRow';
 import { importPlaces } from './importPlaces';
 import { ImportError } from './placeRow';
@@ -16,11 +17,6 @@ Adds the places in CSV, GTFS stops.txt and GeoJSON files (UTF-8, up to 100 MB ea
   --kind KIND            kind of the rows that state none, such as metro_station
   --replace              discard the places of earlier imports
   --data-directory PATH  write there instead of functions/data`;
-
-/** npm runs scripts in the project root and passes the caller's directory as INIT_CWD. */
-function resolveArgumentPath(argument: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '', argument);
-}
 
 async function runImport(): Promise<void> {
   const { values, positionals } = parseArgs({
