@@ -28,7 +28,7 @@ async function startUpiPayment(
   const order =
     latestOrder?.amount === ride.amountDue && isOrderOpen(latestOrder, context.clock.now())
       ? latestOrder
-      : createPaymentOrder(context, transaction, {
+      : await createPaymentOrder(context, transaction, {
           userId: ride.riderId,
           amount: ride.amountDue,
           rideId: ride.id,
