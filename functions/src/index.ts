@@ -1,7 +1,5 @@
 import path from 'node:path';
 
-import type { App } from 'firebase-admin/app';
-
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import type { ServerServices } from '@/functions/src/context';
 import { createFunctions } from '@/functions/src/entrypoints/createFunctions';
@@ -16,10 +14,12 @@ import {
   PAYMENT_GATEWAY,
   readEndpoint,
   readOptionalEndpoint,
+  readRequiredSetting,
   SMS_GATEWAY,
+  TASK_SERVICE_ACCOUNT,
 } from '@/functions/src/settings';
 
-function createProductionServices(app: App): ServerServices {
+function createProductionServices(): ServerServices {
   const paymentEndpoint = readOptionalEndpoint(PAYMENT_GATEWAY);
   const callEndpoint = readOptionalEndpoint(CALL_GATEWAY);
   return {
@@ -29,7 +29,7 @@ function createProductionServices(app: App): ServerServices {
     smsGateway: createHttpSmsGateway(readEndpoint(SMS_GATEWAY)),
     paymentGateway: paymentEndpoint && createHttpPaymentGateway(paymentEndpoint),
     callMasking: callEndpoint && createHttpCallMasking(callEndpoint),
-    taskScheduler: createCloudTaskScheduler(app),
+    taskScheduler: createCloudTaskScheduler(readRequiredSetting(TASK_SERVICE_ACCOUNT)),
   };
 }
 

@@ -27,9 +27,12 @@ export const CALL_GATEWAY: GatewaySettings = {
   url: defineString('CALL_GATEWAY_URL', { default: '' }),
   secret: defineSecret('CALL_GATEWAY_SECRET'),
 };
+export const TASK_SERVICE_ACCOUNT = defineString('TASK_SERVICE_ACCOUNT', {
+  input: { text: { nonEmpty: true } },
+});
 export const MIN_INSTANCES = defineInt('MIN_INSTANCES', { default: 0 });
 
-function readRequiredSetting(setting: Setting): string {
+export function readRequiredSetting(setting: Setting): string {
   const value = setting.value().trim();
   if (!value) throw new Error(`${setting.name} is not set. See docs/deployment.md.`);
   return value;

@@ -60,6 +60,7 @@ runSupervised(async () => {
     SMS_GATEWAY_URL: gateways.sms.url,
     CALL_GATEWAY_URL: gateways.call.url,
     PAYMENT_GATEWAY_URL: gateways.payment.url,
+    TASK_SERVICE_ACCOUNT: 'tasks@example.com',
     MIN_INSTANCES: 0,
   });
   await startEmulators({ names: ALL_EMULATORS, functionsDirectory });

@@ -1,12 +1,15 @@
 import { createHash } from 'node:crypto';
 
-import type { App } from 'firebase-admin/app';
+import { initializeApp } from 'firebase-admin/app';
 import { getFunctions } from 'firebase-admin/functions';
 
 import { FUNCTIONS_REGION } from '@/domain/api/operations';
 import type { Task, TaskScheduler } from '@/functions/src/gateways/types';
 
-export function createCloudTaskScheduler(app: App): TaskScheduler {
+/** Tasks invoke handleTask as `serviceAccountEmail`. */
+export function createCloudTaskScheduler(serviceAccountEmail: string): TaskScheduler {
+  // Without serviceAccountId the SDK asks the metadata server for it, even in the emulator.
+  const app = initializeApp({ serviceAccountId: serviceAccountEmail }, 'tasks');
   const queue = getFunctions(app).taskQueue<Task>(`locations/${FUNCTIONS_REGION}/functions/handleTask`);
   return {
     async scheduleTask({ id, task, runAt }) {
