@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
+import { useSplashDismissal } from '@/hooks/useSplashDismissal';
 
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
   const { t } = useTranslation();
+  useSplashDismissal();
 
   return (
     <Screen>

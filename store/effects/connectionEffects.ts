@@ -46,9 +46,11 @@ export function startConnectionEffects(startListening: StartListening): void {
 
   keepSubscribed(startListening, watchSyncState, selectUid);
 
+  // A return to the foreground restarts the timeout, which would otherwise expire before the resync completes.
   startListening({
     predicate: (_action, state, previousState) =>
-      selectIsOutOfSync(state) !== selectIsOutOfSync(previousState),
+      selectIsOutOfSync(state) !== selectIsOutOfSync(previousState) ||
+      selectIsForeground(state) !== selectIsForeground(previousState),
     async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
       cancelActiveListeners();
       if (!selectIsOutOfSync(getState())) return void dispatch(reachabilityChanged(true));

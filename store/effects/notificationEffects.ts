@@ -43,6 +43,7 @@ function acknowledgeNotifications(id?: string): AppThunk {
 export function startNotificationEffects(startListening: StartListening): void {
   /** Null until the first snapshot after a launch or sign-in, whose notifications are not displayed. */
   let previousIds: Set<string> | null = null;
+  let isRegistered = false;
 
   keepSubscribed(startListening, messagingApi.endpoints.watchNotifications, selectUid);
 
@@ -80,9 +81,10 @@ export function startNotificationEffects(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: (_action, state) => selectIsForeground(state) && selectNeedsPushPermission(state),
-    async effect(_action, { extra: { push }, unsubscribe }) {
-      unsubscribe();
+    predicate: (_action, state) =>
+      !isRegistered && selectIsForeground(state) && selectNeedsPushPermission(state),
+    async effect(_action, { extra: { push } }) {
+      isRegistered = true;
       await push.register();
     },
   });

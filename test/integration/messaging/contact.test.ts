@@ -1,3 +1,5 @@
+import { setLogLevel } from 'firebase/firestore/lite';
+
 import { FAKE_PROXY_PHONE } from '@/dev/functions/fakeGateways';
 import { RATE_LIMITS } from '@/domain/rateLimits';
 import type { ServerServices } from '@/functions/src/context';
@@ -65,6 +67,9 @@ describe('createCallSession', () => {
 });
 
 describe('createMessage', () => {
+  // The SDK logs every denied write.
+  beforeAll(() => setLogLevel('silent'));
+
   it('stores a repeated message once, in its original position', async () => {
     const { server, rider, driver, rideId } = await createAcceptedRide();
     const client = connectClient(server, rider);

@@ -36,6 +36,9 @@ export function createFakeBackend(uid: string) {
     },
     reconnect: async () => {},
     callOperation: jest.fn().mockImplementation(async () => ({ serverTime: Date.now() })),
+    acknowledgeNotifications: jest.fn().mockResolvedValue(undefined),
+    markNotificationsRead: jest.fn().mockResolvedValue(undefined),
+    createMessage: jest.fn().mockResolvedValue(undefined),
     createPings: jest.fn().mockResolvedValue(undefined),
     updateDriverPosition: jest.fn().mockResolvedValue(undefined),
   } satisfies Partial<BackendClient>;
