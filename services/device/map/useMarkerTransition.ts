@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { Point } from '@/domain/geo/point';
 
@@ -24,17 +24,19 @@ function interpolatePose(from: MarkerPose, to: MarkerPose, progress: number): Ma
 /** Returns the pose to draw while the marker moves from its current pose to the target over `durationMs`. */
 export function useMarkerTransition({ lat, lng, heading }: MarkerPose, durationMs: number): MarkerPose {
   const [pose, setPose] = useState({ lat, lng, heading });
-  const getCurrentPose = useEffectEvent(() => pose);
+  // Not useEffectEvent: in a memo component, React 19.2 keeps the callback of the first render.
+  const poseRef = useRef(pose);
 
   useEffect(() => {
-    const startPose = getCurrentPose();
+    const startPose = poseRef.current;
     const isAtTarget = startPose.lat === lat && startPose.lng === lng && startPose.heading === heading;
     if (durationMs === 0 || isAtTarget) return undefined;
 
     const startedAt = performance.now();
     const timer = setInterval(() => {
       const progress = (performance.now() - startedAt) / durationMs;
-      setPose(interpolatePose(startPose, { lat, lng, heading }, progress));
+      poseRef.current = interpolatePose(startPose, { lat, lng, heading }, progress);
+      setPose(poseRef.current);
       if (progress >= 1) clearInterval(timer);
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
