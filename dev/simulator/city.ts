@@ -27,6 +27,8 @@ export class City {
   readonly db: Database;
   /** Human drivers for whom a simulated rider is booking. */
   readonly reservedDriverIds = new Set<string>();
+  /** Rides that simulated riders have completed. */
+  completedRideCount = 0;
   private activeRides: Ride[] = [];
   private onlineDrivers: DriverProfile[] = [];
 

@@ -15,8 +15,6 @@ const NEXT_RIDE_DELAY_MS = 20_000;
 
 /** Books rides for human drivers, one at a time, and alternates between cash and UPI. */
 export class SimulatedRider {
-  private completedRideCount = 0;
-
   constructor(
     private readonly city: City,
     private readonly account: SignedInAccount,
@@ -65,7 +63,7 @@ export class SimulatedRider {
       pickup,
       drop,
       vehicleType,
-      paymentMethod: this.completedRideCount % 2 === 0 ? 'cash' : 'upi',
+      paymentMethod: this.city.completedRideCount % 2 === 0 ? 'cash' : 'upi',
       quotedFare: options.find((option) => option.vehicleType === vehicleType)?.fare ?? 0,
     });
     return rideId;
@@ -88,7 +86,7 @@ export class SimulatedRider {
 
     const endedRide = await this.waitForRide(rideId, ({ endedAt }) => endedAt !== null);
     if (endedRide.status !== 'completed') return null;
-    this.completedRideCount += 1;
+    this.city.completedRideCount += 1;
     await client.callOperation('rateRide', { rideId, rating: MAX_RATING - randomInt(2) });
     await this.payByUpi(endedRide);
     return endedRide;
