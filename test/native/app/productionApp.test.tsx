@@ -4,9 +4,12 @@ import MapView from 'react-native-maps';
 
 import { registerApp } from '@/app/registerApp';
 import { getAppEnvironment } from '@/config/environment';
+import type { User } from '@/domain/account/user';
 import type { AppServices } from '@/services/appServices';
 import { createCrashReporter } from '@/services/device/crashReporter';
 import { createDeviceConnection, createProductionServices } from '@/services/productionServices';
+import { createFakeBackend } from '@/test/support/native/fakeBackend';
+import { PICKUP_POINT } from '@/test/support/server/places';
 
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.useFakeTimers();
@@ -20,28 +23,26 @@ const RIDER = {
   activeRideId: null,
   unpaidRideIds: [],
   cancelFeesDue: [],
-};
+} satisfies Partial<User>;
 const productionServices = createProductionServices(
   createDeviceConnection({ projectId: 'demo-native', apiKey: 'demo-key' }),
 );
 
-/** Renders the production services over a backend that makes no request and knows only RIDER's profile. */
+/** Renders the production services with a fixed position, over a backend that holds only RIDER's profile. */
 function renderApp(uid: string | null, overrides: Partial<AppServices> = {}) {
-  function reportLater(listener, value) {
-    const timer = setTimeout(() => listener(value));
-    return () => clearTimeout(timer);
-  }
-  const pendingMethods = Object.keys(productionServices.backend).map((name) => [
-    name,
-    () => new Promise(() => {}),
-  ]);
-  const backend = {
-    ...Object.fromEntries(pendingMethods),
-    watchUid: (listener) => reportLater(listener, uid),
-    watchDocument: (collection, _id, { next }) => reportLater(next, collection === 'users' ? RIDER : null),
-    watchQuery: (_spec, { next }) => reportLater(next, []),
+  const fake = createFakeBackend(uid);
+  fake.mergeDocument('users', RIDER.id, RIDER);
+  fake.backend.callOperation.mockImplementation(() => new Promise(() => {}));
+  const backend = { ...productionServices.backend, ...fake.backend };
+  const location: AppServices['location'] = {
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    watchPosition({ next }) {
+      next({ ...PICKUP_POINT, heading: 0, accuracyM: 5, at: Date.now() });
+      return () => {};
+    },
   };
-  const Root = registerApp({ ...productionServices, backend, ...overrides });
+  const Root = registerApp({ ...productionServices, backend, location, ...overrides });
   render(<Root />);
 }
 

@@ -3,7 +3,7 @@ import type { QuerySpec } from '@/domain/data/query';
 import type { BackendClient } from '@/services/backend/client';
 
 /** Returns in-memory replacements for the reads, listeners and position writes of a client signed in as `uid`. */
-export function createFakeBackend(uid: string) {
+export function createFakeBackend(uid: string | null) {
   const collections: { [Name in CollectionName]?: Record<string, DocumentOf<Name>> } = {};
   const listeners = new Set<() => void>();
 

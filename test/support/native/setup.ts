@@ -16,6 +16,8 @@ setUpTests();
 
 // jest-expo's mocks are generated from Expo Go on iOS, so they lack the Android-only modules.
 Object.assign(globalThis.expo.modules, {
+  // The generated mock returns a promise from these synchronous functions.
+  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null, clearLastNotificationResponse() {} },
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: {
     getNotificationChannelAsync: async () => null,
