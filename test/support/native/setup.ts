@@ -14,10 +14,15 @@ NativeModules.RNMapsAirModule = {};
 UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
 setUpTests();
 
-// jest-expo's mocks are generated from Expo Go on iOS, so they lack the Android-only modules.
+// jest-expo's generated mocks resolve every function to undefined, and lack the Android-only modules.
+const eventMethods = { addListener: () => ({ remove() {} }), removeListeners() {} };
 Object.assign(globalThis.expo.modules, {
-  // The generated mock returns a promise from these synchronous functions.
-  ExpoNotificationsEmitter: { getLastNotificationResponse: () => null, clearLastNotificationResponse() {} },
+  ExpoNetwork: { ...eventMethods, getNetworkStateAsync: async () => ({ isConnected: true }) },
+  ExpoNotificationsEmitter: {
+    ...eventMethods,
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse() {},
+  },
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: {
     getNotificationChannelAsync: async () => null,
