@@ -6,8 +6,8 @@ import { DELETION_GRACE_PERIOD_MS } from '@/domain/account/deletion';
 import { pickVehicle } from '@/domain/account/vehicle';
 import { DELETION_BATCH_SIZE } from '@/functions/src/db/queries/deletionQueries';
 import { processDataDeletions } from '@/functions/src/operations/deletion/processDataDeletions';
-import { completeCheckout } from '@/test/support/deletion/exerciseEveryFeature';
 import { scanDatabase } from '@/test/support/deletion/scanDatabase';
+import { getOrder, sendCallback, startTopUp } from '@/test/support/money';
 import {
   connectClient,
   createTestServer,
@@ -123,7 +123,7 @@ describe('the scheduled deletion', () => {
   it('keeps a balance, a debt and a late top-up under the anonymous id', async () => {
     await server.mergeDocument('wallets', rider.uid, { balance: 700 });
     const ride = await server.advanceRide(await server.bookRide(rider), driver, 'completed');
-    const { gatewayCheckoutUrl } = await rider.call('createTopUp', { txnId: randomUUID(), amount: 20_000 });
+    const order = await startTopUp(rider, 20_000);
     await deleteAccount(rider);
     const [account] = await server.listDocuments('deletedAccounts');
     expect(await server.getDocument('rides', ride.id)).toMatchObject({
@@ -132,7 +132,7 @@ describe('the scheduled deletion', () => {
       paymentStatus: 'unpaid',
     });
 
-    await completeCheckout(server, gatewayCheckoutUrl);
+    await sendCallback(server, order, 'success');
     await driver.call('confirmCashPayment', { rideId: ride.id });
     expect((await server.getDocument('wallets', account!.id)).balance).toBe(20_700);
     expect(await scanDatabase(server, [rider.uid])).toEqual([]);
@@ -145,8 +145,8 @@ describe('the scheduled deletion', () => {
       'completed',
     );
     await deleteAccount(driver);
-    const { gatewayCheckoutUrl } = await rider.call('payRide', { rideId: ride.id, paymentMethod: 'upi' });
-    await completeCheckout(server, gatewayCheckoutUrl);
+    const order = getOrder(await rider.call('payRide', { rideId: ride.id, paymentMethod: 'upi' }));
+    await sendCallback(server, order, 'success');
     await rider.call('rateRide', { rideId: ride.id, rating: 4 });
 
     const [account] = await server.listDocuments('deletedAccounts');

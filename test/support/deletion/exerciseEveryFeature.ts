@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { parseCheckoutUrl, signFakeCallback } from '@/dev/payments/fakePaymentGateway';
 import type { Role } from '@/domain/account/user';
-import { processPaymentCallback } from '@/functions/src/operations/money/processPaymentCallback';
 import type { BackendClient } from '@/services/backend/client';
+import { getOrder, sendCallback, topUpWallet } from '@/test/support/money';
 import {
   connectClient,
   DROP,
@@ -17,13 +16,6 @@ type Party = TestUser & { client: BackendClient };
 type Scenario = { server: TestServer } & Record<Role, Party>;
 /** The strings that must be gone once that party is deleted. */
 type PersonalData = Partial<Record<Role, string[]>>;
-
-export async function completeCheckout(server: TestServer, checkoutUrl: string | undefined) {
-  await processPaymentCallback(
-    server.context,
-    signFakeCallback({ ...parseCheckoutUrl(checkoutUrl!)!, outcome: 'success' }),
-  );
-}
 
 /** A feature that stores personal data adds an entry. Each leaves the driver online and both parties free. */
 const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<PersonalData>> = {
@@ -62,10 +54,7 @@ const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<Personal
   },
 
   async topUpWallets({ server, rider, driver }) {
-    for (const party of [rider, driver]) {
-      const { gatewayCheckoutUrl } = await party.call('createTopUp', { txnId: randomUUID(), amount: 50_000 });
-      await completeCheckout(server, gatewayCheckoutUrl);
-    }
+    for (const party of [rider, driver]) await topUpWallet(server, party, 50_000);
     return {};
   },
 
@@ -100,9 +89,10 @@ const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<Personal
       await server.advanceRide(rideId, driver, 'completed');
       if (paymentMethod === 'cash') await driver.call('confirmCashPayment', { rideId });
       if (paymentMethod === 'upi')
-        await completeCheckout(
+        await sendCallback(
           server,
-          (await rider.call('payRide', { rideId, paymentMethod })).gatewayCheckoutUrl,
+          getOrder(await rider.call('payRide', { rideId, paymentMethod })),
+          'success',
         );
       await rider.call('rateRide', { rideId, rating: 5 });
     }
