@@ -29,7 +29,14 @@ export function PastRideButtons({
   return (
     <>
       {isUnpaid && (
-        <Button label={t('history.pay', { amount: ride.amountDue })} onPress={() => onOpenPayment(ride)} />
+        <Button
+          label={
+            ride.paymentStatus === 'pending'
+              ? t('history.viewPayment')
+              : t('history.pay', { amount: ride.amountDue })
+          }
+          onPress={() => onOpenPayment(ride)}
+        />
       )}
       <View style={styles.buttons}>
         <Button

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,6 +15,7 @@ import type { FormModel } from '@/types/form';
 export function PhoneForm({ form, ...submit }: FormModel<{ phone: string }>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasCallingCode = useWatch({ control: form.control, name: 'phone' }).includes('+');
 
   return (
     <Screen
@@ -38,7 +40,8 @@ export function PhoneForm({ form, ...submit }: FormModel<{ phone: string }>): Re
         name="phone"
         label={t('signIn.phoneLabel')}
         hint={t('signIn.phoneHint')}
-        prefix={INDIA_CALLING_CODE}
+        icon="call-outline"
+        prefix={hasCallingCode ? undefined : INDIA_CALLING_CODE}
         inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={submit.onSubmit}

@@ -29,7 +29,7 @@ export const StreetScene = memo(function StreetScene(): ReactElement {
       preserveAspectRatio="xMidYMax meet"
       style={StyleSheet.absoluteFill}
     >
-      <Circle cx={176} cy={92} r={84} fill={artworkColors.yellow} opacity={0.16} />
+      <Circle cx={176} cy={92} r={84} fill={colors.decoration} opacity={0.12} />
       <Circle cx={176} cy={92} r={58} fill={colors.decoration} />
       {TILE_OFFSETS.map((offset) => (
         <G key={offset} transform={`translate(${offset})`}>

@@ -12,7 +12,7 @@ export const account = {
   vehicleNotice: 'After a change you go offline until we have checked the new details.',
   vehicleSaved: 'Saved. We will check the new details.',
   photo: 'Your photo',
-  photoHint: 'Riders see it when you accept their ride.',
+  photoHint: 'It helps riders recognise you.',
   choosePhoto: 'Choose a photo',
   removePhoto: 'Remove photo',
   photoSaved: 'Your photo is saved.',

@@ -10,7 +10,7 @@ export const deletion = {
   kept: 'Ride and payment records, for our accounts. They keep no name, number or address of yours.',
   timingTitle: 'You have {{graceDays}} days to change your mind',
   timing: 'You cannot start a new ride in that time. After it, this cannot be undone.',
-  moneyTitle: 'Settle this first',
+  moneyTitle: 'Use or settle this first',
   moneyMessage: 'Once your data is deleted, we cannot link this money to you.',
   openAmounts: {
     walletBalance: 'In your wallet',

@@ -31,6 +31,7 @@ export const history = {
   yourRating: 'Your rating',
   otpVerified: 'OTP verified',
   pay: 'Pay {{amount, rupees}}',
+  viewPayment: 'View payment',
   rate: 'Rate this ride',
   bookAgain: 'Book again',
   returnTrip: 'Return trip',

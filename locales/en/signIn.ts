@@ -2,7 +2,7 @@ export const signIn = {
   appName: 'Tipahi',
   tagline: 'Bike, auto or cab, at a fair fare.',
   phoneLabel: 'Mobile number',
-  phoneHint: 'New or returning, we will send you a code by SMS.',
+  phoneHint: 'We will send you a code by SMS.',
   sendCode: 'Send code',
   codeTitle: 'Enter your code',
   codeSentTo: 'We sent a 6-digit code by SMS to this number.',

@@ -149,6 +149,7 @@ test('10. Ride history', async ({ server, openApp }) => {
   const page = await openApp(rider);
   await openTab(page, 'Rides');
   await expect(page.getByText('No rides yet')).toBeVisible();
+  await captureScreen(page, 'ride-history-empty');
 
   const rideId = await server.bookRide(rider);
   await expect(page.getByTestId('ride-history')).toBeHidden();

@@ -1,7 +1,14 @@
 import { createWrongCode } from '@/test/support/createWrongCode';
 import { captureScreen, expect, setOffline, test } from '@/test/support/e2e';
-import { enterSignInCode, getField, NEW_PHONE, openTab, requestSignInCode } from '@/test/support/e2e/accountSteps';
+import {
+  enterSignInCode,
+  getField,
+  NEW_PHONE,
+  openTab,
+  requestSignInCode,
+} from '@/test/support/e2e/accountSteps';
 import { getButton } from '@/test/support/e2e/driverSteps';
+import { waitForStoredText } from '@/test/support/e2e/messagingSteps';
 
 test('a driver signs up through bad input, a lost connection and relaunches', async ({ server, openApp }) => {
   const otherDriver = await server.createDriver({ online: false });
@@ -23,6 +30,7 @@ test('a driver signs up through bad input, a lost connection and relaunches', as
   await getButton(page, 'Try again').click();
   await expect(page.getByText('+91 98765 43210')).toBeVisible();
 
+  await waitForStoredText(page, 'signIn', NEW_PHONE);
   await page.reload();
   const code = await server.waitForSmsCode(NEW_PHONE);
   await enterSignInCode(page, createWrongCode(code));
@@ -36,11 +44,14 @@ test('a driver signs up through bad input, a lost connection and relaunches', as
   await getField(page, 'Your name').fill(' K.  Manjunath ');
   await captureScreen(page, 'profile-setup');
   await page.getByRole('radio', { name: 'I want to drive' }).click();
+  await waitForStoredText(page, 'signIn', 'driver');
   await page.reload();
   await expect(getField(page, 'Your name')).toHaveValue(' K.  Manjunath ');
   await getButton(page, 'Continue').click();
   await expect(page.getByText('Enter the make and model of your vehicle.')).toBeVisible();
-  await getField(page, 'Registration number').fill((await server.getDocument('driverProfiles', otherDriver.uid)).regNumber);
+  await getField(page, 'Registration number').fill(
+    (await server.getDocument('driverProfiles', otherDriver.uid)).regNumber,
+  );
   await getField(page, 'Make and model').fill('Bajaj RE');
   await getField(page, 'Driving licence number').fill('ka-01/2015/0012345');
   await getButton(page, 'Continue').click();
@@ -54,11 +65,16 @@ test('a driver signs up through bad input, a lost connection and relaunches', as
   expect(await server.listDocuments('driverProfiles', { regNumber: 'KA01EK171' })).toHaveLength(1);
 });
 
-test('a rider replaces a void code, signs up, and leaves nothing stored after signing out', async ({ server, openApp }) => {
+test('a rider replaces a void code, signs up, and leaves nothing stored after signing out', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp();
   const voidCode = await requestSignInCode(page, server);
   for (let attempt = 0; attempt < 5; attempt += 1) {
-    await expect(server.callSignedOut('verifyCode', { phone: NEW_PHONE, code: createWrongCode(voidCode) })).rejects.toThrow('Invalid code');
+    await expect(
+      server.callSignedOut('verifyCode', { phone: NEW_PHONE, code: createWrongCode(voidCode) }),
+    ).rejects.toThrow('Invalid code');
   }
   await enterSignInCode(page, voidCode);
   await expect(page.getByText('Too many wrong tries')).toBeVisible();
@@ -80,4 +96,22 @@ test('a rider replaces a void code, signs up, and leaves nothing stored after si
 
   await enterSignInCode(page, await requestSignInCode(page, server));
   await expect(page.getByTestId('rider-home')).toBeVisible();
+});
+
+test('sign-out waits until a queued cash confirmation is sent', async ({ server, openApp }) => {
+  const [rider, driver] = [await server.createRider(), await server.createDriver()];
+  const ride = await server.advanceRide(await server.bookRide(rider), driver, 'completed');
+  const page = await openApp(driver);
+  await getButton(page, 'Cash collected').click();
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Yes, I got it' }).click();
+  await openTab(page, 'Account');
+  await getButton(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await captureScreen(page, 'account-sign-out-waiting');
+  await expect(page.getByText('Your last ride has not reached us yet.')).toBeVisible();
+
+  await setOffline(page, false);
+  await expect(page.getByTestId('sign-in-phone')).toBeVisible();
+  expect((await server.getDocument('rides', ride.id)).paymentStatus).toBe('paid');
 });

@@ -43,14 +43,14 @@ const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<Personal
   },
 
   async savePlaces({ rider, driver }) {
-    for (const [{ client, uid }, label] of [
-      [rider, '14 Jacaranda Lane'],
-      [driver, '9 Tamarind Cross'],
+    for (const [{ client, uid }, place] of [
+      [rider, { lat: 12.93217, lng: 77.58431, label: '14 Jacaranda Lane' }],
+      [driver, { lat: 13.02468, lng: 77.54913, label: '9 Tamarind Cross' }],
     ] as const) {
-      await client.setSavedPlace(uid, { slot: 'home', name: null }, { ...PICKUP, label });
-      await client.setRecentPlace(uid, { ...PICKUP, label });
+      await client.setSavedPlace(uid, { slot: 'home', name: null }, place);
+      await client.setRecentPlace(uid, place);
     }
-    return { rider: ['Jacaranda'], driver: ['Tamarind'] };
+    return { rider: ['Jacaranda', '12.93217'], driver: ['Tamarind', '13.02468'] };
   },
 
   async topUpWallets({ server, rider, driver }) {
