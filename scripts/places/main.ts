@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { PLACE_KINDS } from '@/functions/src/gateways/geo/placeKinds';
