@@ -1,12 +1,8 @@
-import { use, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { Illustration } from '@/components/ui/Illustration';
-import { MapView, OwnPositionMarker, PickupMarker, VehicleMarker } from '@/components/ui/map';
-import { MapEdgePaddingContext } from '@/components/ui/map/MapEdgePaddingContext';
+import { MapPlaceholder, MapView, OwnPositionMarker, PickupMarker, VehicleMarker } from '@/components/ui/map';
 import type { NearbyDriver } from '@/domain/api/rideOperations';
 import type { Point } from '@/domain/geo/point';
-import { useHomeStyles } from '@/features/booking/home.styles';
 
 const HOME_ZOOM = 14.5;
 
@@ -17,15 +13,7 @@ interface HomeMapProps {
 }
 
 export function HomeMap({ pickup, devicePoint, drivers }: HomeMapProps): ReactElement {
-  const styles = useHomeStyles();
-  const edgePadding = use(MapEdgePaddingContext);
-  if (!pickup) {
-    return (
-      <View style={[styles.placeholder, edgePadding]}>
-        <Illustration name="location" />
-      </View>
-    );
-  }
+  if (!pickup) return <MapPlaceholder />;
 
   return (
     <MapView camera={{ center: pickup, zoom: HOME_ZOOM }}>

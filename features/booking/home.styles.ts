@@ -34,5 +34,4 @@ export const useHomeStyles = createThemedStyles(({ colors, spacing, radii, sizes
   // The row scrolls under the sheet's padding.
   shortcuts: { marginHorizontal: -spacing.lg },
   shortcutsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  placeholder: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 }));

@@ -54,11 +54,18 @@ test('searches, pins a pickup and books, with a relaunch on each screen', async 
   await expect(page.getByTestId('searching')).toBeVisible();
   await captureScreen(page, 'searching');
   const [ride] = await server.listDocuments('rides');
-  expect(ride).toMatchObject({ vehicleType: 'cab', paymentMethod: 'wallet', pickupNote: 'Gate 2, ಚಹಾ stall' });
+  expect(ride).toMatchObject({
+    vehicleType: 'cab',
+    paymentMethod: 'wallet',
+    pickupNote: 'Gate 2, ಚಹಾ stall',
+  });
   expect(ride!.pickupLat).toBeGreaterThan(getPointNearPickup(100).lat);
 
   await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByTestId('rider-home').getByRole('button', { name: /^Koramangala/ }).click();
+  await page
+    .getByTestId('rider-home')
+    .getByRole('button', { name: /^Koramangala/ })
+    .click();
   await expect(page.getByTestId('fare-option-cab')).toBeChecked();
   await expect(page.getByRole('radio', { name: 'Wallet' })).toBeChecked();
 });
@@ -106,7 +113,10 @@ test('saves places and takes a typed pickup when location is denied', async ({ s
   await expect(page.getByTestId('book-ride')).toBeEnabled();
 });
 
-test('books once at the fare shown, despite a fare change and a lost request', async ({ server, openApp }) => {
+test('books once at the fare shown, despite a fare change and a lost request', async ({
+  server,
+  openApp,
+}) => {
   const page = await openApp(await server.createRider());
   await chooseDrop(page);
   const bookButton = page.getByTestId('book-ride');
@@ -120,7 +130,8 @@ test('books once at the fare shown, despite a fare change and a lost request', a
   await page.route('**/handleAppRequest', async (route) => {
     const { operation, input } = route.request().postDataJSON().data;
     const attemptCount = operation === 'bookRide' ? attemptedRideIds.push(input.rideId) : 0;
-    if (attemptCount === 1) await server.mergeDocument('fareRules', 'auto', { ...DEFAULT_FARE_RULES.auto, minFare: 45_000 });
+    if (attemptCount === 1)
+      await server.mergeDocument('fareRules', 'auto', { ...DEFAULT_FARE_RULES.auto, minFare: 45_000 });
     await (attemptCount === 2 ? route.abort() : route.continue());
   });
   await bookButton.click();
@@ -138,7 +149,12 @@ test('books once at the fare shown, despite a fare change and a lost request', a
 test('says on Home what stands in the way of a booking', async ({ server, openApp }) => {
   const [rider, driver] = [await server.createRider(), await server.createDriver()];
   await server.advanceRide(await server.bookRide(rider, { paymentMethod: 'upi' }), driver, 'completed');
-  await server.mergeDocument('savedPlaces', `${rider.uid}_work`, { ...DROP, userId: rider.uid, slot: 'work', name: null });
+  await server.mergeDocument('savedPlaces', `${rider.uid}_work`, {
+    ...DROP,
+    userId: rider.uid,
+    slot: 'work',
+    name: null,
+  });
   const page = await openApp(rider);
   const workShortcut = page.getByRole('button', { name: 'Ride to Work' });
 

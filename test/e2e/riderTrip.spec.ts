@@ -2,7 +2,10 @@ import { MAX_OTP_FAILURE_COUNT } from '@/domain/ride/ride';
 import { captureScreen, expect, getPointNearPickup, test } from '@/test/support/e2e';
 import { cancelRide, readOtp } from '@/test/support/e2e/riderSteps';
 
-test('searches again after a timeout and a driver cancellation, then follows the trip', async ({ server, openApp }) => {
+test('searches again after a timeout and a driver cancellation, then follows the trip', async ({
+  server,
+  openApp,
+}) => {
   const rider = await server.createRider();
   const page = await openApp(rider);
   const searchAgain = async () => {
@@ -30,7 +33,13 @@ test('searches again after a timeout and a driver cancellation, then follows the
   await server.advanceRide(rideId, driver, 'accepted');
   const sendPing = (distanceM: number, at: number) =>
     server.mergeDocument('pings', `${rideId}_${at}`, {
-      ...getPointNearPickup(distanceM), rideId, riderId: rider.uid, driverId: driver.uid, heading: 180, accuracyM: 5, at,
+      ...getPointNearPickup(distanceM),
+      rideId,
+      riderId: rider.uid,
+      driverId: driver.uid,
+      heading: 180,
+      accuracyM: 5,
+      at,
     });
 
   await sendPing(900, Date.now() - 31_000);
@@ -67,7 +76,10 @@ test('cancels a locked ride free, and asks again when a fee starts', async ({ se
   await captureScreen(page, 'rider-trip-locked');
   await cancelRide(page);
   await expect(page.getByTestId('rider-home')).toBeVisible();
-  expect(await server.getDocument('rides', lockedRideId)).toMatchObject({ cancelFee: 0, cancelReason: 'plans_changed' });
+  expect(await server.getDocument('rides', lockedRideId)).toMatchObject({
+    cancelFee: 0,
+    cancelReason: 'plans_changed',
+  });
 
   const cabDriver = await server.createDriver({ vehicleType: 'cab' });
   const rideId = await server.bookRide(rider, { vehicleType: 'cab' });

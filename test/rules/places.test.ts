@@ -1,5 +1,15 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, doc, getDoc, getDocs, query, serverTimestamp, setDoc, where } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+} from 'firebase/firestore';
 
 import { isPresetSlot, MAX_PLACE_NAME_LENGTH, SAVED_PLACE_SLOTS } from '@/domain/places/userPlaces';
 import { MAX_LABEL_LENGTH } from '@/domain/validation';
@@ -11,7 +21,8 @@ const PLACE = { userId: 'asha', label: 'MG Road', localityLabel: 'Bengaluru', la
 const HOME = { ...PLACE, slot: 'home', name: null };
 const RECENT = { ...PLACE, usedAt: new Date() };
 
-const write = (uid: string | null, path: string, fields: object) => setDoc(doc(getFirestoreAs(uid), path), fields);
+const write = (uid: string | null, path: string, fields: object) =>
+  setDoc(doc(getFirestoreAs(uid), path), fields);
 
 beforeEach(() => seedDocuments({ 'users/asha': { name: 'Asha' }, 'users/ravi': { name: 'Ravi' } }));
 
@@ -20,7 +31,8 @@ describe.each([
   ['recentPlaces', RECENT],
 ])('%s', (name, place) => {
   const path = `${name}/asha_home`;
-  const listPlaces = (uid: string | null) => getDocs(query(collection(getFirestoreAs(uid), name), where('userId', '==', 'asha')));
+  const listPlaces = (uid: string | null) =>
+    getDocs(query(collection(getFirestoreAs(uid), name), where('userId', '==', 'asha')));
 
   it('allows the owner to create, update, read and delete', async () => {
     await assertSucceeds(write('asha', path, place));
@@ -78,6 +90,9 @@ it('allows exactly the slots of SAVED_PLACE_SLOTS, each under its own id', async
   await assertFails(write('asha', 'savedPlaces/ravi_home', HOME));
 });
 
-it.each([null, '', 'a'.repeat(MAX_PLACE_NAME_LENGTH + 1)])('denies the name %j for a custom slot', async (name) => {
-  await assertFails(write('asha', 'savedPlaces/asha_other1', { ...PLACE, slot: 'other1', name }));
-});
+it.each([null, '', 'a'.repeat(MAX_PLACE_NAME_LENGTH + 1)])(
+  'denies the name %j for a custom slot',
+  async (name) => {
+    await assertFails(write('asha', 'savedPlaces/asha_other1', { ...PLACE, slot: 'other1', name }));
+  },
+);

@@ -15,7 +15,14 @@ describe('resolvePaymentChoice', () => {
   });
 
   it('replaces UPI with cash when no gateway is configured', () => {
-    expect(resolvePaymentChoice({ ...conditions, preferredMethod: 'upi', isGatewayAvailable: false, walletBalance: 0 })).toEqual({
+    expect(
+      resolvePaymentChoice({
+        ...conditions,
+        preferredMethod: 'upi',
+        isGatewayAvailable: false,
+        walletBalance: 0,
+      }),
+    ).toEqual({
       method: 'cash',
       isEnabled: { cash: true, upi: false, wallet: false },
     });

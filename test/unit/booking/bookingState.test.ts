@@ -1,17 +1,36 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
-import { bookingAttempted, bookingRoutesChanged, bookingSlice, paymentMethodChosen, pickupNoteChanged, stopChosen, vehicleTypeChosen } from '@/store/slices/bookingSlice';
+import {
+  bookingAttempted,
+  bookingRoutesChanged,
+  bookingSlice,
+  paymentMethodChosen,
+  pickupNoteChanged,
+  stopChosen,
+  vehicleTypeChosen,
+} from '@/store/slices/bookingSlice';
 import { rideOpened } from '@/store/slices/rideFlowSlice';
-import { permissionChecked, pointDetected, riderLocationSlice, selectDevicePoint, watchStarted, watchStopped } from '@/store/slices/riderLocationSlice';
+import {
+  permissionChecked,
+  pointDetected,
+  riderLocationSlice,
+  selectDevicePoint,
+  watchStarted,
+  watchStopped,
+} from '@/store/slices/riderLocationSlice';
 import { DROP, getPointNearPickup, PICKUP, PICKUP_POINT } from '@/test/support/server/places';
 
 describe('bookingSlice', () => {
-  const applyActions = (...actions: UnknownAction[]) => actions.reduce(bookingSlice.reducer, bookingSlice.getInitialState());
+  const applyActions = (...actions: UnknownAction[]) =>
+    actions.reduce(bookingSlice.reducer, bookingSlice.getInitialState());
   const dropChosen = stopChosen({ stop: 'drop', place: DROP, devicePoint: PICKUP_POINT });
 
-  it.each([dropChosen, vehicleTypeChosen('cab'), paymentMethodChosen('upi'), pickupNoteChanged('Gate 2')])('resets rideId on $type', (action) => {
-    expect(applyActions(bookingAttempted('ride-1'), action).draft.rideId).toBeNull();
-  });
+  it.each([dropChosen, vehicleTypeChosen('cab'), paymentMethodChosen('upi'), pickupNoteChanged('Gate 2')])(
+    'resets rideId on $type',
+    (action) => {
+      expect(applyActions(bookingAttempted('ride-1'), action).draft.rideId).toBeNull();
+    },
+  );
 
   it('keeps only a chosen pickup on return to Home', () => {
     const { draft } = applyActions(
@@ -23,7 +42,9 @@ describe('bookingSlice', () => {
   });
 
   it('clears the draft and keeps the preferences after a booking', () => {
-    expect(applyActions(dropChosen, vehicleTypeChosen('bike'), paymentMethodChosen('upi'), rideOpened('ride-1'))).toEqual({
+    expect(
+      applyActions(dropChosen, vehicleTypeChosen('bike'), paymentMethodChosen('upi'), rideOpened('ride-1')),
+    ).toEqual({
       ...bookingSlice.getInitialState(),
       vehicleType: 'bike',
       paymentMethod: 'upi',

@@ -16,7 +16,9 @@ describe('findReplacedRecentPlace', () => {
   }));
 
   it('returns the entry within 50 m, whatever its label', () => {
-    expect(findReplacedRecentPlace(recentPlaces, { ...getPointNearPickup(530), label: 'Gate 2' })?.id).toBe('place-1');
+    expect(findReplacedRecentPlace(recentPlaces, { ...getPointNearPickup(530), label: 'Gate 2' })?.id).toBe(
+      'place-1',
+    );
   });
 
   it('returns the oldest entry only when the list is full', () => {
@@ -28,5 +30,7 @@ describe('findReplacedRecentPlace', () => {
 it('reuses the custom slot of a removed place', () => {
   const places = SAVED_PLACE_SLOTS.map((slot) => ({ ...PICKUP, userId: 'asha', slot, name: slot }));
   expect(findEmptyCustomSlot(places)).toBeUndefined();
-  expect(findEmptyCustomSlot(places.filter(({ slot }) => slot !== 'home' && slot !== 'other3'))).toBe('other3');
+  expect(findEmptyCustomSlot(places.filter(({ slot }) => slot !== 'home' && slot !== 'other3'))).toBe(
+    'other3',
+  );
 });
