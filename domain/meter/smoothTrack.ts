@@ -9,7 +9,9 @@ const NOISE_WINDOW_FIX_COUNT = 16;
 /** The sideways deviation that bends in the road explain, per square second between fixes. */
 const ROAD_DEVIATION_MPS2 = 0.12;
 /** Measurement noise is deviation × this ÷ speed: the slower the vehicle, the more length GPS error adds. */
-const NOISE_SCALE_MPS = 10;
+const NOISE_SCALE_MPS = 8;
+/** The scale doubles at this deviation, because the length that noise adds grows faster than the noise. */
+const HEAVY_DEVIATION_M = 20;
 const SPEED_WINDOW_FIX_COUNT = 3;
 const MIN_NOISE_M = 0.1;
 const MAX_DEVIATION_M = 40;
@@ -48,7 +50,8 @@ function estimateNoiseM(fixes: readonly Fix[]): number[] {
       index + NOISE_WINDOW_FIX_COUNT,
     );
     const deviationM = Math.min(MAX_DEVIATION_M, calculateMedian(window));
-    return Math.max(MIN_NOISE_M, (deviationM * NOISE_SCALE_MPS) / calculateLocalSpeedMps(fixes, fix, index));
+    const scaleMps = NOISE_SCALE_MPS * (1 + Math.max(0, deviationM) / HEAVY_DEVIATION_M);
+    return Math.max(MIN_NOISE_M, (deviationM * scaleMps) / calculateLocalSpeedMps(fixes, fix, index));
   });
 }
 
