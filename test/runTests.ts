@@ -33,10 +33,31 @@ runSupervised(async () => {
   const selectPaths = (...suites: Suite[]) => testPaths.filter((item) => suites.includes(getSuite(item)));
   const isSelected = (suite: Suite) => selectPaths(suite).length > 0;
 
+  const failures: string[] = [];
+  const recordFailure = (error: Error) => void failures.push(error.message);
+
   async function runJest(...suites: Suite[]) {
     if (!suites.some(isSelected)) return;
-    const titleFilter = values.title ? ['--testNamePattern', values.title] : [];
-    await runProcess({ name: 'Jest', command: ['jest', ...selectPaths(...suites), ...titleFilter] });
+    const options = [`--maxWorkers=${positionals.length > 0 ? 1 : 2}`];
+    if (values.title) options.push('--testNamePattern', values.title);
+    await runProcess({
+      name: `Jest (${suites.filter(isSelected).join(', ')})`,
+      command: ['jest', ...selectPaths(...suites), ...options],
+    }).catch(recordFailure);
+  }
+
+  async function runPlaywright() {
+    if (!isSelected('e2e')) return;
+    await runProcess({
+      name: 'Playwright',
+      command: [
+        'playwright',
+        'test',
+        ...selectPaths('e2e'),
+        ...(values.title ? ['--grep', values.title] : []),
+      ],
+      env: values.screenshots ? { SCREENSHOT_DIRECTORY: 'screenshots' } : {},
+    }).catch(recordFailure);
   }
 
   process.env.PORT_OFFSET = String(getPortOffset() + TEST_PORT_OFFSET);
@@ -47,11 +68,7 @@ runSupervised(async () => {
   else if (isSelected('integration')) await startEmulators({ names: ['auth', 'firestore'] });
   else if (isSelected('rules')) await startEmulators({ names: ['firestore'] });
   await runJest('rules', 'integration');
+  await runPlaywright();
 
-  if (!isSelected('e2e')) return;
-  await runProcess({
-    name: 'Playwright',
-    command: ['playwright', 'test', ...selectPaths('e2e'), ...(values.title ? ['--grep', values.title] : [])],
-    env: values.screenshots ? { SCREENSHOT_DIRECTORY: 'screenshots' } : {},
-  });
+  if (failures.length > 0) throw new Error(failures.join('\n'));
 });

@@ -8,7 +8,7 @@ import { getLocalPorts, getPortOffset } from '@/dev/backend/environment';
 import type { PortName } from '@/dev/ports';
 
 export function assertBackendPrerequisites(): void {
-  const problems = [];
+  const problems: string[] = [];
   // macOS has a `java` launcher even without a runtime, so finding it on PATH is not enough.
   if (spawnSync('java', ['-version']).status !== 0) {
     problems.push('Java was not found. The Firestore emulator needs Java 17 or later.');

@@ -46,6 +46,7 @@ function killProcessGroup(groupId: number): void {
 }
 
 function spawnProcess({ command: [executable, ...args], env, cwd, onLine }: ProcessOptions): ChildProcess {
+  if (isShuttingDown) throw new Error(`cannot start ${executable} during shutdown`);
   // A process with piped output gets its own group, so that it receives exactly one SIGINT, from the
   // cleanup below. On a second SIGINT the Firebase CLI exits without stopping the Firestore emulator.
   const detached = onLine !== undefined;

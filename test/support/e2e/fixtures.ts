@@ -17,6 +17,7 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern.
   async server({}, provide) {
     await clearEmulators();
     await provide(createE2eServer());
