@@ -41,6 +41,11 @@ export function shouldCollectCash(ride: PaymentState): boolean {
   return getCollectionStatus(ride) === 'awaiting_cash';
 }
 
+/** True once unconfirmed cash counts as paid, whether or not the sweep has settled it. */
+export function isCashOverdue({ cashDeadlineAt }: RidePayment, now: number): boolean {
+  return cashDeadlineAt !== null && now >= cashDeadlineAt;
+}
+
 /** Returns the ride to pay before booking again. One ride may await the driver's answer or be in dispute. */
 export function findBlockingRide<State extends PaymentState>(rides: readonly State[]): State | undefined {
   const unpaidRides = rides.filter(({ paymentStatus }) => paymentStatus !== 'paid');

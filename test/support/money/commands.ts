@@ -28,6 +28,11 @@ function isOpen(order: ModelOrder, server: TestServer) {
   return order.status === 'pending' && server.clock.now() < order.expiresAt;
 }
 
+function isCashOverdue(ride: ModelRide, server: TestServer) {
+  const isAwaitingCash = !ride.isPaid && !ride.isDisputed && ride.method === 'cash' && ride.bookedMethod === 'cash';
+  return isAwaitingCash && server.clock.now() - ride.completedAt >= millisecondsInDay;
+}
+
 /** Returns null if the booking must be, and is, refused. */
 async function bookRide(
   model: MoneyModel,
@@ -140,7 +145,8 @@ const payRide = defineCommand(
     if (!ride) return;
     const { rideId, rider } = ride;
     const payment = rider.user.call('payRide', { rideId, paymentMethod: method });
-    if (ride.isPaid) return expect(payment).resolves.toEqual({});
+    if (isCashOverdue(ride, server)) settleModelRide(model, ride, 'cash');
+if (ride.isPaid) return expect(payment).resolves.toEqual({});
     if (method === 'wallet' && rider.balance < getAmountDue(ride))
       return expectRefusal(payment, 'insufficient_balance');
 
@@ -166,13 +172,14 @@ const payRide = defineCommand(
 const answerCash = defineCommand(
   'answerCash',
   { index: nat(99), isCollected: boolean() },
-  async (model, _server, { index, isCollected }) => {
+  async (model, server, { index, isCollected }) => {
     const ride = selectTarget(model.rides, index, ({ isPaid }) => !isPaid);
     if (!ride) return;
     const answer = ride.driver.user.call(isCollected ? 'confirmCashPayment' : 'disputeCashPayment', {
       rideId: ride.rideId,
     });
     const isCash = ride.method === 'cash';
+if (!isCollected && isCashOverdue(ride, server)) return expectRefusal(answer, 'ride_already_paid');
     if (ride.isPaid) return isCollected && isCash ? answer : expectRefusal(answer, 'ride_already_paid');
     if (!isCash && !ride.isDisputed && !(isCollected && ride.bookedMethod === 'cash'))
       return expectRefusal(answer, 'cash_not_due');
@@ -194,10 +201,7 @@ const advanceClock = defineCommand(
     if (!shouldSweep) return;
     await server.runSweepJobs();
     for (const ride of model.rides) {
-      const isAwaitingCash =
-        !ride.isPaid && !ride.isDisputed && ride.method === 'cash' && ride.bookedMethod === 'cash';
-      if (isAwaitingCash && server.clock.now() - ride.completedAt >= millisecondsInDay)
-        settleModelRide(model, ride, 'cash');
+      if (isCashOverdue(ride, server)) settleModelRide(model, ride, 'cash');
     }
   },
 );

@@ -1,5 +1,6 @@
 import { OperationError } from '@/domain/api/errors';
 import type { OperationInput } from '@/domain/api/operations';
+import { isCashOverdue } from '@/domain/money/ridePayment';
 import type { Ride } from '@/domain/ride/ride';
 import type { UserContext } from '@/functions/src/context';
 import { requireRide } from '@/functions/src/transactions/requireDocuments';
@@ -41,7 +42,7 @@ export function disputeCashPayment(
     const ride = requireBilledRide(await requireRide(transaction, rideId, context.uid, 'driver'));
     const now = context.clock.now();
     if (ride.disputedAt) return;
-    if (ride.paymentStatus === 'paid' || now >= (ride.cashDeadlineAt ?? Infinity)) {
+    if (ride.paymentStatus === 'paid' || isCashOverdue(ride, now)) {
       throw createAlreadyPaidError(ride);
     }
     if (ride.paymentMethod !== 'cash') throw createCashNotDueError(ride);

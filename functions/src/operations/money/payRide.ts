@@ -1,6 +1,6 @@
 import type { CheckoutResult } from '@/domain/api/moneyOperations';
 import type { OperationInput } from '@/domain/api/operations';
-import type { BilledRide } from '@/domain/money/ridePayment';
+import { isCashOverdue, type BilledRide } from '@/domain/money/ridePayment';
 import type { PaymentOrder } from '@/domain/money/types';
 import type { ServerContext, UserContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
@@ -60,8 +60,9 @@ export async function payRide(
     const ride = requireBilledRide(await requireRide(transaction, rideId, context.uid, 'rider'));
     if (ride.paymentStatus === 'paid') return null;
     await transaction.prefetch(...listSettlementKeys({ ...ride, paymentMethod }));
-    if (paymentMethod === 'upi') return startUpiPayment(context, transaction, ride);
-    if (paymentMethod === 'cash') await startCashPayment(context, transaction, ride);
+    if (isCashOverdue(ride, context.clock.now())) await settleRidePayment(context, transaction, ride, 'cash');
+    else if (paymentMethod === 'upi') return startUpiPayment(context, transaction, ride);
+    else if (paymentMethod === 'cash') await startCashPayment(context, transaction, ride);
     else await settleRidePayment(context, transaction, ride, 'wallet');
     return null;
   });

@@ -1,3 +1,4 @@
+import { isCashOverdue } from '@/domain/money/ridePayment';
 import type { ServerContext } from '@/functions/src/context';
 import { processPages } from '@/functions/src/db/processPages';
 import { queryExpiredPaymentOrders, queryOverdueCashRides } from '@/functions/src/db/queries/moneyQueries';
@@ -26,7 +27,7 @@ export function settleOverdueCash(context: ServerContext): Promise<void> {
     ({ id }) =>
       context.db.runTransaction(async (transaction) => {
         const ride = requireBilledRide(await transaction.get('rides', id));
-        if (ride.cashDeadlineAt !== null) await settleRidePayment(context, transaction, ride, 'cash');
+        if (isCashOverdue(ride, now)) await settleRidePayment(context, transaction, ride, 'cash');
       }),
   );
 }
