@@ -12,11 +12,11 @@ const RATING_PROMPT_TIMEOUT_MS = millisecondsInHour;
 export function startPaymentEffects(startListening: StartListening): void {
   startListening({
     actionCreator: uidChanged,
-    effect({ payload: uid }, { dispatch, getState }) {
-      const ride = selectCurrentRide(getState());
+    effect({ payload: uid }, listener) {
+      const ride = selectCurrentRide(listener.getState());
       if (!ride?.paidAt || ride.riderId !== uid) return;
-      const paymentAgeMs = getServerTime(getState()) - ride.paidAt;
-      if (ride.rating !== null || paymentAgeMs > RATING_PROMPT_TIMEOUT_MS) dispatch(rideDismissed());
+      const paymentAgeMs = getServerTime(listener.getState()) - ride.paidAt;
+      if (ride.rating !== null || paymentAgeMs > RATING_PROMPT_TIMEOUT_MS) listener.dispatch(rideDismissed());
     },
   });
 }

@@ -14,12 +14,15 @@ it(
   'matches the model after any interleaving of money commands',
   async () => {
     await assert(
-      asyncProperty(array(oneof(...MONEY_COMMANDS), { minLength: COMMAND_COUNT, maxLength: COMMAND_COUNT }), async (sequence) => {
-        const server = createTestServer();
-        const model = await createMoneyModel(server);
-        await asyncModelRun(() => ({ model, real: server }), sequence);
-        await expectServerToMatchModel(server, model);
-      }),
+      asyncProperty(
+        array(oneof(...MONEY_COMMANDS), { minLength: COMMAND_COUNT, maxLength: COMMAND_COUNT }),
+        async (sequence) => {
+          const server = createTestServer();
+          const model = await createMoneyModel(server);
+          await asyncModelRun(() => ({ model, real: server }), sequence);
+          await expectServerToMatchModel(server, model);
+        },
+      ),
       { seed: SEED, numRuns: RUN_COUNT, unbiased: true, endOnFailure: true },
     );
   },

@@ -29,7 +29,8 @@ function isOpen(order: ModelOrder, server: TestServer) {
 }
 
 function isCashOverdue(ride: ModelRide, server: TestServer) {
-  const isAwaitingCash = !ride.isPaid && !ride.isDisputed && ride.method === 'cash' && ride.bookedMethod === 'cash';
+  const isAwaitingCash =
+    !ride.isPaid && !ride.isDisputed && ride.method === 'cash' && ride.bookedMethod === 'cash';
   return isAwaitingCash && server.clock.now() - ride.completedAt >= millisecondsInDay;
 }
 
@@ -146,7 +147,7 @@ const payRide = defineCommand(
     const { rideId, rider } = ride;
     const payment = rider.user.call('payRide', { rideId, paymentMethod: method });
     if (isCashOverdue(ride, server)) settleModelRide(model, ride, 'cash');
-if (ride.isPaid) return expect(payment).resolves.toEqual({});
+    if (ride.isPaid) return expect(payment).resolves.toEqual({});
     if (method === 'wallet' && rider.balance < getAmountDue(ride))
       return expectRefusal(payment, 'insufficient_balance');
 
@@ -179,7 +180,7 @@ const answerCash = defineCommand(
       rideId: ride.rideId,
     });
     const isCash = ride.method === 'cash';
-if (!isCollected && isCashOverdue(ride, server)) return expectRefusal(answer, 'ride_already_paid');
+    if (!isCollected && isCashOverdue(ride, server)) return expectRefusal(answer, 'ride_already_paid');
     if (ride.isPaid) return isCollected && isCash ? answer : expectRefusal(answer, 'ride_already_paid');
     if (!isCash && !ride.isDisputed && !(isCollected && ride.bookedMethod === 'cash'))
       return expectRefusal(answer, 'cash_not_due');

@@ -22,11 +22,16 @@ async function createOrder(response: { status?: number; body?: object }) {
 }
 
 describe('createOrder', () => {
-  it.each(['https://pay.example/1', 'upi://pay?pa=tipahi@example&am=120.00&cu=INR'])('sends a signed order and returns %s', async (checkoutUrl) => {
-    const { checkout, requests } = await createOrder({ body: { gatewayOrderId: 'gateway1', checkoutUrl, status: 'success' } });
-    expect(requests).toMatchObject([{ ...ORDER, currency: 'INR' }]);
-    expect(checkout).toEqual({ gatewayOrderId: 'gateway1', checkoutUrl });
-  });
+  it.each(['https://pay.example/1', 'upi://pay?pa=tipahi@example&am=120.00&cu=INR'])(
+    'sends a signed order and returns %s',
+    async (checkoutUrl) => {
+      const { checkout, requests } = await createOrder({
+        body: { gatewayOrderId: 'gateway1', checkoutUrl, status: 'success' },
+      });
+      expect(requests).toMatchObject([{ ...ORDER, currency: 'INR' }]);
+      expect(checkout).toEqual({ gatewayOrderId: 'gateway1', checkoutUrl });
+    },
+  );
 
   it.each([
     [{ status: 503 }, /status 503/],
@@ -71,7 +76,9 @@ describe('verify', () => {
   });
 
   it.each([
-    '', 'null', JSON.stringify(ORDER),
+    '',
+    'null',
+    JSON.stringify(ORDER),
     JSON.stringify({ ...ORDER, outcome: 'pending' }),
     JSON.stringify({ ...ORDER, outcome: 'success', amount: '12000' }),
     JSON.stringify({ ...ORDER, outcome: 'success', orderId: 'a/b' }),
