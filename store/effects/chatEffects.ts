@@ -69,39 +69,41 @@ export function startChatEffects(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       CONVERSATION_INPUTS.some((selectInput) => selectInput(state) !== selectInput(previousState)),
-    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
-      cancelActiveListeners();
-      while (selectUser(getState())) {
-        const now = getServerTime(getState());
-        dispatch(updateConversations(now));
-        const nextCloseTime = Math.min(...selectConversations(getState()).map(getChatCloseTime));
+    async effect(_action, listener) {
+      listener.cancelActiveListeners();
+      while (selectUser(listener.getState())) {
+        const now = getServerTime(listener.getState());
+        listener.dispatch(updateConversations(now));
+        const nextCloseTime = Math.min(...selectConversations(listener.getState()).map(getChatCloseTime));
         if (nextCloseTime === Infinity) return;
-        await delay(nextCloseTime - now);
+        await listener.delay(nextCloseTime - now);
       }
     },
   });
 
   startListening({
     predicate: (_action, state) => selectUnreadVisibleRideId(state) !== null,
-    async effect(_action, { dispatch, extra: { push }, getState }) {
-      const rideId = selectUnreadVisibleRideId(getState());
+    async effect(_action, listener) {
+      const rideId = selectUnreadVisibleRideId(listener.getState());
       if (!rideId) return;
-      dispatch(conversationRead(rideId));
-      await push.dismissMessage(getPushId(rideId));
+      listener.dispatch(conversationRead(rideId));
+      await listener.extra.push.dismissMessage(getPushId(rideId));
     },
   });
 
   startListening({
     actionCreator: messagesReceived,
-    async effect({ payload: { rideId } }, { extra: { push }, getOriginalState, getState }) {
-      const state = getState();
+    async effect({ payload: { rideId } }, listener) {
+      const state = listener.getState();
       const conversation = selectConversation(state, rideId);
       if (!conversation || rideId === selectVisibleChatRideId(state)) return;
       const [message] = listUnreadMessages(conversation);
       if (!message || getServerTime(state) - message.sentAt > MAX_PUSH_AGE_MS) return;
-      if (selectConversation(getOriginalState(), rideId)?.messages?.some(({ id }) => id === message.id))
+      if (
+        selectConversation(listener.getOriginalState(), rideId)?.messages?.some(({ id }) => id === message.id)
+      )
         return;
-      await push.displayMessage({
+      await listener.extra.push.displayMessage({
         id: getPushId(rideId),
         title: conversation.peerName,
         body: translateChatMessage(i18n.t, message),

@@ -51,14 +51,14 @@ export function startConnectionEffects(startListening: StartListening): void {
     predicate: (_action, state, previousState) =>
       selectIsOutOfSync(state) !== selectIsOutOfSync(previousState) ||
       selectIsForeground(state) !== selectIsForeground(previousState),
-    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
-      cancelActiveListeners();
-      if (!selectIsOutOfSync(getState())) return void dispatch(reachabilityChanged(true));
-      await delay(SYNC_TIMEOUT_MS);
-      dispatch(reachabilityChanged(false));
+    async effect(_action, listener) {
+      listener.cancelActiveListeners();
+      if (!selectIsOutOfSync(listener.getState())) return void listener.dispatch(reachabilityChanged(true));
+      await listener.delay(SYNC_TIMEOUT_MS);
+      listener.dispatch(reachabilityChanged(false));
       for (;;) {
-        await delay(RECONNECT_INTERVAL_MS);
-        if (selectHasNetwork(getState())) void dispatch(resyncListeners());
+        await listener.delay(RECONNECT_INTERVAL_MS);
+        if (selectHasNetwork(listener.getState())) void listener.dispatch(resyncListeners());
       }
     },
   });
@@ -90,9 +90,9 @@ export function startConnectionEffects(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       selectIsConnected(state) !== selectIsConnected(previousState),
-    effect(_action, { dispatch, getState }) {
+    effect(_action, listener) {
       const { onOffline, onOnline } = baseApi.internalActions;
-      dispatch(selectIsConnected(getState()) ? onOnline() : onOffline());
+      listener.dispatch(selectIsConnected(listener.getState()) ? onOnline() : onOffline());
     },
   });
 }

@@ -16,15 +16,15 @@ export function keepSubscribed(
   const listIds = (state: RootState): string[] => [selectIds(state) ?? []].flat();
   startListening({
     predicate: (_action, state, previousState) => !shallowEqual(listIds(state), listIds(previousState)),
-    effect(_action, { dispatch, getState }) {
-      const ids = listIds(getState());
+    effect(_action, listener) {
+      const ids = listIds(listener.getState());
       for (const [id, subscription] of subscriptions) {
         if (ids.includes(id)) continue;
         subscriptions.delete(id);
         subscription.unsubscribe();
       }
       for (const id of ids) {
-        if (!subscriptions.has(id)) subscriptions.set(id, dispatch(endpoint.initiate(id)));
+        if (!subscriptions.has(id)) subscriptions.set(id, listener.dispatch(endpoint.initiate(id)));
       }
     },
   });

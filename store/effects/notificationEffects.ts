@@ -49,27 +49,28 @@ export function startNotificationEffects(startListening: StartListening): void {
 
   startListening({
     type: REMEMBER_REHYDRATED,
-    effect(_action, { dispatch, extra: { push }, getState }) {
-      push.onMessage(({ id }) => {
-        if (!selectIsForeground(getState())) dispatch(acknowledgeNotifications(id));
+    effect(_action, listener) {
+      listener.extra.push.onMessage(({ id }) => {
+        if (!selectIsForeground(listener.getState())) listener.dispatch(acknowledgeNotifications(id));
       });
     },
   });
 
   startListening({
     actionCreator: snapshotReceived,
-    async effect({ payload }, { dispatch, extra: { push }, getState }) {
+    async effect({ payload }, listener) {
       const notifications = payload.notifications?.value;
       if (!notifications) return;
-      if (selectIsForeground(getState())) dispatch(acknowledgeNotifications());
+      if (selectIsForeground(listener.getState())) listener.dispatch(acknowledgeNotifications());
 
-      const minCreatedAt = getServerTime(getState()) - MAX_PUSH_AGE_MS;
+      const minCreatedAt = getServerTime(listener.getState()) - MAX_PUSH_AGE_MS;
       const added = notifications.filter(
         ({ id, read, createdAt }) =>
           previousIds && !previousIds.has(id) && !read && createdAt >= minCreatedAt,
       );
       previousIds = new Set(notifications.map(({ id }) => id));
-      for (const notification of added.reverse()) await push.displayMessage(createPushMessage(notification));
+      for (const notification of added.reverse())
+        await listener.extra.push.displayMessage(createPushMessage(notification));
     },
   });
 

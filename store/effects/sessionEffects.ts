@@ -33,12 +33,12 @@ function changeUser(uid: string | null): AppThunk {
 export function startSessionEffects(startListening: StartListening): void {
   startListening({
     type: REMEMBER_REHYDRATED,
-    effect(_action, { dispatch, getState, extra }) {
+    effect(_action, listener) {
       // Auth reports a stored user only after a request to its server, which can hang for a minute on a weak
       // signal. Until then the app runs as the owner of the stored state; Firestore and callables wait for Auth.
-      const storedUid = getState().snapshots.user?.value?.id;
-      if (storedUid) dispatch(changeUser(storedUid));
-      extra.backend.watchUid((uid) => dispatch(changeUser(uid)));
+      const storedUid = listener.getState().snapshots.user?.value?.id;
+      if (storedUid) listener.dispatch(changeUser(storedUid));
+      listener.extra.backend.watchUid((uid) => listener.dispatch(changeUser(uid)));
     },
   });
 
