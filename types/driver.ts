@@ -6,7 +6,7 @@ export type CollectState = CollectionStatus | 'cash_collected';
 
 export interface OtpEntry {
   code: string;
-  status: 'empty' | 'checking' | 'wrong' | 'unsent' | 'verified' | 'locked';
+  status: 'incomplete' | 'checking' | 'wrong' | 'unsent' | 'verified' | 'locked';
   errorMessage: string | undefined;
   onChangeCode: (code: string) => void;
   onSubmit: (code: string) => void;

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -5,12 +6,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import type { Ride } from '@/domain/ride/ride';
 import { useDismissTrip } from '@/hooks/driver/useDismissTrip';
 
 export function CancelledTripScreen({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
   const dismissTrip = useDismissTrip();
+  useAndroidBack(dismissTrip, useIsFocused());
   const cancelledBy = ride.cancelledBy ?? 'system';
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
+import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import type { Ride } from '@/domain/ride/ride';
 import { CollectionCard } from '@/features/driver/CollectionCard';
 import { FareBreakdown } from '@/features/money/FareBreakdown';
@@ -17,6 +19,7 @@ export function CollectScreen({ ride }: { ride: Ride }): ReactElement {
   const { billedRide, state, isProvisional, isQueued, isDisputing, confirmCash, disputeCash } =
     useCollection(ride);
   const dismissTrip = useDismissTrip();
+  useAndroidBack(dismissTrip, useIsFocused());
   const [isDisputeOpen, setIsDisputeOpen] = useState(false);
 
   if (!billedRide) {

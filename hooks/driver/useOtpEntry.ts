@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiError } from '@/domain/api/errors';
-import { isOtpLocked, type Ride } from '@/domain/ride/ride';
+import { isOtpLocked, OTP_LENGTH, type Ride } from '@/domain/ride/ride';
 import { useCommand } from '@/hooks/useCommand';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -15,7 +15,7 @@ export function useOtpEntry(ride: Ride): OtpEntry {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { system } = useServices();
-  const { run, isPending } = useCommand('startRide');
+  const { run } = useCommand('startRide');
   const [code, setCode] = useState('');
   const [error, setError] = useState<ApiError>();
 
@@ -31,7 +31,8 @@ export function useOtpEntry(ride: Ride): OtpEntry {
     if (ride.otpVerified) return 'verified';
     if (isOtpLocked(ride)) return 'locked';
     if (error) return error.code === 'invalid_otp' || error.code === 'otp_locked' ? 'wrong' : 'unsent';
-    return isPending ? 'checking' : 'empty';
+    // A complete code stays in this status until an error or the started ride arrives.
+    return code.length === OTP_LENGTH ? 'checking' : 'incomplete';
   }
 
   return {

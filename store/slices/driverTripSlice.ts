@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 import type { PositionSample } from '@/domain/geo/point';
 import { outboxEntryQueued, outboxEntryRefused, type OutboxPayloads } from '@/store/slices/outboxSlice';

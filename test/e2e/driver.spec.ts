@@ -128,6 +128,16 @@ test('a driver with a wrong clock and a small screen answers offers and loses ri
       page.getByText(`${formatRupees(fareRule.cancelFee)} cancellation fee is added`),
     ).toBeVisible();
     await captureScreen(page, 'driver-trip-cancelled');
+    await dismissTrip(page);
+  });
+
+  await test.step('signing out sets the driver offline', async () => {
+    await page.getByRole('tab', { name: 'Account' }).click();
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await expect
+      .poll(() => server.getDocument('driverProfiles', driver.uid))
+      .toMatchObject({ online: false });
   });
 });
 

@@ -65,6 +65,18 @@ describe('the location task, with nothing rendered and no timer firing', () => {
     ]);
   });
 
+  it("measures the clock offset again when the phone's clock is changed", async () => {
+    const startTime = Date.now();
+    const { backend } = await launchHeadless(createDriverBackend('onRide'));
+    await runTicks(2);
+
+    jest.setSystemTime(Date.now() + 600_000);
+    backend.callOperation.mockImplementation(async () => ({ serverTime: Date.now() - 600_000 }));
+    await runTicks(2);
+
+    expect(getPingTimes(backend.createPings, startTime).at(-1)).toBe(8_000);
+  });
+
   it('sends the pings of a killed app when the task relaunches it', async () => {
     const { backend } = await launchHeadless(createDriverBackend('onRide'));
     // The ride was accepted in the foreground, where the timer that stores its snapshot runs.

@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as KeepAwake from 'expo-keep-awake';
+import { FunctionsError } from 'firebase/functions';
 import { AppState, Platform } from 'react-native';
 
 import { TICK_TIMEOUT_MS } from '@/domain/driver/availability';
@@ -12,6 +13,7 @@ import {
   launchApp,
   mockLocation,
   resetDevice,
+  RIDE_ID,
   runTicks,
   setForegroundPermission,
 } from '@/test/native/driver/driverApp';
@@ -108,4 +110,28 @@ it('asks for a permission that is revoked during a ride, and restarts updates on
   await pressButton('Allow location');
   expect(screen.queryByText(LOCATION_REASON)).not.toBeOnTheScreen();
   expect(mockLocation.startLocationUpdatesAsync).toHaveBeenCalledTimes(2);
+});
+
+it('returns to the trip with a toast when End ride is refused', async () => {
+  const { backend } = await renderApp('onRide');
+  backend.callOperation.mockRejectedValue(new FunctionsError('permission-denied', '', { code: 'forbidden' }));
+
+  const activationEvent = Platform.OS === 'ios' ? 'accessibilityTap' : 'accessibilityAction';
+  fireEvent(screen.getByRole('button', { name: /End ride/ }), activationEvent);
+  await advanceTime();
+
+  expect(screen.getByText('Your account cannot do this.')).toBeOnTheScreen();
+  expect(screen.getByText('Go to drop')).toBeOnTheScreen();
+});
+
+it('shows at once whether to collect cash', async () => {
+  const { mergeDocument, notifyListeners } = await renderApp('onRide');
+
+  mergeDocument('rides', RIDE_ID, { status: 'completed', amountDue: 3600, paymentMethod: 'upi' });
+  act(notifyListeners);
+  expect(screen.getByText('Do not collect cash')).toBeOnTheScreen();
+
+  mergeDocument('rides', RIDE_ID, { paymentMethod: 'cash' });
+  act(notifyListeners);
+  expect(screen.getByText('Collect cash')).toBeOnTheScreen();
 });
