@@ -6,7 +6,10 @@ import { captureScreen, expect, setOffline, test } from '@/test/support/e2e';
 import { getField, openDeleteData, openTab } from '@/test/support/e2e/accountSteps';
 import { getButton } from '@/test/support/e2e/driverSteps';
 
-test('a rider edits the profile, withdraws a deletion request, and is signed out by deletion', async ({ server, openApp }) => {
+test('a rider edits the profile, withdraws a deletion request, and is signed out by deletion', async ({
+  server,
+  openApp,
+}) => {
   const rider = await server.createRider({ balance: 25_050 });
   const page = await openApp(rider);
   await openTab(page, 'Account');
@@ -35,12 +38,17 @@ test('a rider edits the profile, withdraws a deletion request, and is signed out
   await getButton(page, 'Keep my account').click();
   await expect(page.getByText('Deletion pending')).toHaveCount(0);
 
-  await server.mergeDocument('users', rider.uid, { deletionRequestedAt: Date.now() - DELETION_GRACE_PERIOD_MS });
+  await server.mergeDocument('users', rider.uid, {
+    deletionRequestedAt: Date.now() - DELETION_GRACE_PERIOD_MS,
+  });
   await server.runHourlyJobs();
   await expect(page.getByTestId('sign-in-phone')).toBeVisible();
 });
 
-test("a driver's photo reaches the rider, and a vehicle change needs approval", async ({ server, openApp }) => {
+test("a driver's photo reaches the rider, and a vehicle change needs approval", async ({
+  server,
+  openApp,
+}) => {
   const [rider, driver] = [await server.createRider(), await server.createDriver()];
   const page = await openApp(driver);
   await openTab(page, 'Account');
@@ -49,13 +57,19 @@ test("a driver's photo reaches the rider, and a vehicle change needs approval", 
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose a photo').click();
   await (await fileChooser).setFiles('assets/icon.png');
-  await expect(page.getByTestId('profile-card').locator('img')).toHaveJSProperty('naturalWidth', PHOTO_SIZE_PX);
+  await expect(page.getByTestId('profile-card').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    PHOTO_SIZE_PX,
+  );
   await captureScreen(page, 'account-driver');
 
   const rideId = await server.bookRide(rider);
   await server.advanceRide(rideId, driver, 'accepted');
   const riderPage = await openApp(rider);
-  await expect(riderPage.getByTestId('driver-card').locator('img')).toHaveAttribute('src', /^data:image\/jpeg/);
+  await expect(riderPage.getByTestId('driver-card').locator('img')).toHaveAttribute(
+    'src',
+    /^data:image\/jpeg/,
+  );
   await rider.call('cancelRide', { rideId });
   await getButton(page, 'Done').click();
 

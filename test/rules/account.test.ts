@@ -1,13 +1,39 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { collection, deleteDoc, deleteField, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  deleteField,
+  doc,
+  getDoc,
+  getDocs,
+  setDoc,
+  updateDoc,
+} from 'firebase/firestore';
 
 import { MAX_EMAIL_LENGTH, MAX_NAME_LENGTH } from '@/domain/account/profileSchemas';
 import { LANGUAGES } from '@/domain/account/user';
 import { setUpRulesTest } from '@/test/support/rules';
 
 const { getFirestoreAs, seedDocuments } = setUpRulesTest();
-const USER = { phone: '+919876543210', name: 'Asha', email: null, language: 'en', role: 'rider', isOperator: false, activeRideId: 'ride', unpaidRideIds: ['ride'], cancelFeesDue: [{ rideId: 'ride', amount: 1000 }], deletionRequestedAt: Date.now() };
-const SERVER_COLLECTIONS = ['deletedAccounts', 'deletionJobs', 'rateLimits', 'signInCodes', 'vehicleRegistrations'];
+const USER = {
+  phone: '+919876543210',
+  name: 'Asha',
+  email: null,
+  language: 'en',
+  role: 'rider',
+  isOperator: false,
+  activeRideId: 'ride',
+  unpaidRideIds: ['ride'],
+  cancelFeesDue: [{ rideId: 'ride', amount: 1000 }],
+  deletionRequestedAt: Date.now(),
+};
+const SERVER_COLLECTIONS = [
+  'deletedAccounts',
+  'deletionJobs',
+  'rateLimits',
+  'signInCodes',
+  'vehicleRegistrations',
+];
 
 const getReference = (uid: string | null, path: string) => doc(getFirestoreAs(uid), path);
 const createEmail = (length: number) => '@example.com'.padStart(length, 'a');
@@ -18,7 +44,12 @@ describe('users', () => {
   it('allows the owner to read, and to edit name, email and language', async () => {
     const reference = getReference('owner', 'users/owner');
     await assertSucceeds(getDoc(reference));
-    for (const changes of [{ name: 'ಕ'.repeat(MAX_NAME_LENGTH) }, { email: createEmail(MAX_EMAIL_LENGTH) }, { email: null }, ...LANGUAGES.map((language) => ({ language }))]) {
+    for (const changes of [
+      { name: 'ಕ'.repeat(MAX_NAME_LENGTH) },
+      { email: createEmail(MAX_EMAIL_LENGTH) },
+      { email: null },
+      ...LANGUAGES.map((language) => ({ language })),
+    ]) {
       await assertSucceeds(updateDoc(reference, changes));
     }
   });
@@ -36,7 +67,8 @@ describe('users', () => {
     ['deletionRequestedAt', [null, new Date(0)]],
     ['unknownField', [1]],
   ])('denies the owner a bad or server-owned %s', async (field, values) => {
-    for (const value of values) await assertFails(updateDoc(getReference('owner', 'users/owner'), field, value));
+    for (const value of values)
+      await assertFails(updateDoc(getReference('owner', 'users/owner'), field, value));
   });
 
   it('denies creating, deleting and listing', async () => {

@@ -24,7 +24,10 @@ function sumMoneyFields({ firestore }: TestServer) {
 }
 
 describe('data deletion after every feature is used', () => {
-  it.each([['rider', 'driver'], ['driver', 'rider']] as const)('leaves no trace of the %s, then none of the %s, and changes no sum', async (...roles) => {
+  it.each([
+    ['rider', 'driver'],
+    ['driver', 'rider'],
+  ] as const)('leaves no trace of the %s, then none of the %s, and changes no sum', async (...roles) => {
     const server = createTestServer();
     const { parties, personalData } = await exerciseEveryFeature(server);
     const expectedSums = await sumMoneyFields(server);

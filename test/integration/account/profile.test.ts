@@ -1,7 +1,12 @@
 import { pickVehicle } from '@/domain/account/vehicle';
 import { createTestServer, type TestServer, type TestUser } from '@/test/support/server';
 
-const VEHICLE = { vehicleType: 'auto', regNumber: 'KA 01 EK 171', makeModel: ' Bajaj  RE ', licenceNo: 'ka-01/2015/0012345' } as const;
+const VEHICLE = {
+  vehicleType: 'auto',
+  regNumber: 'KA 01 EK 171',
+  makeModel: ' Bajaj  RE ',
+  licenceNo: 'ka-01/2015/0012345',
+} as const;
 let server: TestServer;
 
 beforeEach(() => {
@@ -19,9 +24,20 @@ async function registerDriver(regNumber: string) {
 describe('createProfile', () => {
   it('creates the user, an empty wallet and a pending driver profile in canonical form', async () => {
     const driver = await registerDriver(VEHICLE.regNumber);
-    expect(await server.getDocument('users', driver.uid)).toMatchObject({ phone: driver.phone, email: null, role: 'driver', isOperator: false });
+    expect(await server.getDocument('users', driver.uid)).toMatchObject({
+      phone: driver.phone,
+      email: null,
+      role: 'driver',
+      isOperator: false,
+    });
     expect((await server.getDocument('wallets', driver.uid)).balance).toBe(0);
-    expect(await getProfile(driver)).toMatchObject({ regNumber: 'KA01EK171', makeModel: 'Bajaj RE', licenceNo: 'KA0120150012345', status: 'pending', online: false });
+    expect(await getProfile(driver)).toMatchObject({
+      regNumber: 'KA01EK171',
+      makeModel: 'Bajaj RE',
+      licenceNo: 'KA0120150012345',
+      status: 'pending',
+      online: false,
+    });
   });
 
   it('changes neither the role nor the wallet when repeated', async () => {
@@ -34,7 +50,9 @@ describe('createProfile', () => {
 
   it('gives a registration to one of two concurrent accounts, however it is typed', async () => {
     const outcomes = await Promise.allSettled(['KA 01 EK 171', 'ka-1-ek-0171'].map(registerDriver));
-    expect(outcomes.filter(({ status }) => status === 'rejected')).toMatchObject([{ reason: { code: 'registration_taken' } }]);
+    expect(outcomes.filter(({ status }) => status === 'rejected')).toMatchObject([
+      { reason: { code: 'registration_taken' } },
+    ]);
     expect(await server.listDocuments('users')).toHaveLength(1);
   });
 });
@@ -44,15 +62,23 @@ describe('updateVehicle', () => {
     const driver = await server.createDriver();
     const { regNumber } = await getProfile(driver);
     await driver.call('updateVehicle', { vehicle: VEHICLE });
-    expect(await getProfile(driver)).toMatchObject({ regNumber: 'KA01EK171', status: 'pending', online: false });
+    expect(await getProfile(driver)).toMatchObject({
+      regNumber: 'KA01EK171',
+      status: 'pending',
+      online: false,
+    });
     await registerDriver(regNumber);
-    await expect(driver.call('updateVehicle', { vehicle: { ...VEHICLE, regNumber } })).rejects.toMatchObject({ code: 'registration_taken' });
+    await expect(driver.call('updateVehicle', { vehicle: { ...VEHICLE, regNumber } })).rejects.toMatchObject({
+      code: 'registration_taken',
+    });
   });
 
   it('keeps the approval when nothing changes, and the registration when the licence does', async () => {
     const driver = await server.createDriver();
     const vehicle = pickVehicle(await getProfile(driver));
-    await driver.call('updateVehicle', { vehicle: { ...vehicle, regNumber: vehicle.regNumber.toLowerCase() } });
+    await driver.call('updateVehicle', {
+      vehicle: { ...vehicle, regNumber: vehicle.regNumber.toLowerCase() },
+    });
     expect(await getProfile(driver)).toMatchObject({ status: 'approved', online: true });
     await driver.call('updateVehicle', { vehicle: { ...vehicle, licenceNo: VEHICLE.licenceNo } });
     expect((await getProfile(driver)).status).toBe('pending');
@@ -67,11 +93,17 @@ describe('updateVehicle', () => {
 
   it('refuses a rider, and a driver who holds an offer or a ride', async () => {
     const [rider, driver] = [await server.createRider(), await server.createDriver()];
-    await expect(rider.call('updateVehicle', { vehicle: VEHICLE })).rejects.toMatchObject({ code: 'forbidden' });
+    await expect(rider.call('updateVehicle', { vehicle: VEHICLE })).rejects.toMatchObject({
+      code: 'forbidden',
+    });
     const rideId = await server.bookRide(rider);
-    await expect(driver.call('updateVehicle', { vehicle: VEHICLE })).rejects.toMatchObject({ code: 'vehicle_in_use' });
+    await expect(driver.call('updateVehicle', { vehicle: VEHICLE })).rejects.toMatchObject({
+      code: 'vehicle_in_use',
+    });
     await server.advanceRide(rideId, driver, 'accepted');
-    await expect(driver.call('updateVehicle', { vehicle: VEHICLE })).rejects.toMatchObject({ code: 'vehicle_in_use' });
+    await expect(driver.call('updateVehicle', { vehicle: VEHICLE })).rejects.toMatchObject({
+      code: 'vehicle_in_use',
+    });
   });
 });
 
@@ -80,7 +112,9 @@ describe('setDriverPhoto', () => {
     const driver = await server.createDriver();
     for (const jpegBase64 of ['/9j/AAAA', '/9j/BBBB']) await driver.call('setDriverPhoto', { jpegBase64 });
     const { photoId } = await getProfile(driver);
-    expect(await server.listDocuments('driverPhotos')).toMatchObject([{ id: photoId, jpegBase64: '/9j/BBBB' }]);
+    expect(await server.listDocuments('driverPhotos')).toMatchObject([
+      { id: photoId, jpegBase64: '/9j/BBBB' },
+    ]);
     await driver.call('setDriverPhoto', { jpegBase64: null });
     expect(await server.listDocuments('driverPhotos')).toEqual([]);
     expect((await getProfile(driver)).photoId).toBeNull();
@@ -89,7 +123,9 @@ describe('setDriverPhoto', () => {
   it('refuses another format and an oversized JPEG', async () => {
     const driver = await server.createDriver();
     for (const jpegBase64 of ['', btoa('<svg/>'), `/9j/${'A'.repeat(200_000)}`]) {
-      await expect(driver.call('setDriverPhoto', { jpegBase64 })).rejects.toMatchObject({ code: 'invalid_input' });
+      await expect(driver.call('setDriverPhoto', { jpegBase64 })).rejects.toMatchObject({
+        code: 'invalid_input',
+      });
     }
   });
 });

@@ -65,7 +65,9 @@ describe('sign-in codes', () => {
   it('answers no more than 5 guesses when the last ones are concurrent', async () => {
     const code = await requestCode();
     await failVerification(code, 3);
-    const errorCodes = await Promise.all(Array.from({ length: 6 }, () => verifyCode(createWrongCode(code)).catch((error) => error.code)));
+    const errorCodes = await Promise.all(
+      Array.from({ length: 6 }, () => verifyCode(createWrongCode(code)).catch((error) => error.code)),
+    );
     expect(errorCodes.sort()).toEqual([...Array(4).fill('code_locked'), 'invalid_code', 'invalid_code']);
   });
 
@@ -77,7 +79,11 @@ describe('sign-in codes', () => {
 
 describe('sign-in limits', () => {
   it('limits codes for one number by the hour and by the day', async () => {
-    for (const [codeCount, retryAfterS] of [[10, 3600], [10, 3600], [5, 22 * 3600]] as const) {
+    for (const [codeCount, retryAfterS] of [
+      [10, 3600],
+      [10, 3600],
+      [5, 22 * 3600],
+    ] as const) {
       for (let index = 0; index < codeCount; index += 1) await requestCode();
       await expect(requestCode()).rejects.toMatchObject({ code: 'rate_limited', params: { retryAfterS } });
       server.clock.advance(millisecondsInHour);
@@ -97,7 +103,10 @@ describe('sign-in limits', () => {
     const { maxCount, shardCount } = RATE_LIMITS.codesInTotal;
     const batch = server.firestore.batch();
     for (let shard = 0; shard < shardCount; shard += 1) {
-      batch.set(server.firestore.doc(getRateLimitKey('codesInTotal', String(shard)).join('/')), { count: maxCount / shardCount, purgeAt: new Date(server.clock.now() + 60_000) });
+      batch.set(server.firestore.doc(getRateLimitKey('codesInTotal', String(shard)).join('/')), {
+        count: maxCount / shardCount,
+        purgeAt: new Date(server.clock.now() + 60_000),
+      });
     }
     await batch.commit();
     await expect(requestCode()).rejects.toMatchObject({ code: 'rate_limited', params: { retryAfterS: 60 } });
@@ -106,7 +115,8 @@ describe('sign-in limits', () => {
 });
 
 describe('the public deletion page', () => {
-  const postForm = (params: Record<string, unknown>) => buildDeletionPage(server.context, { method: 'POST', path: '/', params, language: 'en' });
+  const postForm = (params: Record<string, unknown>) =>
+    buildDeletionPage(server.context, { method: 'POST', path: '/', params, language: 'en' });
 
   it('shares the sign-in limit for a number', async () => {
     for (let index = 0; index < RATE_LIMITS.codesPerPhoneHourly.maxCount; index += 1) await requestCode();
@@ -116,7 +126,9 @@ describe('the public deletion page', () => {
   });
 
   it('does not accept a sign-in code, and its own code does not sign in', async () => {
-    expect((await postForm({ phone: PHONE, code: await requestCode() })).body.markup).toContain('Invalid code');
+    expect((await postForm({ phone: PHONE, code: await requestCode() })).body.markup).toContain(
+      'Invalid code',
+    );
     await postForm({ phone: PHONE });
     await expect(verifyCode(getLatestCode())).rejects.toMatchObject({ code: 'invalid_code' });
   });
@@ -128,10 +140,13 @@ describe('the public deletion page', () => {
     expect((await server.context.auth.listUsers()).users).toEqual([]);
   });
 
-  it.each([{}, { phone: [PHONE] }, { phone: '<script>' }, { phone: PHONE, code: { nested: '1' } }])('refuses %j', async (params) => {
-    const page = await postForm(params);
-    expect(page.status).toBe(400);
-    expect(page.body.markup).not.toContain('<script>');
-    expect(server.smsMessages).toEqual([]);
-  });
+  it.each([{}, { phone: [PHONE] }, { phone: '<script>' }, { phone: PHONE, code: { nested: '1' } }])(
+    'refuses %j',
+    async (params) => {
+      const page = await postForm(params);
+      expect(page.status).toBe(400);
+      expect(page.body.markup).not.toContain('<script>');
+      expect(server.smsMessages).toEqual([]);
+    },
+  );
 });
