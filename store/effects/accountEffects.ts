@@ -21,11 +21,12 @@ export function startAccountEffects(startListening: StartListening): void {
   // A ride that has just ended is readable offline, with no listener held open on the history.
   startListening({
     actionCreator: snapshotReceived,
-    effect({ payload }, { dispatch, getState }) {
+    effect({ payload }, listenerApi) {
+      const state = listenerApi.getState();
       const ride = payload.ride?.value;
-      if (!ride || ride.riderId !== selectUid(getState()) || isActiveStatus(ride.status)) return;
-      const firstPage = selectSnapshot(getState(), 'rideHistory', ride.riderId) ?? [];
-      dispatch(
+      if (!ride || ride.riderId !== selectUid(state) || isActiveStatus(ride.status)) return;
+      const firstPage = selectSnapshot(state, 'rideHistory', ride.riderId) ?? [];
+      listenerApi.dispatch(
         snapshotReceived({ rideHistory: { id: ride.riderId, value: mergeRideIntoHistory(firstPage, ride) } }),
       );
     },

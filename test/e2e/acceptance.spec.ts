@@ -153,11 +153,13 @@ test('10. Ride history', async ({ server, openApp }) => {
 
   const rideId = await server.bookRide(rider);
   await expect(page.getByTestId('ride-history')).toBeHidden();
-  await server.advanceRide(rideId, driver, 'completed');
+  await server.advanceRide(rideId, driver, 'started');
+  // Ending at the pickup bills minFare, which tells the final fare from the estimate.
+  await driver.call('endRide', { rideId });
   await driver.call('confirmCashPayment', { rideId });
   await getButton(page, 'Close').click();
   await openTab(page, 'Rides');
-  await expect(page.getByTestId('ride-card')).toContainText(/₹105.*Completed.*MG Road.*Indiranagar/);
+  await expect(page.getByTestId('ride-card')).toContainText(/₹40.*Completed.*MG Road.*Indiranagar/);
 });
 
 test('11. Driver cannot go online', async ({ server, openApp }) => {
