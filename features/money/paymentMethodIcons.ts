@@ -3,6 +3,6 @@ import type { PaymentMethod } from '@/domain/money/types';
 
 export const PAYMENT_METHOD_ICONS: Record<PaymentMethod, IconName> = {
   cash: 'cash-outline',
-  upi: 'qr-code-outline',
+  upi: 'phone-portrait-outline',
   wallet: 'wallet-outline',
 };
