@@ -79,7 +79,7 @@ describe('markArrived and startRide', () => {
 
   it('lock the ride after 5 invalid OTP attempts, after which the rider cancels with no fee', async () => {
     await server.advanceRide(rideId, driver, 'arrived');
-    const codes = [];
+    const codes: unknown[] = [];
     for (const guess of [...[1, 2, 3, 4, 5].map(createWrongOtp), otp]) {
       codes.push(await driver.call('startRide', { rideId, otp: guess }).catch(({ code }) => code));
     }
