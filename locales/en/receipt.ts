@@ -23,18 +23,18 @@ export const receipt = {
   },
   minutesAndSeconds: '{{minutes}} min {{seconds}} sec',
   explanations: {
-    same: 'The fare is the same as your estimate.',
+    same: 'The fare is the same as the estimate.',
     capped:
-      'The ride was longer than expected, so the fare stops at 1.5 times your {{estFare, rupees}} estimate.',
-    minimum: 'The ride was short, so you pay the minimum fare instead of your {{estFare, rupees}} estimate.',
+      'The ride was longer than expected, so the fare stops at 1.5 times the {{estFare, rupees}} estimate.',
+    minimum: 'The ride was short, so the minimum fare applies instead of the {{estFare, rupees}} estimate.',
     moreDistance:
-      'The fare is above your {{estFare, rupees}} estimate because the ride was {{distanceM, distance}} longer.',
+      'The fare is above the {{estFare, rupees}} estimate because the ride was {{distanceM, distance}} longer.',
     moreTime:
-      'The fare is above your {{estFare, rupees}} estimate because the ride took {{durationS, duration}} more.',
+      'The fare is above the {{estFare, rupees}} estimate because the ride took {{durationS, duration}} more.',
     lessDistance:
-      'The fare is below your {{estFare, rupees}} estimate because the ride was {{distanceM, distance}} shorter.',
+      'The fare is below the {{estFare, rupees}} estimate because the ride was {{distanceM, distance}} shorter.',
     lessTime:
-      'The fare is below your {{estFare, rupees}} estimate because the ride took {{durationS, duration}} less.',
+      'The fare is below the {{estFare, rupees}} estimate because the ride took {{durationS, duration}} less.',
   },
   gapNote: 'GPS dropped out, so {{distanceM, distance}} of the distance is estimated.',
 } as const;

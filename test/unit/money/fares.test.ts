@@ -121,18 +121,18 @@ describe('receipt text', () => {
       'Earlier cancellation fee: ₹10',
       'Total: ₹167',
       'Paid in cash',
-      'The ride was longer than expected, so the fare stops at 1.5 times your ₹105 estimate.',
+      'The ride was longer than expected, so the fare stops at 1.5 times the ₹105 estimate.',
       'GPS dropped out, so 800 m of the distance is estimated.',
     ]);
   });
 
   it.each([
-    [5000, 900, 'same as your estimate'],
+    [5000, 900, 'same as the estimate'],
     [0, 5, 'minimum fare'],
-    [7000, 840, 'above your ₹105 estimate because the ride was 2 km longer'],
-    [4900, 1800, 'above your ₹105 estimate because the ride took 15 min more'],
-    [2500, 960, 'below your ₹105 estimate because the ride was 2.5 km shorter'],
-    [5050, 480, 'below your ₹105 estimate because the ride took 7 min less'],
+    [7000, 840, 'above the ₹105 estimate because the ride was 2 km longer'],
+    [4900, 1800, 'above the ₹105 estimate because the ride took 15 min more'],
+    [2500, 960, 'below the ₹105 estimate because the ride was 2.5 km shorter'],
+    [5050, 480, 'below the ₹105 estimate because the ride took 7 min less'],
   ])('explains the fare of %d m in %d s', (distanceM, durationS, expectedText) => {
     expect(formatFareNotes(t, createBilledRide(distanceM, durationS))).toEqual([
       expect.stringContaining(expectedText),
