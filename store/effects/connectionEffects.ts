@@ -79,11 +79,11 @@ export function startConnectionEffects(startListening: StartListening): void {
       (action.payload as ApiError).code === 'network' &&
       selectUid(state) !== null &&
       !selectIsOutOfSync(state),
-    async effect(_action, { delay, dispatch, subscribe, unsubscribe }) {
-      unsubscribe();
-      void dispatch(resyncListeners());
-      await delay(RECONNECT_INTERVAL_MS);
-      subscribe();
+    async effect(_action, listener) {
+      listener.unsubscribe();
+      void listener.dispatch(resyncListeners());
+      await listener.delay(RECONNECT_INTERVAL_MS);
+      listener.subscribe();
     },
   });
 
