@@ -22,16 +22,17 @@ export function startDriverEffects(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       selectPendingOffer(state)?.id !== selectPendingOffer(previousState)?.id,
-    async effect(_action, { cancelActiveListeners, delay, dispatch, extra: { offerAlert }, getState }) {
-      cancelActiveListeners();
-      const offer = selectPendingOffer(getState());
+    async effect(_action, listener) {
+      const { offerAlert } = listener.extra;
+      listener.cancelActiveListeners();
+      const offer = selectPendingOffer(listener.getState());
       if (!offer) return offerAlert.stopAlert();
-      const remainingMs = offer.expiresAt - getServerTime(getState());
+      const remainingMs = offer.expiresAt - getServerTime(listener.getState());
       if (remainingMs > 0) {
         void offerAlert.startAlert(offer);
-        await delay(remainingMs);
+        await listener.delay(remainingMs);
       }
-      dispatch(offerClosed(offer.id));
+      listener.dispatch(offerClosed(offer.id));
     },
   });
 

@@ -15,11 +15,11 @@ function selectCanFlush(state: RootState): boolean {
 export function startOutboxEffects(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) => selectCanFlush(state) !== selectCanFlush(previousState),
-    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
-      cancelActiveListeners();
-      while (selectCanFlush(getState())) {
-        void dispatch(flushOutbox());
-        await delay(RETRY_INTERVAL_MS);
+    async effect(_action, listener) {
+      listener.cancelActiveListeners();
+      while (selectCanFlush(listener.getState())) {
+        void listener.dispatch(flushOutbox());
+        await listener.delay(RETRY_INTERVAL_MS);
       }
     },
   });

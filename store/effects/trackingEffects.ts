@@ -19,26 +19,27 @@ export function startTrackingEffects(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       selectShouldTrack(state) !== selectShouldTrack(previousState),
-    async effect(_action, { cancelActiveListeners, condition, dispatch, extra, getState, pause }) {
-      const { location, tracking } = extra;
-      cancelActiveListeners();
-      if (!selectShouldTrack(getState())) {
-        dispatch(trackingStopped());
+    async effect(_action, listener) {
+      const { location, tracking } = listener.extra;
+      listener.cancelActiveListeners();
+      if (!selectShouldTrack(listener.getState())) {
+        listener.dispatch(trackingStopped());
         return tracking.stopUpdates();
       }
 
-      dispatch(trackingStarted(getServerTime(getState())));
+      listener.dispatch(trackingStarted(getServerTime(listener.getState())));
       const findFault = async (): Promise<LocationFault | null> =>
-        findLocationFault(extra, await location.getPermission());
+        findLocationFault(listener.extra, await location.getPermission());
       for (;;) {
         // Android refuses a start in the background, where a task that it has restored still delivers ticks.
-        await pause(Promise.allSettled([tracking.startUpdates()]));
-        let isReceivingTicks = (await pause(findFault())) === null;
-        while (isReceivingTicks) isReceivingTicks = await condition(positionRecorded.match, TICK_TIMEOUT_MS);
+        await listener.pause(Promise.allSettled([tracking.startUpdates()]));
+        let isReceivingTicks = (await listener.pause(findFault())) === null;
+        while (isReceivingTicks)
+          isReceivingTicks = await listener.condition(positionRecorded.match, TICK_TIMEOUT_MS);
 
-        const fault = await pause(findFault());
-        dispatch(locationChecked(fault ?? 'updatesStopped'));
-        if (fault) await condition(locationChecked.match, RESTART_INTERVAL_MS);
+        const fault = await listener.pause(findFault());
+        listener.dispatch(locationChecked(fault ?? 'updatesStopped'));
+        if (fault) await listener.condition(locationChecked.match, RESTART_INTERVAL_MS);
       }
     },
   });
