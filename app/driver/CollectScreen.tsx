@@ -60,7 +60,7 @@ export function CollectScreen({ ride }: { ride: Ride }): ReactElement {
         isProvisional={isProvisional}
       />
       {isQueued && <Banner icon="cloud-upload" message={t('driverTrip.collect.queued')} />}
-      <FareBreakdown ride={billedRide} />
+      <FareBreakdown ride={billedRide} hasNotes={false} />
       <Dialog
         isVisible={isDisputeOpen && state === 'awaiting_cash'}
         tone="danger"

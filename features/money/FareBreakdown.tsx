@@ -11,8 +11,14 @@ import { formatRupees } from '@/domain/money/rupees';
 import type { Ride } from '@/domain/ride/ride';
 import { formatFareLines, formatFareNotes } from '@/locales/formatReceipt';
 
+interface FareBreakdownProps {
+  ride: Ride;
+  /** The notes address the rider. */
+  hasNotes?: boolean;
+}
+
 /** A titled card with the fare lines and total. Renders nothing unless the ride is completed. */
-export function FareBreakdown({ ride }: { ride: Ride }): ReactElement | null {
+export function FareBreakdown({ ride, hasNotes = true }: FareBreakdownProps): ReactElement | null {
   const { t } = useTranslation();
   if (!isBilledRide(ride)) return null;
 
@@ -29,11 +35,12 @@ export function FareBreakdown({ ride }: { ride: Ride }): ReactElement | null {
           value={formatRupees(ride.amountDue)}
           testID="fare-total"
         />
-        {formatFareNotes(t, ride).map((note) => (
-          <Text key={note} variant="small" tone="muted">
-            {note}
-          </Text>
-        ))}
+        {hasNotes &&
+          formatFareNotes(t, ride).map((note) => (
+            <Text key={note} variant="small" tone="muted">
+              {note}
+            </Text>
+          ))}
       </Card>
     </Section>
   );
