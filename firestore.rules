@@ -170,6 +170,10 @@ service cloud.firestore {
       allow delete: if isExistingUser(resource.data.userId);
     }
 
+    match /supportTickets/{ticketId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
     match /users/{uid} {
       function isValidEdit(user, changedKeys) {
         return changedKeys.hasOnly(['name', 'email', 'language'])

@@ -16,6 +16,7 @@ export const RATE_LIMITS = {
   codesPerPhoneDaily: { maxCount: 25, windowMs: millisecondsInDay },
   codesPerPhoneHourly: { maxCount: 10, windowMs: millisecondsInHour },
   paymentOrdersPerUser: { maxCount: 100, windowMs: millisecondsInHour },
+  ticketsPerUser: { maxCount: 20, windowMs: millisecondsInDay },
 } satisfies Record<string, RateLimit>;
 
 export type RateLimitName = keyof typeof RATE_LIMITS;

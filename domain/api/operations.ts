@@ -3,10 +3,12 @@ import type { InferType } from 'yup';
 import { moneyOperations } from '@/domain/api/moneyOperations';
 import { accountOperations } from '@/domain/api/accountOperations';
 import { callOperations } from '@/domain/api/callOperations';
+import { operatorActionOperations, operatorReadOperations } from '@/domain/api/operatorOperations';
 import { placeOperations } from '@/domain/api/placeOperations';
 import { rideOperations } from '@/domain/api/rideOperations';
 import { signInOperations } from '@/domain/api/signInOperations';
 import { statusOperations } from '@/domain/api/statusOperations';
+import { supportOperations } from '@/domain/api/supportOperations';
 
 export const FUNCTIONS_REGION = 'asia-south1';
 
@@ -20,6 +22,9 @@ export const CALLABLE_OPERATIONS = {
     ...accountOperations,
     ...callOperations,
     ...statusOperations,
+    ...supportOperations,
+    ...operatorReadOperations,
+    ...operatorActionOperations,
   },
 };
 

@@ -8,14 +8,17 @@ import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { DriverBalance, LedgerEntry } from '@/domain/money/ledger';
 import type { FareRule, PaymentOrder, Wallet, WalletTxn } from '@/domain/money/types';
 import type { AppNotification } from '@/domain/notification/notification';
+import type { AuditEntry } from '@/domain/operator/auditLog';
 import type { RecentPlace, SavedPlace } from '@/domain/places/userPlaces';
 import type { RateLimitCounter } from '@/domain/rateLimits';
 import type { Offer } from '@/domain/ride/offer';
 import type { Ping } from '@/domain/ride/ping';
 import type { Ride, RideOtp } from '@/domain/ride/ride';
+import type { SupportTicket } from '@/domain/support/ticket';
 
 /** Every Firestore collection, in alphabetical order, with the type of its documents. */
 interface Collections {
+  auditLog: AuditEntry;
   deletedAccounts: DeletedAccount;
   deletionJobs: DeletionJob;
   driverBalances: DriverBalance;
@@ -34,6 +37,7 @@ interface Collections {
   rides: Ride;
   savedPlaces: SavedPlace;
   signInCodes: SignInCode;
+  supportTickets: SupportTicket;
   users: User;
   vehicleRegistrations: VehicleRegistration;
   wallets: Wallet;

@@ -25,5 +25,7 @@ export interface DriverProfile extends Vehicle {
   ratingSum: number;
   ratingCount: number;
   photoId: string | null;
+  /** Absent until the driver enters one. */
+  payoutUpiId?: string;
   createdAt: number;
 }

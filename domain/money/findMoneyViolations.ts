@@ -89,6 +89,23 @@ function compareRides({ rides, walletTxns, paymentOrders, driverLedger }: MoneyR
   ];
 }
 
+function compareRefunds({ rides, walletTxns }: MoneyRecords): Comparison[] {
+  // A refund with an orderId is a late gateway payment, not the operator's money.
+  const refunds = walletTxns.filter(({ type, orderId }) => type === 'refund' && !orderId);
+  return [
+    ...rides.map(({ id, paymentStatus, amountDue, refundedAmount }): Comparison => [
+      `refundedAmount of ride ${id} exceeds its payment`,
+      false,
+      refundedAmount > (paymentStatus === 'paid' ? (amountDue ?? 0) : 0),
+    ]),
+    ...compareTotals(
+      'refunds for ride',
+      rides.map(({ id, refundedAmount }) => [id, refundedAmount]),
+      refunds.map(({ rideId, amount }) => [rideId, amount]),
+    ),
+  ];
+}
+
 function compareCancelFees({ rides, users }: MoneyRecords): Comparison[] {
   const userIds = new Set(users.map(({ id }) => id));
   const charges = [
@@ -116,13 +133,19 @@ function compareCancelFees({ rides, users }: MoneyRecords): Comparison[] {
   ];
 }
 
-function compareReceivedMoney({ paymentOrders, wallets, driverBalances, rides }: MoneyRecords): Comparison {
+function compareReceivedMoney(records: MoneyRecords): Comparison {
+  const { paymentOrders, wallets, driverBalances, driverLedger, rides } = records;
+  const payouts = driverLedger.filter(({ type }) => type === 'payout');
   const operatorFeeRides = rides.filter(
     (ride) => ride.cancelFeeStatus === 'paid' && ride.cancelFeeRecipient === 'operator',
   );
   return [
     'money held for riders, drivers and the operator',
-    sumAmounts(paymentOrders.filter(({ status }) => status === 'success')),
+    sumValues([
+      sumAmounts(paymentOrders.filter(({ status }) => status === 'success')),
+      ...rides.map(({ refundedAmount }) => refundedAmount),
+      ...payouts.map(({ owedAmount }) => owedAmount),
+    ]),
     sumValues([
       ...wallets.map(({ balance }) => balance),
       ...driverBalances.map(({ owedAmount }) => owedAmount),
@@ -136,6 +159,7 @@ export function findMoneyViolations(records: MoneyRecords): string[] {
   return [
     ...compareBalances(records),
     ...compareRides(records),
+    ...compareRefunds(records),
     ...compareCancelFees(records),
     compareReceivedMoney(records),
   ]

@@ -28,6 +28,8 @@ export function createRidePayment(paymentMethod: PaymentMethod): RidePayment {
     cancelFee: 0,
     cancelFeeStatus: null,
     cancelFeeRecipient: null,
+    cancelFeePaymentRideId: null,
+    refundedAmount: 0,
   };
 }
 

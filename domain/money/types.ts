@@ -82,4 +82,8 @@ export interface RidePayment {
   cancelFee: number;
   cancelFeeStatus: 'due' | 'paid' | 'waived' | null;
   cancelFeeRecipient: 'driver' | 'operator' | null;
+  /** The later ride whose payment included cancelFee. */
+  cancelFeePaymentRideId: string | null;
+  /** The part of amountDue that the operator has returned to the rider's wallet. */
+  refundedAmount: number;
 }

@@ -23,6 +23,14 @@ export const NOTIFICATION_KINDS = {
   collectCash: 'payment',
   riderPaidOnline: 'payment',
   cancelFeeEarned: 'payment',
+  cancelFeeWaived: 'payment',
+  rideRefunded: 'payment',
+  disputeClosedAsPaid: 'payment',
+  payoutSent: 'payment',
+  driverApproved: 'booking',
+  driverSetPending: 'booking',
+  driverSuspended: 'booking',
+  ticketAnswered: 'ride',
 } as const;
 
 export type NotificationKey = keyof typeof NOTIFICATION_KINDS;

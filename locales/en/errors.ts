@@ -1,6 +1,8 @@
 import type { ApiError } from '@/domain/api/errors';
+import { operatorErrors } from '@/locales/en/operatorErrors';
 
 export const errors = {
+  ...operatorErrors,
   already_rated: 'You have already rated this ride.',
   call_failed: 'The call could not be connected. Try again, or send a message.',
   call_unavailable: 'Calls are not available right now. You can send a message instead.',

@@ -38,4 +38,24 @@ export const notificationMessages = {
     title: 'Cancellation fee added',
     body: 'You earned {{amount, rupees}} for a ride that the rider cancelled.',
   },
+  cancelFeeWaived: {
+    title: 'Fee waived',
+    body: 'You do not have to pay the {{amount, rupees}} cancellation fee.',
+  },
+  rideRefunded: { title: 'Refund added', body: 'Tipahi refunded {{amount, rupees}} to your wallet.' },
+  disputeClosedAsPaid: {
+    title: 'Ride marked as paid',
+    body: 'Tipahi looked into your report and marked {{amount, rupees}} as paid in cash.',
+  },
+  payoutSent: { title: 'Payout sent', body: 'Tipahi paid you {{amount, rupees}}. Reference: {{reference}}.' },
+  driverApproved: { title: 'You are approved', body: 'Go online to start getting rides.' },
+  driverSetPending: {
+    title: 'Account under review',
+    body: 'You can take rides again once Tipahi approves you.',
+  },
+  driverSuspended: {
+    title: 'Account suspended',
+    body: 'You cannot take new rides for now. Tap for details.',
+  },
+  ticketAnswered: { title: 'We answered your report', body: 'Tap to read the answer.' },
 } as const satisfies Record<NotificationKey, { title: string; body: string }>;

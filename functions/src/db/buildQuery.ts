@@ -9,6 +9,11 @@ export interface ServerQuerySpec<Name extends CollectionName> extends QuerySpec<
   whereInRanges?: [field: FieldOf<Name>, ranges: [first: string, last: string][]];
 }
 
+/** The index of a sum ends with `sumField`. */
+export interface SumQuerySpec<Name extends CollectionName> extends QuerySpec<Name> {
+  sumField: FieldOf<Name>;
+}
+
 export function buildQuery<Name extends CollectionName>(
   firestore: Firestore,
   spec: ServerQuerySpec<Name>,

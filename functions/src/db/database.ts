@@ -1,10 +1,10 @@
-import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
+import { AggregateField, GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 
 import type { CollectionName, DocumentOf } from '@/domain/data/collections';
-import type { QuerySpec } from '@/domain/data/query';
+import { createPage, type Page, type QuerySpec } from '@/domain/data/query';
 import { decodeSnapshot } from '@/domain/data/timestamps';
-import { buildQuery, type ServerQuerySpec } from '@/functions/src/db/buildQuery';
+import { buildQuery, type ServerQuerySpec, type SumQuerySpec } from '@/functions/src/db/buildQuery';
 import { Transaction, type DocumentVersion } from '@/functions/src/db/transaction';
 
 /** A commit failed because a document passed to `Transaction.requireVersion` had changed. */
@@ -19,9 +19,40 @@ export class Database {
     return snapshot.exists ? decodeSnapshot(snapshot) : null;
   }
 
+  /** Reads documents in one round trip, and maps the id of each one that exists to it. */
+  async getMany<Name extends CollectionName>(
+    collection: Name,
+    ids: string[],
+  ): Promise<Map<string, DocumentOf<Name>>> {
+    const references = [...new Set(ids)].map((id) => this.firestore.collection(collection).doc(id));
+    const snapshots = references.length > 0 ? await this.firestore.getAll(...references) : [];
+    return new Map(
+      snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.id, decodeSnapshot(snapshot)]),
+    );
+  }
+
   async query<Name extends CollectionName>(spec: QuerySpec<Name>): Promise<DocumentOf<Name>[]> {
     const { docs } = await buildQuery(this.firestore, spec).get();
     return docs.map(decodeSnapshot<DocumentOf<Name>>);
+  }
+
+  async queryPage<Name extends CollectionName>(spec: QuerySpec<Name>): Promise<Page<DocumentOf<Name>>> {
+    return createPage(spec, await this.query(spec));
+  }
+
+  /** Counts every match, whatever `spec.limit`. An aggregation costs one read for each 1,000 index entries. */
+  async count<Name extends CollectionName>(spec: QuerySpec<Name>): Promise<number> {
+    const snapshot = await buildQuery(this.firestore, { ...spec, limit: undefined })
+      .count()
+      .get();
+    return snapshot.data().count;
+  }
+
+  async sum<Name extends CollectionName>(
+    spec: SumQuerySpec<Name>,
+  ): Promise<{ count: number; amount: number }> {
+    const fields = { count: AggregateField.count(), amount: AggregateField.sum(spec.sumField) };
+    return (await buildQuery(this.firestore, spec).aggregate(fields).get()).data();
   }
 
   async queryWithVersions<Name extends CollectionName>(

@@ -7,6 +7,7 @@ import type {
 import type { ServerContext, UserContext } from '@/functions/src/context';
 import { createProfile } from '@/functions/src/operations/account/createProfile';
 import { setDriverPhoto } from '@/functions/src/operations/account/setDriverPhoto';
+import { setPayoutUpiId } from '@/functions/src/operations/account/setPayoutUpiId';
 import { updateVehicle } from '@/functions/src/operations/account/updateVehicle';
 import { createCallSession } from '@/functions/src/operations/calls/createCallSession';
 import {
@@ -21,6 +22,21 @@ import { confirmCashPayment, disputeCashPayment } from '@/functions/src/operatio
 import { endRide } from '@/functions/src/operations/money/completeRide';
 import { createTopUp } from '@/functions/src/operations/money/createTopUp';
 import { payRide } from '@/functions/src/operations/money/payRide';
+import { getDriverRecord, listDrivers, setDriverStatus } from '@/functions/src/operations/operator/drivers';
+import { getFareRules, setFareRule } from '@/functions/src/operations/operator/fareRules';
+import { forceEndRide } from '@/functions/src/operations/operator/forceEndRide';
+import { listAuditEntries } from '@/functions/src/operations/operator/listAuditEntries';
+import { refundRide, resolveDispute } from '@/functions/src/operations/operator/refunds';
+import { getRideRecord, listRides, openRideChat } from '@/functions/src/operations/operator/rideRecords';
+import {
+  exportSettlements,
+  getSettlementTotal,
+  listSettlements,
+  recordPayout,
+} from '@/functions/src/operations/operator/settlements';
+import { getDaySummary, getQueueCounts } from '@/functions/src/operations/operator/summaries';
+import { answerSupportTicket, listSupportTickets } from '@/functions/src/operations/operator/supportTickets';
+import { waiveCancelFee } from '@/functions/src/operations/operator/waiveCancelFee';
 import { bookRide } from '@/functions/src/operations/rides/bookRide';
 import { cancelRide } from '@/functions/src/operations/rides/cancelRide';
 import { estimateFares } from '@/functions/src/operations/rides/estimateFares';
@@ -29,6 +45,7 @@ import { rateRide } from '@/functions/src/operations/rides/rateRide';
 import { startRide } from '@/functions/src/operations/rides/startRide';
 import { requestCode } from '@/functions/src/operations/signIn/requestCode';
 import { verifyCode } from '@/functions/src/operations/signIn/verifyCode';
+import { createSupportTicket } from '@/functions/src/operations/support/createSupportTicket';
 
 export type OperationHandlers = {
   [Name in OperationName]: (
@@ -41,32 +58,55 @@ export type OperationHandlers = {
 export const OPERATION_HANDLERS: OperationHandlers = {
   acceptOffer,
   advanceSearch,
+  answerSupportTicket,
   bookRide,
   cancelRide,
   confirmCashPayment,
   createCallSession,
   createProfile,
+  createSupportTicket,
   createTopUp,
   declineOffer,
   disputeCashPayment,
   endRide,
   estimateFares,
+  exportSettlements,
+  forceEndRide,
+  getDaySummary,
+  getDriverRecord,
+  getFareRules,
   getNearbyDrivers,
+  getQueueCounts,
+  getRideRecord,
   getServiceStatus: ({ paymentGateway, callMasking }) => ({
     isPaymentAvailable: paymentGateway !== null,
     isCallAvailable: callMasking !== null,
   }),
+  getSettlementTotal,
+  listAuditEntries,
+  listDrivers,
+  listRides,
+  listSettlements,
+  listSupportTickets,
   markArrived,
+  openRideChat,
   payRide,
   rateRide,
+  recordPayout,
+  refundRide,
   requestCode,
   requestDataDeletion,
+  resolveDispute,
   reverseGeocodePoint: ({ geo }, point) => geo.reverseGeocode(point),
   searchPlaces: ({ geo }, { query, biasPoint }) => geo.searchPlaces(query, biasPoint ?? undefined),
   setDriverOnline,
   setDriverPhoto,
+  setDriverStatus,
+  setFareRule,
+  setPayoutUpiId,
   startRide,
   updateVehicle,
   verifyCode,
+  waiveCancelFee,
   withdrawDataDeletion,
 };

@@ -1,5 +1,6 @@
 import type { Role, User } from '@/domain/account/user';
 import { OperationError } from '@/domain/api/errors';
+import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { Ride } from '@/domain/ride/ride';
 import type { Database } from '@/functions/src/db/database';
@@ -43,4 +44,21 @@ export async function requireDriverProfile(reader: DocumentReader, uid: string):
   const profile = await reader.get('driverProfiles', uid);
   if (!profile) throw new OperationError('forbidden', 'the caller has no driverProfiles document');
   return profile;
+}
+
+/** Checks no ownership, so it suits only operator operations. */
+export async function requireDocument<Name extends CollectionName>(
+  reader: DocumentReader,
+  collection: Name,
+  id: string,
+): Promise<DocumentOf<Name>> {
+  const document = await reader.get(collection, id);
+  if (!document) throw new OperationError('not_found', `${collection} has no document ${id}`);
+  return document;
+}
+
+export async function requireExistingRider(reader: DocumentReader, { id, riderId }: Ride): Promise<User> {
+  const rider = await reader.get('users', riderId);
+  if (!rider) throw new OperationError('account_deleted', `the rider of ride ${id} has no users document`);
+  return rider;
 }

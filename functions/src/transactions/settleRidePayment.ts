@@ -89,10 +89,11 @@ async function settleCancelFee(
   context: ServerContext,
   transaction: Transaction,
   { rideId, amount }: CancelFeeDue,
+  cancelFeePaymentRideId: string,
 ): Promise<void> {
   const cancelledRide = await transaction.get('rides', rideId);
   if (!cancelledRide) return;
-  transaction.update('rides', rideId, { cancelFeeStatus: 'paid' });
+  transaction.update('rides', rideId, { cancelFeeStatus: 'paid', cancelFeePaymentRideId });
   const { driverId, cancelFeeRecipient } = cancelledRide;
   if (!driverId || cancelFeeRecipient !== 'driver') return;
   await postLedgerEntry(transaction, {
@@ -142,7 +143,7 @@ export async function settleRidePayment(
     paidAt: context.clock.now(),
     disputedAt: null,
   });
-  for (const fee of ride.carriedCancelFees) await settleCancelFee(context, transaction, fee);
+  for (const fee of ride.carriedCancelFees) await settleCancelFee(context, transaction, fee, ride.id);
 
   const rider = await transaction.get('users', ride.riderId);
   if (rider?.unpaidRideIds.includes(ride.id)) {

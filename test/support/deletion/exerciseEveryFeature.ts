@@ -99,6 +99,36 @@ const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<Personal
     return { rider: ['Blue gate', String(point.lng)], driver: [String(point.lng)] };
   },
 
+  async contactOperator({ server, rider, driver }) {
+    const operator = await server.createOperator();
+    const [ride] = await server.listDocuments('rides', { paymentStatus: 'paid' });
+    const rideId = ride!.id;
+    const texts = ['Left a red umbrella', 'Basavaraj will return it to Meenakshi'] as const;
+    for (const party of [rider, driver]) {
+      const ticketId = randomUUID();
+      await party.call('createSupportTicket', { ticketId, rideId, category: 'lostItem', message: texts[0] });
+      await operator.call('answerSupportTicket', { ticketId, answer: texts[1] });
+    }
+    await operator.call('refundRide', { requestId: randomUUID(), rideId, amount: 500, reason: texts[1] });
+    await operator.call('openRideChat', { requestId: randomUUID(), rideId });
+
+    const [upiId, reference, reason] = ['basava.auto@okaxis', 'UTR402918375561', 'Licence has expired'];
+    await driver.call('setPayoutUpiId', { upiId });
+    await operator.call('recordPayout', {
+      requestId: randomUUID(),
+      driverId: driver.uid,
+      amount: 500,
+      reference,
+    });
+    await operator.call('setDriverStatus', { driverId: driver.uid, status: 'suspended', reason });
+    // The rider approves the driver, so that a deleted uid is also an operatorId.
+    await server.mergeDocument('users', rider.uid, { isOperator: true });
+    await rider.call('setDriverStatus', { driverId: driver.uid, status: 'approved' });
+    await server.mergeDocument('users', rider.uid, { isOperator: false });
+    await driver.call('setDriverOnline', { online: true, position: getPointNearPickup(1000) });
+    return { rider: [...texts], driver: [...texts, upiId, reference, reason] };
+  },
+
   async bookAsDriver({ server, driver }) {
     const pickup = { ...getPointNearPickup(700, 200), label: '3 Gulmohar Street' };
     const drop = { ...getPointNearPickup(5000, 200), label: '8 Banyan Avenue' };

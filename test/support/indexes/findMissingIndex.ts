@@ -16,6 +16,7 @@ export interface QueryShape {
   where?: [field: string, operator: string, value: unknown][];
   whereInRanges?: [field: string, ranges: unknown];
   orderBy?: [field: string, direction: 'asc' | 'desc'];
+  sumField?: string;
 }
 
 const RANGE_OPERATORS = ['<', '<=', '>', '>='];
@@ -48,7 +49,7 @@ function hasSingleFieldIndex({ fieldOverrides }: IndexConfig, collection: string
 
 /** Describes the index that production Firestore needs for `query`, or returns null if `config` has it. */
 export function findMissingIndex(config: IndexConfig, query: QueryShape): string | null {
-  const { collection, where = [], whereInRanges, orderBy } = query;
+  const { collection, where = [], whereInRanges, orderBy, sumField } = query;
   const prefix: IndexField[] = where
     .filter(([, operator]) => !RANGE_OPERATORS.includes(operator))
     .map(([fieldPath, operator]) =>
@@ -61,6 +62,8 @@ export function findMissingIndex(config: IndexConfig, query: QueryShape): string
   // Firestore sorts by orderBy, then by each other range field in alphabetical order and the same direction.
   const order: Order = orderBy?.[1] === 'desc' ? 'DESCENDING' : 'ASCENDING';
   const sortPaths = new Set([...(orderBy ? [orderBy[0]] : []), ...rangePaths.sort()]);
+  // A sum reads its values from the index.
+  if (sumField) sortPaths.add(sumField);
   const suffix = [...sortPaths].map((fieldPath) => ({ fieldPath, order }));
   const requiredFields = [...prefix, ...suffix];
 

@@ -39,8 +39,18 @@ function anonymizeDriver(): Partial<Ride> {
   return { driver: null, acceptPoint: null, path: [] };
 }
 
+/** The operator's free text can name either party. */
+function removeAuditNote(): { note: null } {
+  return { note: null };
+}
+
 /** What data deletion does to each collection, in alphabetical order. A queried field needs its single-field index. */
 export const DELETION_TREATMENTS: { [Name in CollectionName]: DeletionTreatment<Name> } = {
+  auditLog: [
+    anonymizeWhere('userId', removeAuditNote),
+    anonymizeWhere('rideDriverId', removeAuditNote),
+    anonymizeWhere('operatorId'),
+  ],
   deletedAccounts: { exemptionReason: 'holds only the anonymous id' },
   deletionJobs: { exemptionReason: 'a job deletes itself when it completes' },
   driverBalances: [
@@ -71,6 +81,7 @@ export const DELETION_TREATMENTS: { [Name in CollectionName]: DeletionTreatment<
   ],
   savedPlaces: [deleteWhere('userId')],
   signInCodes: { exemptionReason: 'holds hashes under hashed ids, which expire in 5 minutes' },
+  supportTickets: [deleteWhere('userId'), deleteWithRide('rideId')],
   users: [deleteOwnDocument()],
   vehicleRegistrations: [deleteWhere('userId')],
   wallets: [

@@ -1,0 +1,46 @@
+import { OperationError } from '@/domain/api/errors';
+import type { OperationInput } from '@/domain/api/operations';
+import type { UserContext } from '@/functions/src/context';
+import { consumeRateLimit, getRateLimitKey } from '@/functions/src/transactions/rateLimits';
+import { requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
+
+export function createSupportTicket(
+  context: UserContext,
+  { ticketId, rideId, category, message }: OperationInput<'createSupportTicket'>,
+): Promise<void> {
+  const { uid } = context;
+  return context.db.runTransaction(async (transaction) => {
+    await transaction.prefetch(
+      ['users', uid],
+      ['rides', rideId],
+      ['supportTickets', ticketId],
+      getRateLimitKey('ticketsPerUser', uid),
+    );
+    await requireUser(transaction, uid);
+    const { riderId, pickupLocality, dropLocality } = await requireRide(transaction, rideId, uid);
+    const ticket = await transaction.get('supportTickets', ticketId);
+    if (ticket) {
+      if (ticket.userId !== uid || ticket.rideId !== rideId) {
+        throw new OperationError('forbidden', `ticketId ${ticketId} belongs to another user or ride`);
+      }
+      // After a lost response, the author can edit the text before sending it again.
+      if (ticket.status === 'open') transaction.update('supportTickets', ticketId, { category, message });
+      return;
+    }
+    await consumeRateLimit(context, transaction, 'ticketsPerUser', uid);
+    transaction.set('supportTickets', {
+      id: ticketId,
+      userId: uid,
+      role: riderId === uid ? 'rider' : 'driver',
+      rideId,
+      pickupLocality,
+      dropLocality,
+      category,
+      message,
+      status: 'open',
+      answer: null,
+      createdAt: context.clock.now(),
+      answeredAt: null,
+    });
+  });
+}

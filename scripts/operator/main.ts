@@ -1,0 +1,35 @@
+import { parseArgs } from 'node:util';
+
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { phoneSchema } from '@/domain/account/phone';
+import { normalizeLine } from '@/domain/normalizeText';
+import { Database } from '@/functions/src/db/database';
+import { setOperatorRole } from '@/functions/src/operations/operator/setOperatorRole';
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { revoke: { type: 'boolean' } },
+  });
+  // The shell splits an unquoted number such as +91 98450 12345.
+  const phoneText = positionals.join(' ');
+  if (!phoneSchema.isValidSync(phoneText)) {
+    throw new Error(`PHONE must be an Indian mobile number, received "${phoneText}"`);
+  }
+  const projectId = process.env.GOOGLE_CLOUD_PROJECT || process.env.GCLOUD_PROJECT;
+  if (!projectId) throw new Error('GOOGLE_CLOUD_PROJECT or GCLOUD_PROJECT must name the Firebase project');
+
+  const phone = phoneSchema.cast(phoneText);
+  const db = new Database(getFirestore(initializeApp({ projectId })));
+  const name = await setOperatorRole({ db, clock: { now: Date.now } }, phone, !values.revoke);
+  console.log(
+    `${normalizeLine(name)} (${phone}) is ${values.revoke ? 'not ' : ''}an operator of ${projectId}`,
+  );
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
