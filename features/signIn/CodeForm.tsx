@@ -49,10 +49,12 @@ export function CodeForm(props: CodeFormProps): ReactElement {
     >
       <View style={styles.codeIntro}>
         <IconTile icon="chatbubble-ellipses" tone="accent" size={56} />
-        <Text variant="heading">{formatPhoneNumber(phone)}</Text>
-        <Text variant="small" tone="muted" align="center">
-          {t('signIn.codeSentTo')}
-        </Text>
+        <View style={styles.codeIntroText}>
+          <Text variant="heading">{formatPhoneNumber(phone)}</Text>
+          <Text variant="small" tone="muted">
+            {t('signIn.codeSentTo')}
+          </Text>
+        </View>
       </View>
       <CodeInput
         length={SIGN_IN_CODE_LENGTH}
