@@ -7,7 +7,12 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import type { Role } from '@/domain/account/user';
-import { MAX_MESSAGE_LENGTH, QUICK_REPLY_KEYS, type NewMessage } from '@/domain/chat/message';
+import {
+  MAX_MESSAGE_LENGTH,
+  QUICK_REPLY_KEYS,
+  type NewMessage,
+  type QuickReplyKey,
+} from '@/domain/chat/message';
 import { useChatStyles } from '@/features/chat/chat.styles';
 
 const DRAFT_SAVE_DELAY_MS = 400;
@@ -53,7 +58,7 @@ export function Composer({ role, initialDraft, onDraftChange, onSend }: Composer
           style={styles.quickReplies}
           contentContainerStyle={styles.quickRepliesContent}
         >
-          {QUICK_REPLY_KEYS[role].map((quickReplyKey) => {
+          {QUICK_REPLY_KEYS[role].map((quickReplyKey: QuickReplyKey) => {
             const label = t(`chat.quickReplies.${quickReplyKey}`);
             return (
               <Chip
