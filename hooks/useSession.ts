@@ -22,6 +22,10 @@ export function useHasProfile(): boolean {
   return useAppSelector((state) => Boolean(selectUser(state)));
 }
 
+export function useIsOperator(): boolean {
+  return useAppSelector((state) => Boolean(selectUser(state)?.isOperator));
+}
+
 export function useCurrentRide(): Ride | null | undefined {
   return useAppSelector(selectCurrentRide);
 }

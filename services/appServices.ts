@@ -2,6 +2,7 @@ import { createContext } from 'react';
 
 import type { BackendClient } from '@/services/backend/client';
 import type { CrashReporter } from '@/services/device/crashReporter';
+import type { FileSharingService } from '@/services/device/fileSharing';
 import type { LocationService } from '@/services/device/location';
 import type { NetworkService } from '@/services/device/network';
 import type { OfferAlertService } from '@/services/device/offerAlert';
@@ -16,6 +17,7 @@ import type { MapComponents } from '@/types/map';
 export interface AppServices {
   backend: BackendClient;
   crashReporter: CrashReporter;
+  fileSharing: FileSharingService;
   location: LocationService;
   map: MapComponents;
   network: NetworkService;

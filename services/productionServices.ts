@@ -6,6 +6,7 @@ import type { AppServices } from '@/services/appServices';
 import { createBackendClient } from '@/services/backend/client';
 import { createFirebaseConnection, type FirebaseConnection } from '@/services/backend/connection';
 import { createCrashReporter } from '@/services/device/crashReporter';
+import { deviceFileSharing } from '@/services/device/fileSharing';
 import { deviceLocation } from '@/services/device/location';
 import { nativeMapComponents } from '@/services/device/map';
 import { deviceNetwork } from '@/services/device/network';
@@ -27,6 +28,7 @@ export function createProductionServices(
   return {
     backend: createBackendClient(connection),
     crashReporter: createCrashReporter(sentryDsn),
+    fileSharing: deviceFileSharing,
     location: deviceLocation,
     map: nativeMapComponents,
     network: deviceNetwork,

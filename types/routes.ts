@@ -1,6 +1,9 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { Point } from '@/domain/geo/point';
+import type { FareRule } from '@/domain/money/types';
+import type { RideFilter } from '@/domain/operator/rideActions';
 import type { PlaceTarget } from '@/types/booking';
 
 /** What the `Main` route shows. `selectActiveScreen` derives it from state; nothing navigates to one. */
@@ -16,6 +19,31 @@ export type TabParamList = {
   Account: undefined;
 };
 
+type OperatorSectionParamList = {
+  AllRides: { filter: RideFilter } | undefined;
+  AuditLog: undefined;
+  Drivers: undefined;
+  Fares: undefined;
+  Overview: undefined;
+  Settlement: undefined;
+  Support: undefined;
+  Today: undefined;
+};
+
+export type OperatorSection = keyof OperatorSectionParamList;
+
+export type OperatorStackParamList = OperatorSectionParamList & {
+  DriverRecord: { driverId: string };
+  EditFare: { rule: FareRule };
+  RideChat: { rideId: string };
+  RideRecord: { rideId: string };
+};
+
+export type OperatorScreenProps<Name extends keyof OperatorStackParamList> = NativeStackScreenProps<
+  OperatorStackParamList,
+  Name
+>;
+
 /** Routes in alphabetical order. */
 export type RootStackParamList = {
   AddMoney: { suggestedAmount?: number } | undefined;
@@ -23,15 +51,19 @@ export type RootStackParamList = {
   DeleteData: undefined;
   DriverRides: undefined;
   DriverWallet: undefined;
+  EditPayout: undefined;
   EditProfile: undefined;
   EditVehicle: undefined;
   FareSelect: undefined;
   LocationDisclosure: undefined;
   Main: NavigatorScreenParams<TabParamList> | undefined;
   Notifications: undefined;
+  Operator: NavigatorScreenParams<OperatorStackParamList> | undefined;
   PlacePin: { target: PlaceTarget; center: Point | null };
   PlaceSearch: { target: PlaceTarget };
   Receipt: { rideId: string };
+  ReportProblem: { rideId: string };
+  Reports: undefined;
   RideDetail: { rideId: string };
   SavedPlaces: undefined;
 };

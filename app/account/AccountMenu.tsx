@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/domain/account/user';
 import { MenuSection } from '@/features/account/MenuSection';
+import { useDriverProfile } from '@/hooks/driver/useDriverState';
 
 interface AccountMenuProps {
   user: User;
@@ -16,9 +17,24 @@ interface AccountMenuProps {
 export function AccountMenu({ user, makeModel, onEditPhoto, onSignOut }: AccountMenuProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
+  const payoutUpiId = useDriverProfile()?.payoutUpiId;
 
   return (
     <>
+      {user.isOperator && (
+        <MenuSection
+          title={t('operator.menuSection')}
+          rows={[
+            {
+              icon: 'speedometer-outline',
+              tone: 'accent',
+              title: t('operator.title'),
+              subtitle: t('operator.menuHint'),
+              onPress: () => navigate('Operator'),
+            },
+          ]}
+        />
+      )}
       {user.role === 'driver' && (
         <>
           <MenuSection
@@ -36,6 +52,14 @@ export function AccountMenu({ user, makeModel, onEditPhoto, onSignOut }: Account
                 title: t('account.photo'),
                 subtitle: t('account.photoHint'),
                 onPress: onEditPhoto,
+              },
+              {
+                icon: 'cash-outline',
+                tone: payoutUpiId ? 'neutral' : 'warning',
+                title: t('payout.title'),
+                subtitle: payoutUpiId ?? t('payout.missing'),
+                isDisabled: !makeModel,
+                onPress: () => navigate('EditPayout'),
               },
             ]}
           />
@@ -56,6 +80,12 @@ export function AccountMenu({ user, makeModel, onEditPhoto, onSignOut }: Account
             icon: 'bookmark-outline',
             title: t('places.savedPlaces'),
             onPress: () => navigate('SavedPlaces'),
+          },
+          {
+            icon: 'flag-outline',
+            title: t('support.title'),
+            subtitle: t('support.menuHint'),
+            onPress: () => navigate('Reports'),
           },
         ]}
       />

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportProblemLink } from '@/app/support/ReportProblemLink';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -33,6 +34,7 @@ export function CancelledTripScreen({ ride }: { ride: Ride }): ReactElement {
           message={t('driverTrip.cancelled.fee', { cancelFee: ride.cancelFee })}
         />
       )}
+      <ReportProblemLink rideId={ride.id} />
     </Screen>
   );
 }

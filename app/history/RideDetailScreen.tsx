@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConversationLink } from '@/app/chat/contactViews';
+import { ReportProblemLink } from '@/app/support/ReportProblemLink';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
@@ -51,6 +52,7 @@ export function RideDetailScreen({
       <PastDriverCard ride={ride} photoUri={photoUri} onRate={actions.onOpenPayment} />
       <ConversationLink rideId={ride.id} />
       <FareBreakdown ride={ride} />
+      <ReportProblemLink rideId={ride.id} />
     </Screen>
   );
 }

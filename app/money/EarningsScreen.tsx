@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,7 @@ import { useUnconfirmedCash } from '@/hooks/money/useUnconfirmedCash';
 
 export function EarningsScreen(): ReactElement {
   const { t } = useTranslation();
+  const { navigate } = useNavigation();
   const { now, summary, weekOffset, selectWeekOffset, statement } = useEarnings();
   const unconfirmedCash = useUnconfirmedCash();
 
@@ -38,7 +40,12 @@ export function EarningsScreen(): ReactElement {
         {...statement}
         header={header ?? undefined}
         renderItem={({ item }) => (
-          <LedgerRow entry={item} now={now} onAnswer={unconfirmedCash.onAnswerChange} />
+          <LedgerRow
+            entry={item}
+            now={now}
+            onAnswer={unconfirmedCash.onAnswerChange}
+            onReport={(rideId) => navigate('ReportProblem', { rideId })}
+          />
         )}
         emptyState={{
           illustration: 'earnings',

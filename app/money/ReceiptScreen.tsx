@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReportProblemLink } from '@/app/support/ReportProblemLink';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,6 +38,7 @@ export function ReceiptScreen({
       testID="receipt-screen"
     >
       {ride ? <ReceiptDetails ride={ride} /> : placeholder}
+      {ride && <ReportProblemLink rideId={ride.id} />}
     </Screen>
   );
 }

@@ -17,6 +17,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   prefix?: string;
   /** Uses title-sized text, for an amount. */
   isLarge?: boolean;
+  /** Shows several lines of an empty `multiline` field. */
+  isTall?: boolean;
   leading?: ReactNode;
   /** Usually an IconButton. */
   trailing?: ReactNode;
@@ -32,6 +34,7 @@ export function TextField({
   icon,
   prefix,
   isLarge = false,
+  isTall = false,
   leading,
   trailing,
   style,
@@ -77,7 +80,12 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, isLarge && styles.largeInput, inputProps.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            isLarge && styles.largeInput,
+            inputProps.multiline && styles.multilineInput,
+            isTall && styles.tallInput,
+          ]}
         />
         {trailing}
       </View>
@@ -120,5 +128,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, typograph
     fontWeight: typography.title.fontWeight,
     paddingVertical: spacing.lg,
   },
+  tallInput: { minHeight: 112 },
   multilineInput: { maxHeight: 132, textAlignVertical: 'top' },
 }));

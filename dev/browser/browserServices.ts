@@ -1,6 +1,7 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { connectEmulators, DEV_FIREBASE_OPTIONS } from '@/dev/app/emulatorConnection';
+import { browserFileSharing } from '@/dev/browser/browserFileSharing';
 import { createForegroundTracking } from '@/dev/foregroundTracking';
 import type { Ports } from '@/dev/ports';
 import type { AppServices } from '@/services/appServices';
@@ -27,6 +28,7 @@ export function createBrowserServices(backend: BackendClient, location: Location
     backend,
     // Raises the error as an uncaught one, which fails an e2e test.
     crashReporter: { reportError: (error) => window.reportError(error) },
+    fileSharing: browserFileSharing,
     location,
     map: leafletMapComponents,
     network: deviceNetwork,

@@ -10,6 +10,11 @@ export function formatRupees(paise: number): string {
   return `${paise < 0 ? '−' : ''}₹${rupees}${remainder ? `.${String(remainder).padStart(2, '0')}` : ''}`;
 }
 
+/** Formats paise as the text of a rupee field, such as `18` or `0.50`. */
+export function formatRupeesInput(paise: number): string {
+  return formatRupees(paise).replace(/[₹,]/g, '');
+}
+
 export function sumAmounts(items: readonly { amount: number }[]): number {
   return items.reduce((total, { amount }) => total + amount, 0);
 }

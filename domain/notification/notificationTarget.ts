@@ -2,7 +2,7 @@ import type { User } from '@/domain/account/user';
 import type { NotificationKey } from '@/domain/notification/notification';
 import type { NotificationReference } from '@/domain/notification/pushMessage';
 
-type FixedScreen = 'main' | 'drive' | 'earnings' | 'wallet';
+type FixedScreen = 'main' | 'drive' | 'earnings' | 'wallet' | 'reports';
 
 /** `rideOutcome` puts an ended ride back on the main screen, to pay for it or to search again. */
 export type NotificationTarget =
@@ -22,6 +22,7 @@ const FIXED_SCREENS: Partial<Record<NotificationKey, FixedScreen>> = {
   payoutSent: 'earnings',
   rideRefunded: 'wallet',
   riderPaidOnline: 'earnings',
+  ticketAnswered: 'reports',
   topUpFailed: 'wallet',
   topUpSucceeded: 'wallet',
 };

@@ -9,12 +9,14 @@ import type { EditorModel } from '@/types/form';
 
 interface EditorLayoutProps<Values extends FieldValues> extends EditorModel<Values> {
   title: string;
+  submitLabel?: string;
   onBack: () => void;
   children: ReactNode;
 }
 
 export function EditorLayout<Values extends FieldValues>({
   title,
+  submitLabel,
   onBack,
   form,
   discard,
@@ -24,7 +26,11 @@ export function EditorLayout<Values extends FieldValues>({
   const { t } = useTranslation();
 
   return (
-    <Screen title={title} onBack={onBack} footer={<SubmitFooter {...submit} label={t('common.save')} />}>
+    <Screen
+      title={title}
+      onBack={onBack}
+      footer={<SubmitFooter {...submit} label={submitLabel ?? t('common.save')} />}
+    >
       <FormProvider {...form}>{children}</FormProvider>
       <DiscardDialog {...discard} />
     </Screen>

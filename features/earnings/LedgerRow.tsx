@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import type { CashAnswer, LedgerEntry } from '@/domain/money/ledger';
@@ -19,11 +20,12 @@ interface LedgerRowProps {
   now: number;
   /** Pressing a disputed ride lets the driver confirm cash that came later. */
   onAnswer: (answer: CashAnswer) => void;
+  onReport: (rideId: string) => void;
 }
 
-export function LedgerRow({ entry, now, onAnswer }: LedgerRowProps): ReactElement {
+export function LedgerRow({ entry, now, onAnswer, onReport }: LedgerRowProps): ReactElement {
   const { t } = useTranslation();
-  const { type, status, trip, earnedAmount, cashAmount, owedAmount } = entry;
+  const { type, status, rideId, trip, earnedAmount, cashAmount, owedAmount } = entry;
   const time = formatRelativeDateTime(t, entry.createdAt, now);
   const subtitleLines = [trip ? t('earnings.tripDetail', { time, distanceM: trip.distanceM }) : time];
   if (cashAmount > earnedAmount) subtitleLines.push(t('earnings.feeCollected', { amount: -owedAmount }));
@@ -34,6 +36,16 @@ export function LedgerRow({ entry, now, onAnswer }: LedgerRowProps): ReactElemen
       subtitle={subtitleLines.join('\n')}
       onPress={status === 'disputed' ? () => onAnswer({ kind: 'collected', entry }) : undefined}
       hasChevron={status === 'disputed'}
+      action={
+        rideId ? (
+          <IconButton
+            icon="flag-outline"
+            tone="muted"
+            accessibilityLabel={t('support.report')}
+            onPress={() => onReport(rideId)}
+          />
+        ) : null
+      }
       testID="ledger-entry"
       trailing={
         <>

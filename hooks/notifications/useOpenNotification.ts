@@ -27,6 +27,8 @@ export function useOpenNotification(): (notification: NotificationReference) => 
           return navigation.navigate('RideDetail', { rideId: target.rideId });
         case 'wallet':
           return navigation.navigate('DriverWallet');
+        case 'reports':
+          return navigation.navigate('Reports');
         case 'rideOutcome':
           store.dispatch(rideOpened(target.rideId));
           break;

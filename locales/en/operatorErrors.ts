@@ -7,7 +7,7 @@ export const operatorErrors = {
   payout_already_recorded: 'A payout with this reference is already recorded for this driver.',
   payout_too_large: 'This driver is owed only {{maxAmount, rupees}}.',
   refund_too_large: 'Only {{maxAmount, rupees}} of this ride can still be refunded.',
-  request_conflict: 'This has already been done, with other details. Close this and check the record.',
+  request_conflict: 'This has already been done, with other details. Check the record first.',
   ride_not_disputed: 'This ride is no longer in dispute.',
   rider_balance_too_low: 'The rider’s wallet has only {{balance, rupees}}.',
   vehicle_changed: 'The driver has just changed the vehicle details. Check them again.',

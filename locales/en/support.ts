@@ -23,7 +23,7 @@ export const support = {
   emptyTitle: 'No reports',
   emptyMessages: {
     rider: 'To report a problem, open that ride under Rides.',
-    driver: 'To report a problem, tap that trip under Earnings.',
+    driver: 'To report a problem, tap the flag beside that trip under Earnings.',
   },
   statuses: { open: 'Waiting', answered: 'Answered' },
   answerTitle: 'Answer from Tipahi',

@@ -8,7 +8,7 @@ import type { Clock } from '@/functions/src/gateways/types';
 
 export type AuditDetails = Pick<AuditEntry, 'action'> & Partial<Omit<AuditEntry, 'operatorId' | 'createdAt'>>;
 
-const REQUEST_FIELDS = ['action', 'userId', 'rideId', 'amount'] as const;
+const REQUEST_FIELDS = ['action', 'userId', 'rideId', 'amount', 'note'] as const;
 
 export function getRideAuditFields(ride: Ride): Pick<AuditEntry, 'rideId' | 'userId' | 'rideDriverId'> {
   return { rideId: ride.id, userId: ride.riderId, rideDriverId: ride.driverId };

@@ -1,0 +1,127 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { NumberPlate } from '@/components/ui/NumberPlate';
+import { Section } from '@/components/ui/Section';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { Text } from '@/components/ui/Text';
+import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
+import { formatRupees } from '@/domain/money/rupees';
+import type { DriverRecord } from '@/domain/operator/records';
+import { ContactRow, formatContactName } from '@/features/operator/ContactRow';
+import { useStyles } from '@/features/operator/operator.styles';
+import { formatDate } from '@/locales/formatDate';
+
+const STATUS_TONES = { pending: 'warning', approved: 'success', suspended: 'danger' } as const;
+
+interface DriverCardProps {
+  driver: DriverRecord;
+  photoUri: string | null;
+  onPress: () => void;
+}
+
+interface DriverDetailsProps {
+  driver: DriverRecord & { owedAmount: number };
+  photoUri: string | null;
+  onCall: (phone: string) => void;
+  onOpenRide: (rideId: string) => void;
+}
+
+function DriverBadges({ driver: { status, online } }: { driver: DriverRecord }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <View style={useStyles().wrapRow}>
+      <StatusBadge tone={STATUS_TONES[status]} label={t(`operatorDrivers.statuses.${status}`)} />
+      {online && <StatusBadge tone="info" label={t('operatorDrivers.online')} />}
+    </View>
+  );
+}
+
+export function DriverCard({ driver, photoUri, onPress }: DriverCardProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = formatContactName(t, driver.user);
+
+  return (
+    <Card onPress={onPress} testID="operator-driver-card">
+      <View style={styles.row}>
+        <Avatar name={name} photoUri={photoUri} size={56} />
+        <View style={styles.stack}>
+          <Text variant="bodyStrong">{name}</Text>
+          <View style={styles.wrapRow}>
+            <NumberPlate regNumber={driver.regNumber} size="small" />
+          </View>
+        </View>
+      </View>
+      <DetailRow label={t(`common.vehicleTypes.${driver.vehicleType}`)} value={driver.makeModel} />
+      <DetailRow label={t('operatorDrivers.licence')} value={driver.licenceNo} />
+      <DriverBadges driver={driver} />
+    </Card>
+  );
+}
+
+export function DriverDetails({ driver, photoUri, onCall, onOpenRide }: DriverDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { activeRideId, ratingAvg, ratingCount, statusReason } = driver;
+
+  return (
+    <>
+      <View style={styles.row}>
+        <Avatar name={formatContactName(t, driver.user)} photoUri={photoUri} size={112} />
+        <View style={styles.stack}>
+          <DriverBadges driver={driver} />
+          <Text variant="small" tone="muted">
+            {t('operatorDrivers.joined', { date: formatDate(t, driver.createdAt) })}
+          </Text>
+          {!driver.photoId && (
+            <Text variant="label" tone="warning">
+              {t('operatorDrivers.noPhoto')}
+            </Text>
+          )}
+        </View>
+      </View>
+      {statusReason ? (
+        <Banner tone="neutral" title={t('operatorDrivers.statusReason')} message={statusReason} />
+      ) : null}
+      {activeRideId ? (
+        <Banner
+          tone="info"
+          message={t('operatorDrivers.onRide')}
+          action={{ label: t('operator.openRide'), onPress: () => onOpenRide(activeRideId) }}
+        />
+      ) : null}
+      <Card>
+        <View style={styles.row}>
+          <VehicleArtwork vehicleType={driver.vehicleType} width={64} />
+          <NumberPlate regNumber={driver.regNumber} size="small" />
+        </View>
+        <DetailRow label={t(`common.vehicleTypes.${driver.vehicleType}`)} value={driver.makeModel} />
+        <DetailRow label={t('operatorDrivers.licence')} value={driver.licenceNo} />
+      </Card>
+      <Card variant="list">
+        <ContactRow contact={driver.user} userRole="driver" onCall={onCall} />
+      </Card>
+      <Section title={t('operatorDrivers.record')}>
+        <Card>
+          <DetailRow
+            label={t('operatorDrivers.rating')}
+            value={
+              ratingAvg
+                ? t('operatorDrivers.ratingValue', { ratingAvg, count: ratingCount })
+                : t('operator.noValue')
+            }
+          />
+          <DetailRow label={t('operatorDrivers.owed')} value={formatRupees(driver.owedAmount)} />
+          <DetailRow label={t('payout.upiId')} value={driver.payoutUpiId ?? t('operator.noValue')} />
+        </Card>
+      </Section>
+    </>
+  );
+}

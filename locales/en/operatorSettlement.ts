@@ -1,0 +1,18 @@
+export const operatorSettlement = {
+  total: 'Owed in total',
+  driverCount: 'Drivers to pay',
+  emptyTitle: 'Every driver is paid',
+  emptyMessage: 'UPI and wallet fares appear here until you record their payout.',
+  noUpiId: 'No UPI ID',
+  export: 'Export CSV',
+  exportFailed: 'Could not share the file. Please try again.',
+  exportTruncated: 'The file has only the largest amounts. Record their payouts, then export again.',
+  payoutTitle: 'Payout to {{name}}',
+  payoutMessage: 'Send the money from your bank first. This only records it.',
+  amount: 'Amount sent',
+  reference: 'Bank reference (UTR)',
+  referenceHint: 'The driver sees this.',
+  referenceInvalid: 'Enter the reference from your bank: 6 to 40 letters and digits.',
+  record: 'Record payout',
+  recorded: 'Payout recorded.',
+} as const;
