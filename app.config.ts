@@ -44,7 +44,7 @@ function getPlugins(env: NodeJS.ProcessEnv): ExpoConfig['plugins'] {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Tipahi uses your location to set your pickup point and, if you drive, to find rides near you.',
+          'Tipahi uses your location to set your pickup point, to show where you are when you send an SOS and, if you drive, to find rides near you.',
         locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USAGE,
         locationAlwaysPermission: BACKGROUND_LOCATION_USAGE,
         motionUsagePermission: false,

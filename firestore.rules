@@ -55,6 +55,21 @@ service cloud.firestore {
         && request.resource.data.lastSeenAt == request.time;
     }
 
+    match /emergencyContacts/{contactId} {
+      function isValidContact(contact) {
+        return contact.keys().hasOnly(['userId', 'slot', 'name', 'phone'])
+          && contact.slot is int && contact.slot in [1, 2, 3]
+          && contactId == contact.userId + '_' + string(contact.slot)
+          && isTextOfLength(contact.name, 1, 80)
+          && contact.phone.matches('[+]91[6-9][0-9]{9}');
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow create, update: if isValidContact(request.resource.data)
+        && isExistingUser(request.resource.data.userId);
+      allow delete: if isExistingUser(resource.data.userId);
+    }
+
     match /fareRules/{vehicleType} {
       allow read: if request.auth != null;
     }
@@ -168,6 +183,19 @@ service cloud.firestore {
       allow create, update: if hasValidSlot(request.resource.data)
         && isOwnValidPlace(request.resource.data, ['slot', 'name']);
       allow delete: if isExistingUser(resource.data.userId);
+    }
+
+    match /shareLinks/{rideId} {
+      allow read: if isUser(resource.data.userId);
+    }
+
+    match /sosAlerts/{alertId} {
+      function isOperator() {
+        return request.auth != null
+          && get(/databases/$(database)/documents/users/$(request.auth.uid)).data.isOperator == true;
+      }
+
+      allow read: if isUser(resource.data.userId) || isOperator();
     }
 
     match /supportTickets/{ticketId} {

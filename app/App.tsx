@@ -9,7 +9,7 @@ import { NotificationCoordinator } from '@/components/coordinators/NotificationC
 import { DialogHost } from '@/components/ui/DialogHost';
 import { useNavigationTheme } from '@/components/ui/theme';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { OfflineBannerHost } from '@/features/connection/OfflineBannerHost';
+import { TopStripHost } from '@/components/ui/TopStripHost';
 import { useOfflineMessage } from '@/hooks/connection/useOfflineMessage';
 import { useSplashDismissal } from '@/hooks/useSplashDismissal';
 
@@ -33,5 +33,9 @@ export function App(): ReactElement {
 }
 
 function ConnectionBanner({ children }: { children: ReactNode }): ReactElement {
-  return <OfflineBannerHost message={useOfflineMessage()}>{children}</OfflineBannerHost>;
+  return (
+    <TopStripHost message={useOfflineMessage()} icon="cloud-offline" tone="warning" testID="offline-banner">
+      {children}
+    </TopStripHost>
+  );
 }

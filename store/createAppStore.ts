@@ -11,6 +11,7 @@ import { startDriverEffects } from '@/store/effects/driverEffects';
 import { startNotificationEffects } from '@/store/effects/notificationEffects';
 import { startOutboxEffects } from '@/store/effects/outboxEffects';
 import { startPaymentEffects } from '@/store/effects/paymentEffects';
+import { startSafetyEffects } from '@/store/effects/safetyEffects';
 import { startSessionEffects } from '@/store/effects/sessionEffects';
 import { startTrackingEffects } from '@/store/effects/trackingEffects';
 import { createPersistenceEnhancer } from '@/store/persistence';
@@ -33,6 +34,7 @@ export function createAppStore(services: AppServices): AppStore {
   startOutboxEffects(startListening);
   startPaymentEffects(startListening);
   startTrackingEffects(startListening);
+  startSafetyEffects(startListening);
 
   return configureStore({
     reducer: rememberReducer(rootReducer),

@@ -13,6 +13,7 @@ import { riderLocationSlice } from '@/store/slices/riderLocationSlice';
 import { sessionSlice, uidChanged } from '@/store/slices/sessionSlice';
 import { signInSlice } from '@/store/slices/signInSlice';
 import { snapshotsSlice } from '@/store/slices/snapshotsSlice';
+import { sosSlice } from '@/store/slices/sosSlice';
 import { trackingSlice } from '@/store/slices/trackingSlice';
 
 const combinedReducer = combineSlices({
@@ -29,6 +30,7 @@ const combinedReducer = combineSlices({
   session: sessionSlice.reducer,
   signIn: signInSlice.reducer,
   snapshots: snapshotsSlice.reducer,
+  sos: sosSlice.reducer,
   tracking: trackingSlice.reducer,
 });
 

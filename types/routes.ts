@@ -4,7 +4,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Point } from '@/domain/geo/point';
 import type { FareRule } from '@/domain/money/types';
 import type { RideFilter } from '@/domain/operator/rideActions';
+import type { ContactSlot } from '@/domain/safety/emergencyContact';
 import type { PlaceTarget } from '@/types/booking';
+import type { SosTarget } from '@/types/safety';
 
 /** What the `Main` route shows. `selectActiveScreen` derives it from state; nothing navigates to one. */
 export type ActiveScreen =
@@ -52,8 +54,10 @@ export type RootStackParamList = {
   DriverRides: undefined;
   DriverWallet: undefined;
   EditPayout: undefined;
+  EditContact: { slot: ContactSlot };
   EditProfile: undefined;
   EditVehicle: undefined;
+  EmergencyContacts: undefined;
   FareSelect: undefined;
   LocationDisclosure: undefined;
   Main: NavigatorScreenParams<TabParamList> | undefined;
@@ -66,6 +70,7 @@ export type RootStackParamList = {
   Reports: undefined;
   RideDetail: { rideId: string };
   SavedPlaces: undefined;
+  Sos: SosTarget | undefined;
 };
 
 /** The routes that a relaunch restores. */

@@ -73,6 +73,17 @@ export function AccountMenu({ user, makeModel, onEditPhoto, onSignOut }: Account
         </>
       )}
       <MenuSection
+        title={t('safety.section')}
+        rows={[
+          {
+            icon: 'shield-checkmark-outline',
+            title: t('safety.contacts.title'),
+            subtitle: t('safety.contacts.menuHint'),
+            onPress: () => navigate('EmergencyContacts'),
+          },
+        ]}
+      />
+      <MenuSection
         title={t('account.settingsSection')}
         rows={[
           { icon: 'person-outline', title: t('account.editProfile'), onPress: () => navigate('EditProfile') },

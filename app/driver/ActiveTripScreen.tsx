@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactButtons } from '@/app/chat/contactViews';
 import { LiveDriverMap, LiveLegHeader, LiveUnconfirmedCashCard } from '@/app/driver/liveViews';
+import { TripSosButton } from '@/app/safety/safetyViews';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { MapScreen } from '@/components/ui/MapScreen';
@@ -36,6 +37,7 @@ export function ActiveTripScreen({ ride, step }: { ride: Ride; step: DriverStep 
     <MapScreen
       testID="driver-trip"
       map={<LiveDriverMap vehicleType={ride.vehicleType} leg={leg} destination={destination} />}
+      topRight={<TripSosButton ride={ride} />}
       header={
         step === 'otp' ? (
           <OtpPanel riderName={ride.riderFirstName} {...otpEntry} />

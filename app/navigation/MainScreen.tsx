@@ -6,6 +6,7 @@ import { PaymentScreen } from '@/app/money/PaymentScreen';
 import { TabNavigator } from '@/app/navigation/TabNavigator';
 import { RiderTripScreen } from '@/app/rider/RiderTripScreen';
 import { SearchingScreen } from '@/app/rider/SearchingScreen';
+import { SosStripHost } from '@/app/safety/safetyViews';
 import { ProfileSetupScreen } from '@/app/signIn/ProfileSetupScreen';
 import { SignInScreen } from '@/app/signIn/SignInScreen';
 import { useActiveScreen } from '@/hooks/useSession';
@@ -24,5 +25,9 @@ const SCREEN_COMPONENTS: Record<ActiveScreen, ComponentType> = {
 
 export function MainScreen(): ReactElement {
   const ScreenComponent = SCREEN_COMPONENTS[useActiveScreen()];
-  return <ScreenComponent />;
+  return (
+    <SosStripHost>
+      <ScreenComponent />
+    </SosStripHost>
+  );
 }

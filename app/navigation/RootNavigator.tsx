@@ -19,6 +19,9 @@ import { FareSelectScreen } from '@/app/rider/FareSelectScreen';
 import { PlacePinScreen } from '@/app/rider/PlacePinScreen';
 import { PlaceSearchScreen } from '@/app/rider/PlaceSearchScreen';
 import { SavedPlacesScreen } from '@/app/rider/SavedPlacesScreen';
+import { EditContactScreen } from '@/app/safety/EditContactScreen';
+import { EmergencyContactsScreen } from '@/app/safety/EmergencyContactsScreen';
+import { SosScreen } from '@/app/safety/SosScreen';
 import { ReportProblemScreen } from '@/app/support/ReportProblemScreen';
 import { ReportsScreen } from '@/app/support/ReportsScreen';
 import { useActiveScreen, useHasProfile, useIsOperator } from '@/hooks/useSession';
@@ -44,8 +47,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="DriverRides" component={RidesScreen} />
             <Stack.Screen name="DriverWallet" component={WalletScreen} />
             <Stack.Screen name="EditPayout" component={EditPayoutScreen} />
+            <Stack.Screen name="EditContact" component={EditContactScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
             <Stack.Screen name="EditVehicle" component={EditVehicleScreen} />
+            <Stack.Screen name="EmergencyContacts" component={EmergencyContactsScreen} />
             <Stack.Screen name="LocationDisclosure" component={LocationDisclosureScreen} />
             <Stack.Screen name="FareSelect" component={FareSelectScreen} />
             <Stack.Screen name="Notifications" component={NotificationsScreen} />
@@ -60,6 +65,7 @@ export function RootNavigator(): ReactElement {
           {/* These routes stay open until the user leaves them. */}
           <Stack.Group>
             <Stack.Screen name="Receipt" component={ReceiptScreen} />
+            <Stack.Screen name="Sos" component={SosScreen} />
           </Stack.Group>
         </>
       )}

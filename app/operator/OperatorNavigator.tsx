@@ -13,6 +13,7 @@ import { RideRecordScreen } from '@/app/operator/RideRecordScreen';
 import { SettlementScreen } from '@/app/operator/SettlementScreen';
 import { SupportScreen } from '@/app/operator/SupportScreen';
 import { TodayScreen } from '@/app/operator/TodayScreen';
+import { OpenAlertsStripHost } from '@/app/safety/OpenAlerts';
 import { ConsoleLayout } from '@/features/operator/ConsoleLayout';
 import type { OperatorStackParamList } from '@/types/routes';
 
@@ -24,18 +25,23 @@ export function OperatorNavigator(): ReactElement {
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       layout={({ state, navigation, children }) => (
-        <ConsoleLayout
-          selectedSection={state.routes[1]?.name ?? 'Overview'}
-          onSelect={(name) => {
-            const routes = [
-              { name: 'Overview', key: state.routes[0]?.key },
-              ...(name === 'Overview' ? [] : [{ name }]),
-            ];
-            navigation.reset({ index: routes.length - 1, routes });
-          }}
+        <OpenAlertsStripHost
+          isHidden={state.routes[state.index]?.name === 'Overview'}
+          onPress={() => navigation.navigate('Overview', undefined, { pop: true })}
         >
-          {children}
-        </ConsoleLayout>
+          <ConsoleLayout
+            selectedSection={state.routes[1]?.name ?? 'Overview'}
+            onSelect={(name) => {
+              const routes = [
+                { name: 'Overview', key: state.routes[0]?.key },
+                ...(name === 'Overview' ? [] : [{ name }]),
+              ];
+              navigation.reset({ index: routes.length - 1, routes });
+            }}
+          >
+            {children}
+          </ConsoleLayout>
+        </OpenAlertsStripHost>
       )}
     >
       <Stack.Screen name="Overview" component={OverviewScreen} />

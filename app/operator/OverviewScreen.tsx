@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OpenAlerts } from '@/app/safety/OpenAlerts';
 import { Screen } from '@/components/ui/Screen';
 import { OverviewMenu } from '@/features/operator/OverviewMenu';
 import { QueryErrorBanner } from '@/features/operator/QueryResult';
@@ -13,6 +14,7 @@ export function OverviewScreen({ navigation }: OperatorScreenProps<'Overview'>):
 
   return (
     <Screen title={t('operator.title')} onBack={navigation.goBack} testID="operator-overview">
+      <OpenAlerts onOpenRide={(rideId) => navigation.navigate('RideRecord', { rideId })} />
       <QueryErrorBanner {...counts} />
       <OverviewMenu
         counts={counts.data}

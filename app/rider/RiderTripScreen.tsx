@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ContactBar } from '@/app/chat/contactViews';
 import { LiveTripMap, LiveTripStatus } from '@/app/rider/liveTripViews';
+import { TripShareButton, TripSosButton } from '@/app/safety/safetyViews';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { MapScreen } from '@/components/ui/MapScreen';
@@ -29,6 +30,8 @@ function RiderTrip({ ride }: { ride: Ride }): ReactElement {
       testID="rider-trip"
       maxSheetHeightRatio={0.66}
       map={<LiveTripMap ride={ride} />}
+      topLeft={<TripShareButton ride={ride} />}
+      topRight={<TripSosButton ride={ride} />}
       header={<LiveTripStatus ride={ride} />}
       footer={<ContactBar rideId={ride.id} />}
     >

@@ -1,6 +1,7 @@
 import type { App } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { getFunctionUrl } from '@/dev/backend/environment';
 import { fakePaymentGateway } from '@/dev/payments/fakePaymentGateway';
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import type { ServerServices } from '@/functions/src/context';
@@ -18,5 +19,6 @@ export function createDevServices(app: App, dataDirectory: string): ServerServic
     paymentGateway: fakePaymentGateway,
     callMasking: fakeCallMasking,
     taskScheduler: createFakeTaskScheduler(firestore),
+    sharePageUrl: getFunctionUrl('handleSharePage'),
   };
 }

@@ -6,6 +6,7 @@ import { callOperations } from '@/domain/api/callOperations';
 import { operatorActionOperations, operatorReadOperations } from '@/domain/api/operatorOperations';
 import { placeOperations } from '@/domain/api/placeOperations';
 import { rideOperations } from '@/domain/api/rideOperations';
+import { safetyOperations } from '@/domain/api/safetyOperations';
 import { signInOperations } from '@/domain/api/signInOperations';
 import { statusOperations } from '@/domain/api/statusOperations';
 import { supportOperations } from '@/domain/api/supportOperations';
@@ -21,6 +22,7 @@ export const CALLABLE_OPERATIONS = {
     ...moneyOperations,
     ...accountOperations,
     ...callOperations,
+    ...safetyOperations,
     ...statusOperations,
     ...supportOperations,
     ...operatorReadOperations,

@@ -14,6 +14,9 @@ import type { RateLimitCounter } from '@/domain/rateLimits';
 import type { Offer } from '@/domain/ride/offer';
 import type { Ping } from '@/domain/ride/ping';
 import type { Ride, RideOtp } from '@/domain/ride/ride';
+import type { EmergencyContact } from '@/domain/safety/emergencyContact';
+import type { ShareLink } from '@/domain/safety/shareLink';
+import type { SosAlert } from '@/domain/safety/sosAlert';
 import type { SupportTicket } from '@/domain/support/ticket';
 
 /** Every Firestore collection, in alphabetical order, with the type of its documents. */
@@ -25,6 +28,7 @@ interface Collections {
   driverLedger: LedgerEntry;
   driverPhotos: DriverPhoto;
   driverProfiles: DriverProfile;
+  emergencyContacts: EmergencyContact;
   fareRules: FareRule;
   messages: Message;
   notifications: AppNotification;
@@ -36,7 +40,9 @@ interface Collections {
   rideOtps: RideOtp;
   rides: Ride;
   savedPlaces: SavedPlace;
+  shareLinks: ShareLink;
   signInCodes: SignInCode;
+  sosAlerts: SosAlert;
   supportTickets: SupportTicket;
   users: User;
   vehicleRegistrations: VehicleRegistration;

@@ -22,6 +22,8 @@ export interface ServerServices {
   paymentGateway: PaymentGateway | null;
   callMasking: CallMaskingService | null;
   taskScheduler: TaskScheduler;
+  /** The public URL of `handleSharePage`. */
+  sharePageUrl: string;
 }
 
 export interface ServerContext extends ServerServices {

@@ -15,6 +15,7 @@ import {
   readEndpoint,
   readOptionalEndpoint,
   readRequiredSetting,
+  readSharePageUrl,
   SMS_GATEWAY,
   TASK_SERVICE_ACCOUNT,
 } from '@/functions/src/settings';
@@ -30,6 +31,7 @@ function createProductionServices(): ServerServices {
     paymentGateway: paymentEndpoint && createHttpPaymentGateway(paymentEndpoint),
     callMasking: callEndpoint && createHttpCallMasking(callEndpoint),
     taskScheduler: createCloudTaskScheduler(readRequiredSetting(TASK_SERVICE_ACCOUNT)),
+    sharePageUrl: readSharePageUrl(),
   };
 }
 

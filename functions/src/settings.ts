@@ -1,5 +1,6 @@
-import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineSecret, defineString, projectID } from 'firebase-functions/params';
 
+import { FUNCTIONS_REGION } from '@/domain/api/operations';
 import type { GatewayEndpoint } from '@/functions/src/gateways/signedRequest';
 
 interface Setting {
@@ -30,6 +31,7 @@ export const CALL_GATEWAY: GatewaySettings = {
 export const TASK_SERVICE_ACCOUNT = defineString('TASK_SERVICE_ACCOUNT', {
   input: { text: { nonEmpty: true } },
 });
+const SHARE_PAGE_URL = defineString('SHARE_PAGE_URL', { default: '' });
 export const MIN_INSTANCES = defineInt('MIN_INSTANCES', { default: 0 });
 
 export function readRequiredSetting(setting: Setting): string {
@@ -47,4 +49,13 @@ export function readEndpoint(gateway: GatewaySettings): GatewayEndpoint {
 /** Returns null if the gateway's URL is empty. */
 export function readOptionalEndpoint(gateway: GatewaySettings): GatewayEndpoint | null {
   return gateway.url.value().trim() ? readEndpoint(gateway) : null;
+}
+
+export function readSharePageUrl(): string {
+  const url = SHARE_PAGE_URL.value().trim();
+  if (!url) return `https://${FUNCTIONS_REGION}-${projectID.value()}.cloudfunctions.net/handleSharePage`;
+  if (!SECURE_URL_PATTERN.test(url) || /[?#]/.test(url)) {
+    throw new Error(`${SHARE_PAGE_URL.name} must be an https:// URL with no query string or fragment`);
+  }
+  return url;
 }

@@ -5,6 +5,7 @@ export const operatorAudit = {
   commandLine: 'Command line',
   fieldChange: '{{field}} {{previous, rupees}} → {{next, rupees}}',
   actions: {
+    alertClosed: 'Closed the SOS alert of {{name}}',
     chatOpened: 'Opened the chat of {{name}}’s ride',
     disputeChargedToWallet: 'Settled a dispute: {{amount, rupees}} from {{name}}’s wallet',
     disputePaidByOperator: 'Settled a dispute: Tipahi paid {{amount, rupees}} for {{name}}',

@@ -10,6 +10,7 @@ import {
 import type { FirebaseConnection } from '@/services/backend/connection';
 import { createBackendReads, type BackendReads } from '@/services/backend/reads';
 import { createBackendSync, type BackendSync } from '@/services/backend/sync';
+import { createContactWrites, type ContactWrites } from '@/services/backend/writes/contactWrites';
 import { createMessagingWrites, type MessagingWrites } from '@/services/backend/writes/messagingWrites';
 import { createPlaceWrites, type PlaceWrites } from '@/services/backend/writes/placeWrites';
 import { createPositionWrites, type PositionWrites } from '@/services/backend/writes/positionWrites';
@@ -20,7 +21,7 @@ const CALL_TIMEOUT_MS = 30_000;
 
 /** The only way to the backend. Methods reject with Firebase errors, which `convertToApiError` classifies. */
 export interface BackendClient
-  extends BackendReads, BackendSync, MessagingWrites, PlaceWrites, PositionWrites, UserWrites {
+  extends BackendReads, BackendSync, ContactWrites, MessagingWrites, PlaceWrites, PositionWrites, UserWrites {
   callOperation<Name extends OperationName>(
     operation: Name,
     input: OperationInput<Name>,
@@ -36,6 +37,7 @@ export function createBackendClient(connection: FirebaseConnection): BackendClie
   return {
     ...createBackendReads(connection),
     ...createBackendSync(connection),
+    ...createContactWrites(connection),
     ...createMessagingWrites(connection),
     ...createPlaceWrites(connection),
     ...createPositionWrites(connection),

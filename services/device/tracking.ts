@@ -19,12 +19,14 @@ export interface TrackingTick {
   isBackground: boolean;
 }
 
-/** A driver's location updates, which continue in the background and while the phone is stationary. */
+export type TrackingPurpose = 'driving' | 'sos';
+
+/** Location updates, which continue in the background and while the phone is stationary. */
 export interface TrackingService {
   /** Must be called while the entry loads: the system can launch the app only to deliver a tick. */
   defineTask(handleTick: (tick: TrackingTick) => Promise<void>): void;
   /** Starts or restarts updates. Rejects without foreground permission, and on Android in the background. */
-  startUpdates(): Promise<void>;
+  startUpdates(purpose: TrackingPurpose): Promise<void>;
   stopUpdates(): Promise<void>;
   /** Reschedules a notification that the system shows if this is not called again, even if the app is killed. */
   postponeStoppedAlert(): Promise<void>;
@@ -45,8 +47,9 @@ export const deviceTracking: TrackingService = {
     );
   },
   // With `foregroundService`, neither platform requires the background permission.
-  startUpdates: () =>
-    Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
+  async startUpdates(purpose) {
+    const isDriving = purpose === 'driving';
+    const start = Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, {
       accuracy: Location.Accuracy.Highest,
       timeInterval: TICK_INTERVAL_MS,
       // iOS ignores timeInterval and reports every second. This groups its fixes in pairs in the background.
@@ -56,11 +59,17 @@ export const deviceTracking: TrackingService = {
       pausesUpdatesAutomatically: false,
       showsBackgroundLocationIndicator: true,
       foregroundService: {
-        notificationTitle: i18n.t('driver.tracking.runningTitle'),
-        notificationBody: i18n.t('driver.tracking.runningBody'),
+        notificationTitle: i18n.t(isDriving ? 'driver.tracking.runningTitle' : 'safety.sos.strip'),
+        notificationBody: i18n.t(isDriving ? 'driver.tracking.runningBody' : 'safety.sos.trackingBody'),
         notificationColor: lightTheme.colors.accent,
       },
-    }),
+    });
+    // A driver who goes offline during an SOS no longer postpones the stopped alert.
+    await Promise.all([
+      start,
+      isDriving ? undefined : Notifications.cancelScheduledNotificationAsync(STOPPED_ALERT_ID),
+    ]);
+  },
   async stopUpdates() {
     await Notifications.cancelScheduledNotificationAsync(STOPPED_ALERT_ID);
     if (await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME)) {

@@ -7,12 +7,15 @@ import {
 } from '@/domain/driver/positionSampling';
 import { isInIndia, type Position } from '@/domain/geo/point';
 import { IDLE_PING_INTERVAL_MS, RIDE_PING_INTERVAL_MS } from '@/domain/ride/ping';
+import { ALERT_POSITION_INTERVAL_MS } from '@/domain/safety/sosAlert';
 import type { TrackingTick } from '@/services/device/tracking';
 import { sendCommand } from '@/store/api/sendCommand';
 import { checkForOffer } from '@/store/driver/checkForOffer';
 import { getServerTime } from '@/store/getServerTime';
 import { flushOutbox } from '@/store/outbox/flushOutbox';
+import { sendSosRequest, uploadAlertPosition } from '@/store/safety/sosThunks';
 import { selectPingedRide, selectShouldTrack } from '@/store/selectors/driver';
+import { selectIsSosRunning, selectTrackingPurpose } from '@/store/selectors/safety';
 import { selectClockOffsetMs, selectDeviceId } from '@/store/slices/deviceSlice';
 import { outboxEntryQueued } from '@/store/slices/outboxSlice';
 import { selectUid } from '@/store/slices/sessionSlice';
@@ -23,6 +26,7 @@ const JOB_INTERVALS_MS: Record<PeriodicJob, number> = {
   offerCheck: 2 * TICK_INTERVAL_MS,
   // 15 s falls between two ticks, and the earlier one must upload.
   positionUpload: IDLE_PING_INTERVAL_MS - TICK_INTERVAL_MS / 2,
+  sosUpload: ALERT_POSITION_INTERVAL_MS,
   stoppedAlert: IDLE_PING_INTERVAL_MS,
 };
 
@@ -32,6 +36,18 @@ function runJobIfDue(job: PeriodicJob, runJob: () => Promise<void>): AppThunk<Pr
     if (!isIntervalDue(getState().tracking.jobStartTimes[job] ?? null, now, JOB_INTERVALS_MS[job])) return;
     dispatch(jobStarted({ job, now }));
     await runJob();
+  };
+}
+
+/** Also retries an unconfirmed alert, since timers can pause in the background. */
+function uploadSosIfDue(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!selectIsSosRunning(getState())) return;
+    await dispatch(
+      runJobIfDue('sosUpload', async () => {
+        await Promise.allSettled([dispatch(sendSosRequest()), dispatch(uploadAlertPosition())]);
+      }),
+    );
   };
 }
 
@@ -62,7 +78,7 @@ export function recordPositions({ positions, isBackground }: TrackingTick): AppT
     const state = getState();
     const uid = selectUid(state);
     // The system restores a registered task at launch, even if the driver has since gone offline.
-    if (!uid || !selectShouldTrack(state)) return tracking.stopUpdates();
+    if (!uid || !selectTrackingPurpose(state)) return tracking.stopUpdates();
 
     const corrected = correctCaptureTimes(
       positions.filter(isInIndia),
@@ -71,9 +87,10 @@ export function recordPositions({ positions, isBackground }: TrackingTick): AppT
     );
     const latest = corrected.at(-1);
     if (latest) dispatch(positionRecorded(latest));
+    if (!selectShouldTrack(state)) return dispatch(uploadSosIfDue());
     dispatch(queuePings(uid, corrected));
 
-    const jobs: AppThunk<Promise<unknown>>[] = [flushOutbox()];
+    const jobs: AppThunk<Promise<unknown>>[] = [uploadSosIfDue(), flushOutbox()];
     if (latest) {
       jobs.push(
         runJobIfDue('positionUpload', () => backend.updateDriverPosition(uid, latest, selectDeviceId(state))),

@@ -1,7 +1,7 @@
 import { TICK_TIMEOUT_MS, type LocationFault } from '@/domain/driver/availability';
 import { findLocationFault } from '@/store/driver/availability';
 import { getServerTime } from '@/store/getServerTime';
-import { selectShouldTrack } from '@/store/selectors/driver';
+import { selectTrackingPurpose } from '@/store/selectors/safety';
 import { connectivityChanged } from '@/store/slices/sessionSlice';
 import {
   jobReset,
@@ -14,15 +14,16 @@ import type { StartListening } from '@/store/types';
 
 const RESTART_INTERVAL_MS = 10_000;
 
-/** Runs location updates while the driver is online or on a ride, and restarts them when ticks stop. */
+/** Runs location updates for a working driver or an SOS, and restarts them when ticks stop. */
 export function startTrackingEffects(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
-      selectShouldTrack(state) !== selectShouldTrack(previousState),
+      selectTrackingPurpose(state) !== selectTrackingPurpose(previousState),
     async effect(_action, listener) {
       const { location, tracking } = listener.extra;
       listener.cancelActiveListeners();
-      if (!selectShouldTrack(listener.getState())) {
+      const purpose = selectTrackingPurpose(listener.getState());
+      if (!purpose) {
         listener.dispatch(trackingStopped());
         return tracking.stopUpdates();
       }
@@ -32,7 +33,7 @@ export function startTrackingEffects(startListening: StartListening): void {
         findLocationFault(listener.extra, await location.getPermission());
       for (;;) {
         // Android refuses a start in the background, where a task that it has restored still delivers ticks.
-        await listener.pause(Promise.allSettled([tracking.startUpdates()]));
+        await listener.pause(Promise.allSettled([tracking.startUpdates(purpose)]));
         let isReceivingTicks = (await listener.pause(findFault())) === null;
         while (isReceivingTicks)
           isReceivingTicks = await listener.condition(positionRecorded.match, TICK_TIMEOUT_MS);

@@ -53,6 +53,7 @@ const SLICE_PARSERS: Partial<Record<keyof RootState, SliceParser>> = {
   rideFlow: createObjectParser('rideFlow'),
   signIn: createObjectParser('signIn'),
   snapshots: createRecordParser((name, entry) => isValid(SNAPSHOT_SCHEMAS, name, entry?.value)),
+  sos: createObjectParser('sos'),
 };
 
 export const PERSISTED_SLICE_NAMES = Object.keys(SLICE_PARSERS);

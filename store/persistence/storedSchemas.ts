@@ -14,6 +14,7 @@ import { VEHICLE_TYPES } from '@/domain/account/vehicle';
 import { DRIVER_STATUSES } from '@/domain/driver/driverProfile';
 import { PAYMENT_METHODS } from '@/domain/money/types';
 import { RIDE_STATUSES } from '@/domain/ride/stateMachine';
+import { SOS_REQUEST_STATUSES } from '@/domain/safety/sosAlert';
 import { createEnumSchema } from '@/domain/validation';
 import type { OutboxKind } from '@/store/slices/outboxSlice';
 import type { SnapshotName } from '@/store/slices/snapshotsSlice';
@@ -42,6 +43,8 @@ const pointSchema = object({ lat: numberSchema, lng: numberSchema }).required();
 const placeSchema = pointSchema.shape({ label: stringSchema });
 const amountsSchema = createListSchema({ amount: 'number' });
 const placesSchema = createListSchema({ label: 'string', lat: 'number', lng: 'number' });
+const contactsSchema = createListSchema({ name: 'string', phone: 'string' });
+const alertPositionSchema = pointSchema.shape({ at: numberSchema }).nullable();
 const samplesSchema = createListSchema({ lat: 'number', lng: 'number', at: 'number' });
 const newMessageSchema = createObjectSchema({
   id: stringSchema,
@@ -76,9 +79,24 @@ export const SLICE_SCHEMAS = {
     codeRequest: object({ phone: stringSchema, sentAt: numberSchema }).nullable(),
     profileDraft: object({ name: string(), role: createEnumSchema(ROLES) }).nullable(),
   }),
+  sos: object({
+    request: object({
+      alertId: stringSchema,
+      rideId: stringSchema,
+      position: alertPositionSchema,
+      status: createEnumSchema(SOS_REQUEST_STATUSES),
+    }).nullable(),
+    regNumber: stringSchema,
+  }),
 };
 
 export const SNAPSHOT_SCHEMAS: Record<SnapshotName, Schema> = {
+  activeAlert: object({
+    id: stringSchema,
+    rideId: stringSchema,
+    position: alertPositionSchema,
+    contacts: contactsSchema,
+  }).nullable(),
   driverBalance: object({
     owedAmount: numberSchema,
     recentDays: createListSchema({ dayStart: 'number', earnedAmount: 'number' }),
@@ -94,6 +112,7 @@ export const SNAPSHOT_SCHEMAS: Record<SnapshotName, Schema> = {
     vehicleType: createEnumSchema(VEHICLE_TYPES),
     regNumber: stringSchema,
   }).nullable(),
+  emergencyContacts: contactsSchema,
   notifications: createListSchema({ id: 'string', title: 'string', body: 'string', createdAt: 'number' }),
   pendingOffer: object({ id: stringSchema, estFare: numberSchema, expiresAt: numberSchema }).nullable(),
   recentPlaces: placesSchema,

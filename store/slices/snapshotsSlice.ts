@@ -8,12 +8,16 @@ import type { AppNotification } from '@/domain/notification/notification';
 import type { RecentPlace, SavedPlace } from '@/domain/places/userPlaces';
 import type { Offer } from '@/domain/ride/offer';
 import type { Ride, RideOtp } from '@/domain/ride/ride';
+import type { EmergencyContact } from '@/domain/safety/emergencyContact';
+import type { SosAlert } from '@/domain/safety/sosAlert';
 
 /** Server state that is stored on the device, so that the app opens on it while offline. */
 export interface Snapshots {
+  activeAlert: SosAlert | null;
   driverBalance: DriverBalance | null;
   driverLedger: LedgerEntry[];
   driverProfile: DriverProfile | null;
+  emergencyContacts: EmergencyContact[];
   notifications: AppNotification[];
   pendingOffer: Offer | null;
   recentPlaces: RecentPlace[];

@@ -4,7 +4,7 @@ import type { LocationFault } from '@/domain/driver/availability';
 import type { Position } from '@/domain/geo/point';
 
 /** Work that location ticks perform at intervals. */
-export type PeriodicJob = 'offerCheck' | 'positionUpload' | 'stoppedAlert';
+export type PeriodicJob = 'offerCheck' | 'positionUpload' | 'sosUpload' | 'stoppedAlert';
 
 // Every time is server time.
 interface TrackingState {

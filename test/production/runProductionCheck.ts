@@ -61,6 +61,7 @@ runSupervised(async () => {
     CALL_GATEWAY_URL: gateways.call.url,
     PAYMENT_GATEWAY_URL: gateways.payment.url,
     TASK_SERVICE_ACCOUNT: 'tasks@example.com',
+    SHARE_PAGE_URL: '',
     MIN_INSTANCES: 0,
   });
   await startEmulators({ names: ALL_EMULATORS, functionsDirectory });

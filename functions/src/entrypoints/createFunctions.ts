@@ -11,6 +11,7 @@ import { definePublicPage } from '@/functions/src/entrypoints/definePublicPage';
 import type { Task } from '@/functions/src/gateways/types';
 import { runHourlyJobs, runSweepJobs, runTask } from '@/functions/src/operations/backgroundJobs';
 import { buildDeletionPage } from '@/functions/src/operations/deletion/buildDeletionPage';
+import { buildSharePage } from '@/functions/src/operations/safety/buildSharePage';
 
 type GatewayName = 'sms' | 'payment' | 'callMasking';
 type Secret = NonNullable<GlobalOptions['secrets']>[number];
@@ -50,6 +51,7 @@ export function createFunctions(
     ),
     handlePaymentCallback: definePaymentCallback(getOptions('payment'), getContext),
     handleDeletionPage: definePublicPage(buildDeletionPage, getOptions('sms'), getContext),
+    handleSharePage: definePublicPage(buildSharePage, getOptions(), getContext),
     handleTask: onTaskDispatched<Task>(
       { ...getOptions('sms'), minInstances, retryConfig: { maxAttempts: 5, minBackoffSeconds: 1 } },
       ({ data }) => runTask(getContext(), data),

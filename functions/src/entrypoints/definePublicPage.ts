@@ -31,6 +31,6 @@ export function definePublicPage(
       .status(page.status ?? 200)
       .set(PAGE_HEADERS)
       .type('html')
-      .send(renderPage(page, language));
+      .send(renderPage(page, page.language ?? language));
   });
 }

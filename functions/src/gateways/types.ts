@@ -42,7 +42,9 @@ export interface PaymentGateway {
 
 /** Work to do later. Tasks arrive at least once, and can be late or lost. */
 export type Task =
-  { name: 'advanceMatching'; rideId: string } | { name: 'sendFallbackSms'; notificationId: string };
+  | { name: 'advanceMatching'; rideId: string }
+  | { name: 'retryAlertSms'; alertId: string }
+  | { name: 'sendFallbackSms'; notificationId: string };
 
 export interface TaskScheduler {
   /** Scheduling an `id` again has no effect. `runAt` is in epoch milliseconds. */

@@ -6,12 +6,14 @@ import { advanceMatching } from '@/functions/src/operations/matching/advanceMatc
 import { expirePaymentOrders, settleOverdueCash } from '@/functions/src/operations/money/sweepPayments';
 import { sendFallbackSms } from '@/functions/src/operations/notifications/sendFallbackSms';
 import { sweepOverdueRides } from '@/functions/src/operations/rides/sweepOverdueRides';
+import { retryAlertSms } from '@/functions/src/operations/safety/sendAlertSms';
 
 type TaskHandler<Payload> = (context: ServerContext, task: Payload) => Promise<void>;
 type Job = (context: ServerContext) => Promise<void>;
 
 const TASK_HANDLERS: { [Name in Task['name']]: TaskHandler<Extract<Task, { name: Name }>> } = {
   advanceMatching,
+  retryAlertSms,
   sendFallbackSms,
 };
 

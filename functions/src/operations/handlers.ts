@@ -43,6 +43,10 @@ import { estimateFares } from '@/functions/src/operations/rides/estimateFares';
 import { markArrived } from '@/functions/src/operations/rides/markArrived';
 import { rateRide } from '@/functions/src/operations/rides/rateRide';
 import { startRide } from '@/functions/src/operations/rides/startRide';
+import { closeAlert, endAlert } from '@/functions/src/operations/safety/endAlert';
+import { raiseAlert } from '@/functions/src/operations/safety/raiseAlert';
+import { createShareLink, revokeShareLink } from '@/functions/src/operations/safety/shareLinks';
+import { updateAlertPosition } from '@/functions/src/operations/safety/updateAlertPosition';
 import { requestCode } from '@/functions/src/operations/signIn/requestCode';
 import { verifyCode } from '@/functions/src/operations/signIn/verifyCode';
 import { createSupportTicket } from '@/functions/src/operations/support/createSupportTicket';
@@ -61,13 +65,16 @@ export const OPERATION_HANDLERS: OperationHandlers = {
   answerSupportTicket,
   bookRide,
   cancelRide,
+  closeAlert,
   confirmCashPayment,
   createCallSession,
   createProfile,
   createSupportTicket,
+  createShareLink,
   createTopUp,
   declineOffer,
   disputeCashPayment,
+  endAlert,
   endRide,
   estimateFares,
   exportSettlements,
@@ -91,6 +98,7 @@ export const OPERATION_HANDLERS: OperationHandlers = {
   markArrived,
   openRideChat,
   payRide,
+  raiseAlert,
   rateRide,
   recordPayout,
   refundRide,
@@ -98,6 +106,7 @@ export const OPERATION_HANDLERS: OperationHandlers = {
   requestDataDeletion,
   resolveDispute,
   reverseGeocodePoint: ({ geo }, point) => geo.reverseGeocode(point),
+  revokeShareLink,
   searchPlaces: ({ geo }, { query, biasPoint }) => geo.searchPlaces(query, biasPoint ?? undefined),
   setDriverOnline,
   setDriverPhoto,
@@ -105,6 +114,7 @@ export const OPERATION_HANDLERS: OperationHandlers = {
   setFareRule,
   setPayoutUpiId,
   startRide,
+  updateAlertPosition,
   updateVehicle,
   verifyCode,
   waiveCancelFee,

@@ -11,7 +11,7 @@ function declareFont(variant: keyof typeof typography): string {
   return `font:${fontWeight} ${fontSize / 16}rem/${lineHeight / 16}rem system-ui,sans-serif`;
 }
 
-/** Styles plain elements, and the classes card, muted, small, brand, badge, error and button. */
+/** Styles plain elements, and the classes card, muted, small, brand, badge, error, button and urgent. */
 export const PAGE_STYLES = `
 :root{color-scheme:light dark;${declareColors(lightTheme)}}
 @media(prefers-color-scheme:dark){:root{${declareColors(darkTheme)}}}
@@ -31,6 +31,7 @@ a{color:var(--accent)}
 input,button,.button{width:100%;min-height:${sizes.button}px;padding:${spacing.md}px ${spacing.lg}px;border:1px solid var(--controlBorder);border-radius:${radii.lg}px;background:var(--card);color:var(--text);font:inherit}
 button,.button{display:grid;place-items:center;text-align:center;text-decoration:none;cursor:pointer;${declareFont('bodyStrong')}}
 button{margin-top:${spacing.sm}px;border:0;background:var(--accent);color:var(--onAccent)}
+.urgent{border:0;background:var(--danger);color:var(--onAccent)}
 button:active,.button:active{opacity:.7}
 input[aria-invalid=true]{border-color:var(--danger)}
 :focus-visible{outline:2px solid var(--accent);outline-offset:2px}

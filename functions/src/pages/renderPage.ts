@@ -17,6 +17,8 @@ export interface PublicPage {
   status?: number;
   title: string;
   body: Html;
+  /** Defaults to the language of the request. */
+  language?: Language;
   /** Reloads the page at this interval. */
   refreshIntervalS?: number;
 }

@@ -77,6 +77,30 @@ const FEATURE_EXERCISES: Record<string, (scenario: Scenario) => Promise<Personal
     return { rider: [...texts], driver: [...texts] };
   },
 
+  async shareTripAndRaiseAlerts({ server, rider, driver }) {
+    const rideId = (await server.advanceRide(await server.bookRide(rider), driver, 'accepted')).id;
+    const operator = await server.createOperator();
+    const { url } = await rider.call('createShareLink', { rideId });
+
+    async function raiseAlert({ call, client, uid }: Party, name: string, phone: string, lat: number) {
+      await client.setEmergencyContact({ userId: uid, slot: 1, name, phone });
+      const position = { lat, lng: 77.6, at: server.clock.now() };
+      const { alert } = await call('raiseAlert', { alertId: randomUUID(), rideId, position });
+      await operator.call('closeAlert', { alertId: alert.id, note: `Home with ${name}` });
+      return [name, phone.slice(3), String(lat), alert.token];
+    }
+
+    const personalData = {
+      rider: [
+        new URL(url).searchParams.get('t')!,
+        ...(await raiseAlert(rider, 'Kamakshi', '+919731104455', 12.95731)),
+      ],
+      driver: await raiseAlert(driver, 'Gangamma', '+919731106677', 12.94862),
+    };
+    await rider.call('cancelRide', { rideId });
+    return personalData;
+  },
+
   async completeRides({ server, rider, driver }) {
     const point = getPointNearPickup(2000, 88);
     for (const paymentMethod of ['cash', 'upi', 'wallet'] as const) {

@@ -57,6 +57,7 @@ export function createTestServer(overrides: Partial<ServerServices> = {}) {
       },
     },
     taskScheduler,
+    sharePageUrl: 'https://example.com/share',
     ...overrides,
   });
 

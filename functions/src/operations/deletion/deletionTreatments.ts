@@ -63,6 +63,7 @@ export const DELETION_TREATMENTS: { [Name in CollectionName]: DeletionTreatment<
   driverLedger: [anonymizeWhere('driverId')],
   driverPhotos: [deleteWhere('driverId')],
   driverProfiles: [deleteOwnDocument()],
+  emergencyContacts: [deleteWhere('userId')],
   fareRules: { exemptionReason: 'holds no personal data' },
   messages: [deleteWhere('senderId'), deleteWithRide('rideId')],
   // The other party's notifications can quote a name, a registration or a message.
@@ -80,7 +81,10 @@ export const DELETION_TREATMENTS: { [Name in CollectionName]: DeletionTreatment<
     anonymizeArray('excludedDriverIds'),
   ],
   savedPlaces: [deleteWhere('userId')],
+  shareLinks: [deleteWhere('userId')],
   signInCodes: { exemptionReason: 'holds hashes under hashed ids, which expire in 5 minutes' },
+  // An alert holds nothing about the other party, whose deletion therefore leaves it in place.
+  sosAlerts: [deleteWhere('userId')],
   supportTickets: [deleteWhere('userId'), deleteWithRide('rideId')],
   users: [deleteOwnDocument()],
   vehicleRegistrations: [deleteWhere('userId')],

@@ -1,0 +1,67 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import { formatPhoneNumber } from '@/domain/account/phone';
+import type { ContactDetails } from '@/domain/safety/emergencyContact';
+import type { SmsStatus } from '@/domain/safety/sosAlert';
+
+const STATUS_TONES = { sending: 'neutral', sent: 'success', failed: 'danger' } as const;
+
+interface SosRecipientsProps {
+  contacts: (ContactDetails & { smsStatus?: SmsStatus })[];
+  /** Undefined until the server has the alert. */
+  operatorSmsStatus?: SmsStatus;
+  /** Shows a row that offers to add the first contact. */
+  onAddContact?: () => void;
+}
+
+export function SosRecipients({
+  contacts,
+  operatorSmsStatus,
+  onAddContact,
+}: SosRecipientsProps): ReactElement {
+  const { t } = useTranslation();
+  const renderStatus = (status?: SmsStatus): ReactElement | undefined =>
+    status && <StatusBadge label={t(`safety.sos.smsStatuses.${status}`)} tone={STATUS_TONES[status]} />;
+
+  return (
+    <Section title={t(operatorSmsStatus ? 'safety.sos.textsTitle' : 'safety.sos.recipientsTitle')}>
+      <Card variant="list" testID="sos-recipients">
+        {contacts.map(({ name, phone, smsStatus }) => (
+          <Fragment key={phone}>
+            <ListRow
+              title={name}
+              subtitle={formatPhoneNumber(phone)}
+              icon="person-outline"
+              trailing={renderStatus(smsStatus)}
+            />
+            <Divider />
+          </Fragment>
+        ))}
+        <ListRow
+          icon="shield-checkmark-outline"
+          title={t('safety.sos.team')}
+          subtitle={t('safety.sos.teamHint')}
+          trailing={renderStatus(operatorSmsStatus)}
+        />
+        {onAddContact && (
+          <>
+            <Divider />
+            <ListRow
+              icon="person-add-outline"
+              tone="accent"
+              title={t('safety.contacts.add')}
+              subtitle={t('safety.sos.noContacts')}
+              onPress={onAddContact}
+            />
+          </>
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Text } from '@/components/ui/Text';
+import type { SosPhase } from '@/types/safety';
+
+const PHASE_TONES = {
+  sending: 'info',
+  retrying: 'danger',
+  refused: 'danger',
+  active: 'success',
+  ended: 'neutral',
+} as const;
+
+export function SosStatus({ phase }: { phase: SosPhase }): ReactElement {
+  const { t } = useTranslation();
+  if (phase === 'ready') return <Text>{t('safety.sos.callHint')}</Text>;
+  return (
+    <Banner
+      tone={PHASE_TONES[phase]}
+      title={t(`safety.sos.${phase}Title`)}
+      message={t(`safety.sos.${phase}Message`)}
+    />
+  );
+}

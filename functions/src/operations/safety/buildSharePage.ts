@@ -1,0 +1,52 @@
+import type { Language } from '@/domain/account/user';
+import { isSharingExpired } from '@/domain/safety/shareLink';
+import type { ServerContext } from '@/functions/src/context';
+import { queryRidePings } from '@/functions/src/db/queries/moneyQueries';
+import { queryAlertByToken, queryShareLinkByToken } from '@/functions/src/db/queries/safetyQueries';
+import { isShareToken } from '@/functions/src/operations/safety/shareTokens';
+import type { PageRequest, PublicPage } from '@/functions/src/pages/renderPage';
+import {
+  appendEnglishLink,
+  renderAlertPage,
+  renderEndedAlertPage,
+  renderTripPage,
+  renderUnavailablePage,
+  type TripView,
+} from '@/functions/src/pages/sharePages';
+import { i18n } from '@/locales';
+
+async function readTrip({ clock, db }: ServerContext, rideId: string): Promise<TripView | null> {
+  const [ride, [ping = null]] = await Promise.all([
+    db.get('rides', rideId),
+    db.query(queryRidePings(rideId, 0, 1)),
+  ]);
+  return ride && { ride, ping, now: clock.now() };
+}
+
+/** Serves trip links and SOS links. An unknown, revoked or expired token gets the same page. */
+export async function buildSharePage(context: ServerContext, request: PageRequest): Promise<PublicPage> {
+  const unavailablePage = renderUnavailablePage(i18n.getFixedT(request.language));
+  const token = request.params.t;
+  if (!isShareToken(token)) return unavailablePage;
+  const [[link], [alert]] = await Promise.all([
+    context.db.query(queryShareLinkByToken(token)),
+    context.db.query(queryAlertByToken(token)),
+  ]);
+  const source = alert ?? link;
+  if (!source) return unavailablePage;
+
+  // Most phones ask for English whatever their owner reads, so only another language overrides the sender's.
+  const preferredLanguage = request.language === 'en' ? source.language : request.language;
+  const language: Language = request.params.lang === 'en' ? 'en' : preferredLanguage;
+  const t = i18n.getFixedT(language);
+  const localizePage = (page: PublicPage): PublicPage => ({
+    ...(language === 'en' ? page : appendEnglishLink(page, token)),
+    language,
+  });
+  if (alert?.endedBy) return localizePage(renderEndedAlertPage(t, alert));
+
+  const trip = await readTrip(context, alert?.rideId ?? source.id);
+  if (!trip) return unavailablePage;
+  if (alert) return localizePage(renderAlertPage(t, alert, trip));
+  return isSharingExpired(trip.ride, trip.now) ? unavailablePage : localizePage(renderTripPage(t, trip));
+}

@@ -1,0 +1,18 @@
+export const operatorAlerts = {
+  strip: 'Open SOS alerts: {{alertCount}}',
+  titles: { rider: 'SOS from rider {{name}}', driver: 'SOS from driver {{name}}' },
+  endedBySender: 'They ended the SOS at {{time}}. Call to check before you close it.',
+  contactStatus: '{{name}}, {{phone}}: {{status}}',
+  noContacts: 'No emergency contacts',
+  noPosition: 'No position from their phone',
+  call: 'Call {{phone}}',
+  openPage: 'Live page',
+  openMap: 'Map',
+  openRide: 'Ride',
+  openFailed: 'No app on this phone can open that.',
+  close: 'Close alert',
+  closeTitle: 'Close the alert and stop its link?',
+  noteLabel: 'What happened',
+  notePlaceholder: 'Spoke to them, home safe',
+  loadError: 'Could not load SOS alerts. Trying again.',
+} as const;
