@@ -12,6 +12,7 @@ import {
   type ModelRide,
   type MoneyModel,
 } from '@/test/support/money/model';
+import { OPERATOR_COMMANDS } from '@/test/support/money/operatorCommands';
 import { getPointNearPickup, type TestServer } from '@/test/support/server';
 
 const ORDER_TIMEOUT_MS = 15 * millisecondsInMinute;
@@ -117,6 +118,7 @@ const completeRide = defineCommand('completeRide', bookingArbitraries, async (mo
     method: input.method,
     isPaid: false,
     isDisputed: false,
+    refundedAmount: 0,
     completedAt: server.clock.now(),
   };
   model.rides.push(ride);
@@ -221,5 +223,7 @@ export const MONEY_COMMANDS = [
   payRide,
   payRide,
   answerCash,
+  answerCash,
   advanceClock,
+  ...OPERATOR_COMMANDS,
 ];

@@ -35,6 +35,7 @@ export interface ModelRide {
   method: PaymentMethod;
   isPaid: boolean;
   isDisputed: boolean;
+  refundedAmount: number;
   completedAt: number;
 }
 
@@ -52,12 +53,23 @@ export interface MoneyModel {
   drivers: ModelDriver[];
   rides: ModelRide[];
   orders: ModelOrder[];
+  operator: TestUser;
+  /** The fees that the operator keeps, less refunds. */
   operatorAmount: number;
+  payoutAmount: number;
 }
 
 /** Each driver has another vehicle type, so that a booking selects its driver. */
 export async function createMoneyModel(server: TestServer): Promise<MoneyModel> {
-  const model: MoneyModel = { riders: [], drivers: [], rides: [], orders: [], operatorAmount: 0 };
+  const model: MoneyModel = {
+    riders: [],
+    drivers: [],
+    rides: [],
+    orders: [],
+    operator: await server.createOperator(),
+    operatorAmount: 0,
+    payoutAmount: 0,
+  };
   for (const vehicleType of ['bike', 'auto'] as const) {
     model.riders.push({ user: await server.createRider(), balance: 0, feesDue: [] });
     model.drivers.push({
@@ -85,7 +97,7 @@ export function settleModelRide(model: MoneyModel, ride: ModelRide, method: Paym
 
 export async function expectServerToMatchModel(
   server: TestServer,
-  { riders, drivers, rides, orders, operatorAmount }: MoneyModel,
+  { riders, drivers, rides, orders, operatorAmount, payoutAmount }: MoneyModel,
 ) {
   const [balances, owedAmounts, storedRides, violations] = await Promise.all([
     Promise.all(riders.map(({ user }) => getBalance(server, user))),
@@ -99,7 +111,7 @@ export async function expectServerToMatchModel(
   expect(
     storedRides.map((ride) => [ride.paymentStatus === 'paid', ride.paymentMethod, ride.amountDue]),
   ).toEqual(rides.map((ride) => [ride.isPaid, ride.method, getAmountDue(ride)]));
-  expect([...balances, ...owedAmounts].reduce((total, amount) => total + amount, operatorAmount)).toBe(
-    sumAmounts(orders.filter(({ status }) => status === 'success')),
-  );
+  expect(
+    [...balances, ...owedAmounts, payoutAmount].reduce((total, amount) => total + amount, operatorAmount),
+  ).toBe(sumAmounts(orders.filter(({ status }) => status === 'success')));
 }
