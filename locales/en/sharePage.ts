@@ -18,6 +18,9 @@ export const sharePage = {
   noPosition: 'No position yet.',
   openMap: 'Open in maps',
   refreshNote: 'This page updates by itself.',
+  pausedNote: 'Updates are paused, so this page may be out of date.',
+  pause: 'Pause updates',
+  resume: 'Resume updates',
   alertTitle: '{{name}} needs help',
   alertMessage:
     '{{name}} sent an SOS from a Tipahi ride on {{time}}. Call them. If they do not answer, call 112.',

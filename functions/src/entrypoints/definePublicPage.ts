@@ -27,6 +27,7 @@ export function definePublicPage(
     // A body can be absent, or text rather than fields.
     const params = Object(method === 'POST' ? request.body : request.query) as PageRequest['params'];
     const page = await buildPage(getContext(), { method, path: request.path, params, language });
+    if (page.refreshIntervalS) response.set('Refresh', String(page.refreshIntervalS));
     response
       .status(page.status ?? 200)
       .set(PAGE_HEADERS)

@@ -19,7 +19,7 @@ export interface PublicPage {
   body: Html;
   /** Defaults to the language of the request. */
   language?: Language;
-  /** Reloads the page at this interval. */
+  /** Reloads the page at this interval. The body must offer a way to pause it (WCAG 2.2.1). */
   refreshIntervalS?: number;
 }
 
@@ -35,14 +35,13 @@ export const PAGE_HEADERS = {
   'X-Robots-Tag': 'noindex',
 };
 
-export function renderPage({ title, body, refreshIntervalS }: PublicPage, language: Language): string {
+export function renderPage({ title, body }: PublicPage, language: Language): string {
   const appName = i18n.getFixedT(language)('signIn.appName');
   return html`<!doctype html>
     <html lang="${language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        ${refreshIntervalS !== undefined && html`<meta http-equiv="refresh" content="${refreshIntervalS}" />`}
         <title>${title} · ${appName}</title>
         ${STYLE_ELEMENT}
       </head>

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { Language } from '@/domain/account/user';
 import { getFirstName } from '@/domain/ride/createRide';
 import { PING_DELAY_THRESHOLD_MS, type Ping } from '@/domain/ride/ping';
 import { getPickup, type Ride } from '@/domain/ride/ride';
@@ -17,6 +18,12 @@ export interface TripView {
   ride: Ride;
   ping: Ping | null;
   now: number;
+}
+
+interface ViewOptions {
+  token: string;
+  language: Language;
+  isPaused: boolean;
 }
 
 function renderPosition(t: TFunction, title: string, position: AlertPosition | null, now: number): Html {
@@ -66,9 +73,7 @@ function renderEta(t: TFunction, { ride, ping }: TripView): Html | null {
   return html`<h2>${t(isStarted ? 'sharePage.dropEta' : 'sharePage.pickupEta', { durationS })}</h2>`;
 }
 
-function createLivePage(t: TFunction, title: string, content: Html): PublicPage {
-  const body = html`${content}
-    <p class="muted small">${t('sharePage.refreshNote')}</p>`;
+function createLivePage(title: string, body: Html): PublicPage {
   return { title, body, refreshIntervalS: REFRESH_INTERVAL_S };
 }
 
@@ -76,7 +81,6 @@ export function renderTripPage(t: TFunction, trip: TripView): PublicPage {
   const { ride, ping, now } = trip;
   const isVehicleTracked = ride.driver !== null && isActiveStatus(ride.status);
   return createLivePage(
-    t,
     t('sharePage.tripTitle', { name: ride.riderFirstName }),
     html`<p class="badge">${t(`sharePage.statuses.${ride.status}`)}</p>
       ${[
@@ -94,7 +98,6 @@ export function renderAlertPage(t: TFunction, alert: SosAlert, { ride, ping, now
   // The sender's phone can be off or have no location access.
   const isPingNewer = ping !== null && ping.at > (alert.position?.at ?? 0) + PING_DELAY_THRESHOLD_MS;
   return createLivePage(
-    t,
     t('sharePage.alertTitle', { name }),
     html`<p>${t('sharePage.alertMessage', { name, time: formatDateTime(t, alert.createdAt) })}</p>
       <a class="button urgent" href="${EMERGENCY_CALL_URL}">${t('safety.sos.call')}</a>
@@ -120,9 +123,25 @@ export function renderUnavailablePage(t: TFunction): PublicPage {
   };
 }
 
-export function appendEnglishLink(page: PublicPage, token: string): PublicPage {
+/** Appends the links that pause reloading and switch to English. */
+export function applyViewOptions(
+  t: TFunction,
+  page: PublicPage,
+  { token, language, isPaused }: ViewOptions,
+): PublicPage {
+  const englishUrl = `?t=${token}&lang=en`;
+  const liveUrl = language === 'en' ? englishUrl : `?t=${token}`;
+  const refreshControls = html`<p class="muted small">
+      ${t(isPaused ? 'sharePage.pausedNote' : 'sharePage.refreshNote')}
+    </p>
+    <a class="button" href="${isPaused ? liveUrl : `${liveUrl}&paused=1`}"
+      >${t(isPaused ? 'sharePage.resume' : 'sharePage.pause')}</a
+    >`;
+  const englishLink = html`<a class="button" lang="en" href="${englishUrl}">English</a>`;
   return {
     ...page,
-    body: html`${page.body}<a class="button" lang="en" href="?t=${token}&amp;lang=en">English</a>`,
+    language,
+    body: html`${[page.body, page.refreshIntervalS !== undefined && refreshControls, language !== 'en' && englishLink]}`,
+    refreshIntervalS: isPaused ? undefined : page.refreshIntervalS,
   };
 }

@@ -6,7 +6,7 @@ import { queryAlertByToken, queryShareLinkByToken } from '@/functions/src/db/que
 import { isShareToken } from '@/functions/src/operations/safety/shareTokens';
 import type { PageRequest, PublicPage } from '@/functions/src/pages/renderPage';
 import {
-  appendEnglishLink,
+  applyViewOptions,
   renderAlertPage,
   renderEndedAlertPage,
   renderTripPage,
@@ -39,14 +39,12 @@ export async function buildSharePage(context: ServerContext, request: PageReques
   const preferredLanguage = request.language === 'en' ? source.language : request.language;
   const language: Language = request.params.lang === 'en' ? 'en' : preferredLanguage;
   const t = i18n.getFixedT(language);
-  const localizePage = (page: PublicPage): PublicPage => ({
-    ...(language === 'en' ? page : appendEnglishLink(page, token)),
-    language,
-  });
-  if (alert?.endedBy) return localizePage(renderEndedAlertPage(t, alert));
+  const completePage = (page: PublicPage): PublicPage =>
+    applyViewOptions(t, page, { token, language, isPaused: request.params.paused === '1' });
+  if (alert?.endedBy) return completePage(renderEndedAlertPage(t, alert));
 
   const trip = await readTrip(context, alert?.rideId ?? source.id);
   if (!trip) return unavailablePage;
-  if (alert) return localizePage(renderAlertPage(t, alert, trip));
-  return isSharingExpired(trip.ride, trip.now) ? unavailablePage : localizePage(renderTripPage(t, trip));
+  if (alert) return completePage(renderAlertPage(t, alert, trip));
+  return isSharingExpired(trip.ride, trip.now) ? unavailablePage : completePage(renderTripPage(t, trip));
 }
