@@ -56,7 +56,7 @@ export function SosScreen({
         </>
       }
     >
-      <SosStatus phase={phase} />
+      <SosStatus phase={phase} hasFailedSms={hasFailedSms} />
       {hasLocationFault && phase !== 'ended' && (
         <Banner
           tone="warning"
@@ -77,6 +77,12 @@ export function SosScreen({
             {t('safety.sos.privacyNote')}
           </Text>
         </>
+      )}
+      {isUnconfirmed && (
+        <SosRecipients
+          contacts={(contacts ?? []).map((contact) => ({ ...contact, smsStatus: 'unconfirmed' }))}
+          operatorSmsStatus="unconfirmed"
+        />
       )}
       {isUnconfirmed && (
         <Text variant="small" tone="muted">

@@ -10,12 +10,19 @@ import { formatPhoneNumber } from '@/domain/account/phone';
 import type { ContactDetails } from '@/domain/safety/emergencyContact';
 import type { SmsStatus } from '@/domain/safety/sosAlert';
 
-const STATUS_TONES = { sending: 'neutral', sent: 'success', failed: 'danger' } as const;
+const STATUS_TONES = {
+  sending: 'neutral',
+  sent: 'success',
+  failed: 'danger',
+  unconfirmed: 'warning',
+} as const;
+
+type RecipientStatus = SmsStatus | 'unconfirmed';
 
 interface SosRecipientsProps {
-  contacts: (ContactDetails & { smsStatus?: SmsStatus })[];
-  /** Undefined until the server has the alert. */
-  operatorSmsStatus?: SmsStatus;
+  contacts: (ContactDetails & { smsStatus?: RecipientStatus })[];
+  /** Undefined until the user sends the alert. */
+  operatorSmsStatus?: RecipientStatus;
   /** Shows a row that offers to add the first contact. */
   onAddContact?: () => void;
 }
@@ -26,7 +33,7 @@ export function SosRecipients({
   onAddContact,
 }: SosRecipientsProps): ReactElement {
   const { t } = useTranslation();
-  const renderStatus = (status?: SmsStatus): ReactElement | undefined =>
+  const renderStatus = (status?: RecipientStatus): ReactElement | undefined =>
     status && <StatusBadge label={t(`safety.sos.smsStatuses.${status}`)} tone={STATUS_TONES[status]} />;
 
   return (

@@ -13,14 +13,14 @@ const PHASE_TONES = {
   ended: 'neutral',
 } as const;
 
-export function SosStatus({ phase }: { phase: SosPhase }): ReactElement {
+export function SosStatus({ phase, hasFailedSms }: { phase: SosPhase; hasFailedSms: boolean }): ReactElement {
   const { t } = useTranslation();
   if (phase === 'ready') return <Text>{t('safety.sos.callHint')}</Text>;
   return (
     <Banner
-      tone={PHASE_TONES[phase]}
+      tone={hasFailedSms ? 'warning' : PHASE_TONES[phase]}
       title={t(`safety.sos.${phase}Title`)}
-      message={t(`safety.sos.${phase}Message`)}
+      message={t(hasFailedSms ? 'safety.sos.unsentMessage' : `safety.sos.${phase}Message`)}
     />
   );
 }

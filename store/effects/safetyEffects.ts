@@ -1,5 +1,6 @@
 import { safetyApi } from '@/store/api/safetyApi';
 import { keepSubscribed } from '@/store/effects/keepSubscribed';
+import { persistSlices } from '@/store/persistence';
 import { openSosComposer, sendSosRequest } from '@/store/safety/sosThunks';
 import { selectPendingSosRequest } from '@/store/selectors/safety';
 import { connectivityChanged, selectIsConnected, selectUid } from '@/store/slices/sessionSlice';
@@ -36,6 +37,8 @@ export function startSafetyEffects(startListening: StartListening): void {
   startListening({
     actionCreator: sosRequested,
     async effect({ payload: { alertId, position } }, listener) {
+      // The composer moves the app to the background, where the system can end it.
+      void persistSlices({ sos: listener.getState().sos });
       if (selectIsConnected(listener.getState())) {
         await listener.condition(
           (_action, state) => selectSosRequest(state)?.status !== 'sending',

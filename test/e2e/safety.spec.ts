@@ -19,7 +19,7 @@ import { waitForStoredText } from '@/test/support/e2e/messagingSteps';
 const CONTACT = { slot: 1, name: 'Lakshmi Rao', phone: '+919731100001' } as const;
 
 async function holdSosButton(page: Page) {
-  const button = page.getByRole('button', { name: 'Hold to send SOS' });
+  const button = page.getByRole('button', { name: 'Send SOS' });
   await button.hover();
   await page.mouse.down();
   await expect(button).toBeHidden();

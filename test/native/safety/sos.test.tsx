@@ -45,7 +45,7 @@ it('opens the composer once when the alert is unconfirmed, and retries with one 
   await pressButton('SOS, get help');
   await reportPickupPosition();
 
-  fireEvent(screen.getByRole('button', { name: /Hold to send SOS/ }), 'accessibilityAction', {
+  fireEvent(screen.getByRole('button', { name: /Send SOS/ }), 'accessibilityAction', {
     nativeEvent: { actionName: 'activate' },
   });
   await settleRequests();
