@@ -98,7 +98,6 @@ export default function createAppConfig({ config: baseConfig }: ConfigContext): 
   const config: ExpoConfig = {
     ...(baseConfig as ExpoConfig),
     icon: './assets/icon.png',
-    updates: { enabled: false },
     android: {
       package: env.APPLICATION_ID,
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ACCENT_COLOR },
