@@ -1,5 +1,6 @@
 import { TICK_INTERVAL_MS } from '@/domain/driver/positionSampling';
 import type { Position } from '@/domain/geo/point';
+import { isAppInForeground } from '@/services/device/appState';
 import type { LocationService } from '@/services/device/location';
 import type { TrackingService, TrackingTick } from '@/services/device/tracking';
 
@@ -10,7 +11,7 @@ export function createForegroundTracking(location: LocationService): TrackingSer
 
   async function emitTick(position: Position | undefined): Promise<void> {
     if (!position || (await location.getPermission()) !== 'granted') return;
-    await handleTick?.({ positions: [{ ...position, at: Date.now() }], isBackground: false });
+    await handleTick?.({ positions: [{ ...position, at: Date.now() }], isBackground: !isAppInForeground() });
   }
 
   return {

@@ -1,55 +1,77 @@
-import { DocumentReference, Firestore, Query, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
+import {
+  Firestore,
+  Query,
+  QuerySnapshot,
+  Transaction,
+  type AggregateField,
+  type AggregateQuerySnapshot,
+  type DocumentReference,
+} from 'firebase-admin/firestore';
 
-type AsyncMethods = Record<string, (...parameters: unknown[]) => Promise<unknown>>;
+type Method = (this: unknown, ...parameters: unknown[]) => unknown;
+type Interceptor = (callOriginal: () => unknown, parameters: unknown[]) => unknown;
+
+const INDEX_ENTRIES_PER_READ = 1_000;
+
+// firebase-admin exports AggregateQuery only as a type. Building a query opens no connection.
+const aggregateQueryPrototype: object = Object.getPrototypeOf(new Firestore().collection('any').count());
 
 function countReads(result: unknown) {
   if (Array.isArray(result)) return result.length;
-  return result instanceof QuerySnapshot ? Math.max(1, result.size) : 1;
+  if (result instanceof QuerySnapshot) return Math.max(1, result.size);
+  const { count } = (result as AggregateQuerySnapshot<{ count: AggregateField<number> }>).data();
+  return Math.max(1, Math.ceil(count / INDEX_ENTRIES_PER_READ));
+}
+
+/** Returns a function that restores the method. */
+function interceptMethod(prototype: object, name: string, interceptor: Interceptor) {
+  const methods = prototype as Record<string, Method>;
+  const original = methods[name]!;
+  methods[name] = function (...parameters) {
+    return interceptor(() => original.apply(this, parameters), parameters);
+  };
+  return () => void (methods[name] = original);
 }
 
 /**
  * Counts the Admin SDK's reads and writes during `action` as Firestore bills them. roundTripCount is the
- * longest chain of requests in which each starts after the one before it has finished.
+ * longest chain of requests in which each starts after the one before it has finished. writeCount includes
+ * the writes of a commit that fails.
  */
 export async function measureFirestoreUsage(action: () => Promise<unknown>) {
-  const usage = { readCount: 0, writeCount: 0, roundTripCount: 0 };
+  const usage = { readCount: 0, roundTripCount: 0 };
+  const writtenPaths: string[] = [];
 
-  function trackRead(prototype: object, method: string) {
-    const original = (prototype as AsyncMethods)[method]!;
-    return jest.spyOn(prototype as AsyncMethods, method).mockImplementation(async function (
-      this: unknown,
-      ...parameters
-    ) {
-      const depth = usage.roundTripCount + 1;
-      const result = await original.apply(this, parameters);
-      usage.roundTripCount = Math.max(usage.roundTripCount, depth);
-      usage.readCount += countReads(result);
-      return result;
-    });
-  }
+  const trackRead: Interceptor = async (callOriginal) => {
+    const depth = usage.roundTripCount + 1;
+    const result = await callOriginal();
+    usage.roundTripCount = Math.max(usage.roundTripCount, depth);
+    usage.readCount += countReads(result);
+    return result;
+  };
+  const trackWrite: Interceptor = (callOriginal, [reference]) => {
+    writtenPaths.push((reference as DocumentReference).path);
+    return callOriginal();
+  };
+  const trackCommit: Interceptor = async (callOriginal) => {
+    const result = await callOriginal();
+    usage.roundTripCount += 1;
+    return result;
+  };
 
-  const { runTransaction } = Firestore.prototype;
-  const writeSpies = (['set', 'update', 'delete'] as const).map((method) =>
-    jest.spyOn(Transaction.prototype, method),
-  );
-  const requestSpies = [
-    trackRead(DocumentReference.prototype, 'get'),
-    trackRead(Query.prototype, 'get'),
-    trackRead(Transaction.prototype, 'get'),
-    trackRead(Transaction.prototype, 'getAll'),
-    jest.spyOn(Firestore.prototype, 'runTransaction').mockImplementation(async function (
-      this: Firestore,
-      ...parameters
-    ) {
-      const result = await runTransaction.apply(this, parameters);
-      usage.roundTripCount += 1;
-      return result;
-    }),
+  const restoreFunctions = [
+    // DocumentReference.get calls Firestore.getAll.
+    interceptMethod(Firestore.prototype, 'getAll', trackRead),
+    interceptMethod(Firestore.prototype, 'runTransaction', trackCommit),
+    interceptMethod(Query.prototype, 'get', trackRead),
+    interceptMethod(aggregateQueryPrototype, 'get', trackRead),
+    ...['get', 'getAll'].map((name) => interceptMethod(Transaction.prototype, name, trackRead)),
+    ...['set', 'update', 'delete'].map((name) => interceptMethod(Transaction.prototype, name, trackWrite)),
   ];
   try {
     await action();
-    return { ...usage, writeCount: writeSpies.reduce((sum, spy) => sum + spy.mock.calls.length, 0) };
+    return { ...usage, writeCount: writtenPaths.length, writtenPaths };
   } finally {
-    for (const spy of [...writeSpies, ...requestSpies]) spy.mockRestore();
+    for (const restoreMethod of restoreFunctions) restoreMethod();
   }
 }
