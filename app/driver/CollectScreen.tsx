@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AfterTripSosButton } from '@/app/safety/safetyViews';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -51,6 +52,7 @@ export function CollectScreen({ ride }: { ride: Ride }): ReactElement {
       title={t('driverTrip.collect.title')}
       subtitle={ride.dropLabel}
       onBack={dismissTrip}
+      actions={<AfterTripSosButton ride={ride} />}
       footer={footer}
     >
       <CollectionCard

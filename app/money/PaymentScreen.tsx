@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConversationLink } from '@/app/chat/contactViews';
+import { AfterTripSosButton } from '@/app/safety/safetyViews';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
@@ -26,12 +27,15 @@ export function PaymentScreen(): ReactElement | null {
     <Screen
       title={t('payment.title')}
       actions={
-        <IconButton
-          icon="close"
-          variant="soft"
-          accessibilityLabel={t('common.close')}
-          onPress={payment.closePayment}
-        />
+        <>
+          <AfterTripSosButton ride={ride} />
+          <IconButton
+            icon="close"
+            variant="soft"
+            accessibilityLabel={t('common.close')}
+            onPress={payment.closePayment}
+          />
+        </>
       }
       footer={<PaymentButton {...payment} onPress={payment.runAction} />}
       testID="payment-screen"

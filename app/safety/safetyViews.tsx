@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,12 @@ export function TripSosButton({ ride }: { ride: Ride }): ReactElement {
       onPress={() => navigate('Sos', { rideId: ride.id, regNumber: ride.driver?.regNumber ?? '' })}
     />
   );
+}
+
+/** The driver decides when a ride ends, so that must not remove the rider's SOS button. */
+export function AfterTripSosButton({ ride }: { ride: Ride }): ReactElement | null {
+  const now = useServerTime(millisecondsInMinute);
+  return now < (ride.endedAt ?? now) + millisecondsInHour ? <TripSosButton ride={ride} /> : null;
 }
 
 export function TripShareButton({ ride }: { ride: Ride }): ReactElement {

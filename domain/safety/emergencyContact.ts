@@ -13,14 +13,12 @@ export interface ContactValidationContext {
 }
 
 export const contactSchema = object({
-  name: nameSchema.required('safety.contacts.nameRequired'),
-  phone: phoneSchema
-    .required('safety.contacts.phoneRequired')
-    .test('distinct', (phone, { createError, options }) => {
-      const { ownPhone, otherPhones } = options.context as ContactValidationContext;
-      if (phone === ownPhone) return createError({ message: 'safety.contacts.ownPhone' });
-      return !otherPhones.includes(phone) || createError({ message: 'safety.contacts.duplicatePhone' });
-    }),
+  name: nameSchema,
+  phone: phoneSchema.test('distinct', (phone, { createError, options }) => {
+    const { ownPhone, otherPhones } = options.context as ContactValidationContext;
+    if (phone === ownPhone) return createError({ message: 'safety.contacts.ownPhone' });
+    return !otherPhones.includes(phone) || createError({ message: 'safety.contacts.duplicatePhone' });
+  }),
 });
 export type ContactDetails = InferType<typeof contactSchema>;
 

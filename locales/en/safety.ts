@@ -23,8 +23,6 @@ export const safety = {
     edit: 'Edit contact',
     name: 'Name',
     phone: 'Mobile number',
-    nameRequired: 'Enter their name',
-    phoneRequired: 'Enter their mobile number',
     ownPhone: 'This is your own number. Enter someone else’s.',
     duplicatePhone: 'This number is already one of your contacts',
     saved: 'Contact saved',

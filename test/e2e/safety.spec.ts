@@ -166,9 +166,10 @@ test('a driver’s SOS passes a blocked outbox, and the operator sees it when SM
   await page.route(/documents:commit/, (route) =>
     route.request().postData()?.includes('/pings/') ? route.abort() : route.continue(),
   );
-  await server.bookRide(rider);
+  const rideId = await server.bookRide(rider);
   await acceptOffer(page);
   await waitForStoredText(page, 'outbox', 'pings');
+  await captureScreen(page, 'driver-trip-sos');
 
   await getButton(page, 'SOS, get help').click();
   const alertRequest = page.waitForRequest((request) => Boolean(request.postData()?.includes('raiseAlert')));
@@ -206,6 +207,14 @@ test('a driver’s SOS passes a blocked outbox, and the operator sees it when SM
   await getButton(page, 'Send unsent texts again').click();
   await expect(page.getByText('Sent', { exact: true })).toHaveCount(2);
   await getButton(consolePage, 'Ride').click();
+  await captureScreen(consolePage, 'operator-alert-strip');
   await consolePage.getByRole('button', { name: 'Open SOS alerts: 1' }).click();
   await expect(alertCards).toBeVisible();
+
+  await server.advanceRide(rideId, driver, 'completed');
+  await getButton(page, 'Back').click();
+  await expect(
+    page.getByTestId('driver-collect').getByRole('button', { name: 'SOS, get help' }),
+  ).toBeVisible();
+  await captureScreen(page, 'driver-collect-sos');
 });
