@@ -1,6 +1,10 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { withDangerousMod, withInfoPlist } from 'expo/config-plugins';
 
+import enInfoPlist from './locales/en/infoPlist.json';
+import hiInfoPlist from './locales/hi/infoPlist.json';
+import knInfoPlist from './locales/kn/infoPlist.json';
+
 const COMMON_SETTINGS = ['APPLICATION_ID', 'FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID', 'FIREBASE_APP_ID'];
 const REQUIRED_SETTINGS = {
   android: [...COMMON_SETTINGS, 'GOOGLE_MAPS_ANDROID_API_KEY'],
@@ -9,8 +13,7 @@ const REQUIRED_SETTINGS = {
 
 const ACCENT_COLOR = '#BC4008';
 const NOTIFICATION_ICON = './assets/notification-icon.png';
-const BACKGROUND_LOCATION_USAGE =
-  'While you are online as a driver, Tipahi uses your location in the background to find you rides, show riders where you are and measure the fare.';
+const LOCALES = { en: { ios: enInfoPlist }, hi: { ios: hiInfoPlist }, kn: { ios: knInfoPlist } };
 
 /**
  * Stops a native build that lacks a required setting. The check is a mod, which runs in every prebuild,
@@ -40,13 +43,13 @@ function withoutBackgroundFetch(config: ExpoConfig): ExpoConfig {
 
 function getPlugins(env: NodeJS.ProcessEnv): ExpoConfig['plugins'] {
   const plugins: ExpoConfig['plugins'] = [
+    ['expo-localization', { supportedLocales: Object.keys(LOCALES) }],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Tipahi uses your location to set your pickup point, to show where you are when you send an SOS and, if you drive, to find rides near you.',
-        locationAlwaysAndWhenInUsePermission: BACKGROUND_LOCATION_USAGE,
-        locationAlwaysPermission: BACKGROUND_LOCATION_USAGE,
+        locationWhenInUsePermission: enInfoPlist.NSLocationWhenInUseUsageDescription,
+        locationAlwaysAndWhenInUsePermission: enInfoPlist.NSLocationAlwaysAndWhenInUseUsageDescription,
+        locationAlwaysPermission: enInfoPlist.NSLocationAlwaysUsageDescription,
         motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
@@ -57,7 +60,7 @@ function getPlugins(env: NodeJS.ProcessEnv): ExpoConfig['plugins'] {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Tipahi uses the photo you choose so that riders can recognise you.',
+        photosPermission: enInfoPlist.NSPhotoLibraryUsageDescription,
         cameraPermission: false,
         microphonePermission: false,
       },
@@ -108,6 +111,7 @@ export default function createAppConfig({ config: baseConfig }: ConfigContext): 
       ),
     },
     ios: { bundleIdentifier: env.APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+    locales: LOCALES,
     plugins: getPlugins(env),
     extra: {
       firebase: {

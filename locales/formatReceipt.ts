@@ -4,6 +4,7 @@ import { explainFare } from '@/domain/money/explainFare';
 import { shouldCollectCash, type BilledRide } from '@/domain/money/ridePayment';
 import { formatRupees } from '@/domain/money/rupees';
 import { formatDateTime } from '@/locales/formatDate';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 export interface ReceiptLine {
   label: string;
@@ -67,8 +68,8 @@ export function formatReceiptText(t: TFunction, ride: BilledRide): string {
   const paragraphs = [
     [t('receipt.shareTitle'), formatDateTime(t, ride.completedAt)],
     formatLines([
-      { label: t('common.pickup'), value: ride.pickupLabel },
-      { label: t('common.drop'), value: ride.dropLabel },
+      { label: t('common.pickup'), value: translatePlaceLabel(t, ride.pickupLabel) },
+      { label: t('common.drop'), value: translatePlaceLabel(t, ride.dropLabel) },
       ...formatRideDetails(t, ride),
       { label: t('receipt.rideId'), value: ride.id },
     ]),

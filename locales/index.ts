@@ -1,14 +1,17 @@
+// Hermes lacks Intl.PluralRules, without which i18next applies the English rule to every language.
+import 'intl-pluralrules';
+
 import { createInstance, type TFunction } from 'i18next';
 
 import { formatRupees } from '@/domain/money/rupees';
-import * as en from '@/locales/en';
 import { formatDistance, formatDuration } from '@/locales/formatters';
+import { MESSAGES, type EnglishMessages } from '@/locales/messages';
 
 type FormatName = 'rupees' | 'distance' | 'duration';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: EnglishMessages };
     interpolationFormatTypeMap: Record<FormatName, number>;
   }
 }
@@ -24,7 +27,9 @@ const FORMATTERS: Record<FormatName, (t: TFunction, value: number) => string> = 
 export const i18n = createInstance();
 
 void i18n.init({
-  resources: { en: { translation: { ...en } } },
+  resources: Object.fromEntries(
+    Object.entries(MESSAGES).map(([language, messages]) => [language, { translation: { ...messages } }]),
+  ),
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

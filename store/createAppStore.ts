@@ -8,6 +8,7 @@ import { startBookingEffects } from '@/store/effects/bookingEffects';
 import { startChatEffects } from '@/store/effects/chatEffects';
 import { startConnectionEffects } from '@/store/effects/connectionEffects';
 import { startDriverEffects } from '@/store/effects/driverEffects';
+import { startLanguageEffects } from '@/store/effects/languageEffects';
 import { startNotificationEffects } from '@/store/effects/notificationEffects';
 import { startOutboxEffects } from '@/store/effects/outboxEffects';
 import { startPaymentEffects } from '@/store/effects/paymentEffects';
@@ -24,6 +25,8 @@ export function createAppStore(services: AppServices): AppStore {
   const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch, AppServices>({
     extra: services,
   });
+  // Started first, so that other effects translate into the language of the current state.
+  startLanguageEffects(startListening);
   startConnectionEffects(startListening);
   startSessionEffects(startListening);
   startAccountEffects(startListening);

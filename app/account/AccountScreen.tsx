@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { AccountMenu } from '@/app/account/AccountMenu';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { getDeletionDueTime } from '@/domain/account/deletion';
+import { LanguageChoice } from '@/features/account/LanguageChoice';
 import { PhotoDialog } from '@/features/account/PhotoDialog';
 import { ProfileCard } from '@/features/account/ProfileCard';
 import { SignOutDialog } from '@/features/account/SignOutDialog';
@@ -13,6 +15,7 @@ import { useDriverPhoto } from '@/hooks/account/useDriverPhoto';
 import { usePhotoEditor } from '@/hooks/account/usePhotoEditor';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useDriverProfile } from '@/hooks/driver/useDriverState';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useUser } from '@/hooks/useSession';
 import { formatDate } from '@/locales/formatDate';
 
@@ -24,6 +27,7 @@ export function AccountScreen(): ReactElement | null {
   const photoUri = useDriverPhoto(driverProfile?.photoId);
   const photoEditor = usePhotoEditor();
   const signOut = useSignOut();
+  const languageChoice = useLanguage();
   if (!user) return null;
 
   return (
@@ -40,6 +44,9 @@ export function AccountScreen(): ReactElement | null {
         />
       ) : null}
       <ProfileCard user={user} driverProfile={driverProfile} photoUri={photoUri} />
+      <Section title={t('account.language')}>
+        <LanguageChoice {...languageChoice} />
+      </Section>
       <AccountMenu
         user={user}
         makeModel={driverProfile?.makeModel}

@@ -14,6 +14,7 @@ import { CollectionCard } from '@/features/driver/CollectionCard';
 import { FareBreakdown } from '@/features/money/FareBreakdown';
 import { useCollection } from '@/hooks/driver/useCollection';
 import { useDismissTrip } from '@/hooks/driver/useDismissTrip';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 export function CollectScreen({ ride }: { ride: Ride }): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ export function CollectScreen({ ride }: { ride: Ride }): ReactElement {
     <Screen
       testID="driver-collect"
       title={t('driverTrip.collect.title')}
-      subtitle={ride.dropLabel}
+      subtitle={translatePlaceLabel(t, ride.dropLabel)}
       onBack={dismissTrip}
       actions={<AfterTripSosButton ride={ride} />}
       footer={footer}

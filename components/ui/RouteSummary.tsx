@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
+
 import { StopSymbol, type StopKind } from './StopSymbol';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -55,7 +57,7 @@ function RouteStop({ kind, label, detail, isCompact }: RouteStopProps): ReactEle
       </View>
       <View style={[styles.texts, isPickup && (isCompact ? styles.compactGap : styles.gap)]}>
         <Text variant={isCompact ? 'small' : 'bodyStrong'} numberOfLines={isCompact ? 1 : 2}>
-          {label}
+          {translatePlaceLabel(t, label)}
         </Text>
         {detail ? (
           <Text variant={isCompact ? 'caption' : 'small'} tone="muted">

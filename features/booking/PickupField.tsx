@@ -7,6 +7,7 @@ import { interactionStyles } from '@/components/ui/interactionStyles';
 import { StopSymbol } from '@/components/ui/StopSymbol';
 import { Text } from '@/components/ui/Text';
 import { useHomeStyles } from '@/features/booking/home.styles';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 interface PickupFieldProps {
   pickupLabel: string | undefined;
@@ -19,7 +20,9 @@ interface PickupFieldProps {
 export function PickupField({ pickupLabel, canDetect, isFloating, onPress }: PickupFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useHomeStyles();
-  const label = pickupLabel ?? t(canDetect ? 'booking.findingPickup' : 'booking.typePickup');
+  const label = pickupLabel
+    ? translatePlaceLabel(t, pickupLabel)
+    : t(canDetect ? 'booking.findingPickup' : 'booking.typePickup');
 
   return (
     <Pressable

@@ -6,6 +6,7 @@ import { interactionStyles } from '@/components/ui/interactionStyles';
 import { StopSymbol, type StopKind } from '@/components/ui/StopSymbol';
 import { Text } from '@/components/ui/Text';
 import { useFareSelectStyles } from '@/features/booking/fareSelect.styles';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 interface StopsBarProps {
   pickupLabel: string | undefined;
@@ -32,9 +33,9 @@ export function StopsBar({ pickupLabel, dropLabel, onEdit }: StopsBarProps): Rea
 
   return (
     <View style={styles.stopsBar}>
-      {renderStop('pickup', pickupLabel ?? t('places.currentLocation'))}
+      {renderStop('pickup', pickupLabel ? translatePlaceLabel(t, pickupLabel) : t('places.currentLocation'))}
       <View style={styles.stopDivider} />
-      {renderStop('drop', dropLabel)}
+      {renderStop('drop', translatePlaceLabel(t, dropLabel))}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { StopSymbol, type StopKind } from '@/components/ui/StopSymbol';
 import { Text } from '@/components/ui/Text';
 import type { Ride } from '@/domain/ride/ride';
 import { styles } from '@/features/driver/driver.styles';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 interface TripDetailsProps {
   ride: Ride;
@@ -26,7 +27,7 @@ export function TripDetails({ ride, leg, contactActions }: TripDetailsProps): Re
       <View style={styles.row}>
         <StopSymbol kind={leg} />
         <Text variant="bodyStrong" style={styles.fill}>
-          {leg === 'pickup' ? ride.pickupLabel : ride.dropLabel}
+          {translatePlaceLabel(t, leg === 'pickup' ? ride.pickupLabel : ride.dropLabel)}
         </Text>
       </View>
       {leg === 'pickup' && pickupNote ? (

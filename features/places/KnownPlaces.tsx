@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import type { DescribedPlace, RecentPlace, SavedPlace } from '@/domain/places/userPlaces';
 import { PlaceRows } from '@/features/places/PlaceRows';
 import { getSavedPlaceIcon, getSavedPlaceName } from '@/features/places/savedPlaceLabels';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 interface KnownPlacesProps {
   savedPlaces: SavedPlace[];
@@ -43,7 +44,7 @@ export function KnownPlaces({
                 icon={getSavedPlaceIcon(place.slot)}
                 tone="accent"
                 title={getSavedPlaceName(t, place)}
-                subtitle={place.label}
+                subtitle={translatePlaceLabel(t, place.label)}
                 hasChevron={false}
                 onPress={() => onChoose(place)}
               />

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import type { Point } from '@/domain/geo/point';
 import type { DescribedPlace } from '@/domain/places/userPlaces';
 import { usePlaceStyles } from '@/features/places/places.styles';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 import type { PlaceTarget } from '@/types/booking';
 
 const STREET_ZOOM = 16.5;
@@ -42,7 +43,7 @@ export function PlacePinView({
   const { t } = useTranslation();
   const styles = usePlaceStyles();
   const isPickup = target === 'pickup';
-  const title = problem ? t(`places.pin.${problem}`) : place?.label;
+  const title = problem ? t(`places.pin.${problem}`) : place && translatePlaceLabel(t, place.label);
 
   return (
     <MapScreen

@@ -1,10 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import type { DescribedPlace } from '@/domain/places/userPlaces';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 interface PlaceRowsProps {
   places: readonly DescribedPlace[];
@@ -21,6 +23,7 @@ export function PlaceRows({
   onChoose,
   testID,
 }: PlaceRowsProps): ReactElement | null {
+  const { t } = useTranslation();
   if (places.length === 0) return null;
 
   return (
@@ -30,7 +33,7 @@ export function PlaceRows({
           {index > 0 && <Divider />}
           <ListRow
             icon={icon}
-            title={place.label}
+            title={translatePlaceLabel(t, place.label)}
             subtitle={place.localityLabel}
             hasChevron={false}
             isDisabled={isDisabled}

@@ -14,6 +14,7 @@ import {
 } from '@/domain/places/userPlaces';
 import { usePlaceStyles } from '@/features/places/places.styles';
 import { getSavedPlaceIcon, getSavedPlaceName } from '@/features/places/savedPlaceLabels';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 interface RowEvents {
   onChooseLocation: (key: SavedPlaceKey) => void;
@@ -63,8 +64,8 @@ function SavedPlaceRow({
       icon={getSavedPlaceIcon(place.slot)}
       tone="accent"
       title={name}
-      subtitle={place.label}
-      accessibilityLabel={t('places.manage.move', { name, label: place.label })}
+      subtitle={translatePlaceLabel(t, place.label)}
+      accessibilityLabel={t('places.manage.move', { name, label: translatePlaceLabel(t, place.label) })}
       onPress={() => onChooseLocation(place)}
       action={
         <View style={styles.rowActions}>

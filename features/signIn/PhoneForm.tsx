@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +12,11 @@ import { useStyles } from '@/features/signIn/signIn.styles';
 import { StreetScene } from '@/features/signIn/StreetScene';
 import type { FormModel } from '@/types/form';
 
-export function PhoneForm({ form, ...submit }: FormModel<{ phone: string }>): ReactElement {
+interface PhoneFormProps extends FormModel<{ phone: string }> {
+  languageChoice: ReactNode;
+}
+
+export function PhoneForm({ form, languageChoice, ...submit }: PhoneFormProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasCallingCode = useWatch({ control: form.control, name: 'phone' }).includes('+');
@@ -22,6 +26,7 @@ export function PhoneForm({ form, ...submit }: FormModel<{ phone: string }>): Re
       testID="sign-in-phone"
       footer={<SubmitFooter {...submit} label={t(submit.submitError ? 'common.retry' : 'signIn.sendCode')} />}
     >
+      {languageChoice}
       <View style={styles.hero}>
         <View style={styles.brand}>
           <Text role="heading" variant="display" tone="accent" align="center">

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useTranslation } from 'react-i18next';
 
 import type { Point } from '@/domain/geo/point';
+import { PINNED_LOCATION_LABEL } from '@/domain/places/placeLabels';
 import type { DescribedPlace } from '@/domain/places/userPlaces';
 import { placesApi } from '@/store/api/placesApi';
 
@@ -13,11 +13,10 @@ interface PointDescription {
 }
 
 export function usePointDescription(point: Point | null): PointDescription {
-  const { t } = useTranslation();
   const { data, currentData, isError } = placesApi.useReverseGeocodePointQuery(point ?? skipToken, {
     refetchOnReconnect: true,
   });
-  const description = currentData ?? (isError ? { label: t('places.pinnedLocation') } : null);
+  const description = currentData ?? (isError ? { label: PINNED_LOCATION_LABEL } : null);
   return {
     place: point && description && { lat: point.lat, lng: point.lng, ...description },
     latestLabel: isError ? undefined : data?.label,

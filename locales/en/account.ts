@@ -6,6 +6,7 @@ export const account = {
   drivingSection: 'Driving',
   ridingSection: 'As a rider',
   settingsSection: 'Settings',
+  language: 'Language',
   dataSection: 'Your account',
   driverStatuses: { pending: 'Waiting for approval', approved: 'Approved driver', suspended: 'Suspended' },
   vehicle: 'Vehicle and licence',

@@ -1,6 +1,7 @@
 export const places = {
   currentLocation: 'Current location',
   pinnedLocation: 'Point on the map',
+  near: 'Near {{name}}',
   slots: { home: 'Home', work: 'Work' },
   addSlot: { home: 'Add Home', work: 'Add Work' },
   rideTo: 'Ride to {{name}}',

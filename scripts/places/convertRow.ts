@@ -1,4 +1,5 @@
 import { isInIndia } from '@/domain/geo/point';
+import { NEAR_LABEL_PREFIX } from '@/domain/places/placeLabels';
 import { MAX_LABEL_LENGTH } from '@/domain/validation';
 import type { PlaceKind } from '@/functions/src/gateways/geo/placeKinds';
 import { getNameKey, type PlaceRecord } from '@/functions/src/gateways/geo/placeList';
@@ -6,7 +7,7 @@ import { getNameKey, type PlaceRecord } from '@/functions/src/gateways/geo/place
 import { classifyRow } from './classifyRow';
 import { getColumnValue, type PlaceRow } from './placeRow';
 
-const MAX_NAME_LENGTH = MAX_LABEL_LENGTH - 'Near '.length;
+const MAX_NAME_LENGTH = MAX_LABEL_LENGTH - NEAR_LABEL_PREFIX.length;
 const COORDINATE_DECIMAL_COUNT = 5;
 const ALIAS_COLUMNS = [
   ...['name', 'alias', 'aliases', 'altname', 'oldname', 'shortname', 'officialname', 'locname'],

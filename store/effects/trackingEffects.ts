@@ -2,6 +2,7 @@ import { TICK_TIMEOUT_MS, type LocationFault } from '@/domain/driver/availabilit
 import { findLocationFault } from '@/store/driver/availability';
 import { getServerTime } from '@/store/getServerTime';
 import { selectTrackingPurpose } from '@/store/selectors/safety';
+import { selectLanguage } from '@/store/slices/deviceSlice';
 import { connectivityChanged } from '@/store/slices/sessionSlice';
 import {
   jobReset,
@@ -42,6 +43,15 @@ export function startTrackingEffects(startListening: StartListening): void {
         listener.dispatch(locationChecked(fault ?? 'updatesStopped'));
         if (fault) await listener.condition(locationChecked.match, RESTART_INTERVAL_MS);
       }
+    },
+  });
+
+  // The foreground service's notice keeps its text until updates are started again.
+  startListening({
+    predicate: (_action, state, previousState) => selectLanguage(state) !== selectLanguage(previousState),
+    async effect(_action, listener) {
+      const purpose = selectTrackingPurpose(listener.getState());
+      if (purpose) await Promise.allSettled([listener.extra.tracking.startUpdates(purpose)]);
     },
   });
 

@@ -66,7 +66,12 @@ export const SLICE_SCHEMAS = {
     vehicleType: createEnumSchema(VEHICLE_TYPES),
     paymentMethod: createEnumSchema(PAYMENT_METHODS),
   }),
-  device: object({ deviceId: stringSchema, clockOffsetMs: numberSchema }),
+  device: object({
+    deviceId: stringSchema,
+    clockOffsetMs: numberSchema,
+    language: createEnumSchema(LANGUAGES),
+    systemLanguage: createEnumSchema(LANGUAGES),
+  }),
   driverPrompts: object({ hasSeenLocationDisclosure: boolean(), hasSeenBatteryAdvice: boolean() }),
   driverTrip: object({
     rideId: stringSchema.nullable(),

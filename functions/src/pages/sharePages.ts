@@ -11,6 +11,7 @@ import { getPositionAgeS, type AlertPosition, type SosAlert } from '@/domain/saf
 import { html, type Html } from '@/functions/src/pages/html';
 import type { PublicPage } from '@/functions/src/pages/renderPage';
 import { formatDateTime, formatTime } from '@/locales/formatDate';
+import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 const REFRESH_INTERVAL_S = 10;
 
@@ -55,11 +56,11 @@ function renderStops(t: TFunction, ride: Ride): Html {
   return html`<section class="card">
     <div>
       <p class="muted small">${t('common.pickup')}</p>
-      <p>${ride.pickupLabel}</p>
+      <p>${translatePlaceLabel(t, ride.pickupLabel)}</p>
     </div>
     <div>
       <p class="muted small">${t('common.drop')}</p>
-      <p>${ride.dropLabel}</p>
+      <p>${translatePlaceLabel(t, ride.dropLabel)}</p>
     </div>
   </section>`;
 }

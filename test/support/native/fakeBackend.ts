@@ -41,6 +41,7 @@ export function createFakeBackend(uid: string | null) {
     createMessage: jest.fn().mockResolvedValue(undefined),
     createPings: jest.fn().mockResolvedValue(undefined),
     updateDriverPosition: jest.fn().mockResolvedValue(undefined),
+    updateUser: jest.fn().mockResolvedValue(undefined),
   } satisfies Partial<BackendClient>;
 
   return {

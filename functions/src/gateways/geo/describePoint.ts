@@ -1,4 +1,5 @@
 import type { Point } from '@/domain/geo/point';
+import { NEAR_LABEL_PREFIX } from '@/domain/places/placeLabels';
 
 import type { PointDescription } from './geoService';
 import { isAreaKind, PLACE_KINDS, type PlaceKind } from './placeKinds';
@@ -55,7 +56,7 @@ export function getLocalityLabel(areas: AreaIndex, place: PlaceRecord): string {
 export function describePoint(landmarks: ProximityIndex, areas: AreaIndex, point: Point): PointDescription {
   const locality = findLocalityName(areas, point);
   return {
-    label: `Near ${landmarks.findClosest(point, 1)?.name ?? locality}`,
+    label: NEAR_LABEL_PREFIX + (landmarks.findClosest(point, 1)?.name ?? locality),
     localityLabel: appendCityName(areas, point, locality),
   };
 }

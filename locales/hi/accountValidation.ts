@@ -1,0 +1,15 @@
+export const accountValidation = {
+  phoneRequired: 'मोबाइल नंबर डालें।',
+  phoneLength: 'मोबाइल नंबर 10 अंकों का होता है।',
+  phonePrefix: 'मोबाइल नंबर 6, 7, 8 या 9 से शुरू होता है।',
+  phoneCountry: 'Tipahi सिर्फ़ भारत के मोबाइल नंबर पर चलता है।',
+  codeLength: 'SMS में आए 6 अंक डालें।',
+  nameRequired: 'नाम लिखें।',
+  nameLength: 'यह नाम बहुत लंबा है। छोटा करके लिखें।',
+  nameLetters: 'नाम में कम से कम एक अक्षर होना चाहिए।',
+  email: 'name@example.com जैसा ईमेल लिखें, या खाली छोड़ दें।',
+  regNumber: 'नंबर प्लेट पर जो नंबर है वही लिखें, जैसे KA 01 AB 1234।',
+  makeModelRequired: 'गाड़ी की कंपनी और मॉडल लिखें।',
+  makeModelLength: 'यह बहुत लंबा है। कंपनी और मॉडल काफ़ी है।',
+  licenceNo: 'ड्राइविंग लाइसेंस पर जो नंबर है वही लिखें।',
+};

@@ -1,0 +1,15 @@
+export const signIn = {
+  appName: 'Tipahi',
+  tagline: 'बाइक, ऑटो या कैब, सही किराए पर।',
+  phoneLabel: 'मोबाइल नंबर',
+  phoneHint: 'हम आपको SMS से कोड भेजेंगे।',
+  sendCode: 'कोड भेजें',
+  codeTitle: 'कोड डालें',
+  codeSentTo: 'हमने इस नंबर पर SMS से 6 अंकों का कोड भेजा है।',
+  codeLabel: '6 अंकों का कोड',
+  verify: 'कन्फ़र्म करें',
+  resend: 'नया कोड भेजें',
+  resendCountdown: 'SMS नहीं आया? {{remainingS, duration}} बाद फिर मँगाएँ।',
+  resent: 'नया कोड भेज दिया है।',
+  changeNumber: 'दूसरा नंबर डालें',
+};

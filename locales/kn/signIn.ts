@@ -1,0 +1,15 @@
+export const signIn = {
+  appName: 'Tipahi',
+  tagline: 'ಬೈಕ್, ಆಟೋ, ಕ್ಯಾಬ್. ನ್ಯಾಯವಾದ ಬಾಡಿಗೆ.',
+  phoneLabel: 'ಮೊಬೈಲ್ ನಂಬರ್',
+  phoneHint: 'ನಿಮಗೆ SMS ನಲ್ಲಿ ಕೋಡ್ ಕಳಿಸುತ್ತೇವೆ.',
+  sendCode: 'ಕೋಡ್ ಕಳಿಸಿ',
+  codeTitle: 'ಕೋಡ್ ಹಾಕಿ',
+  codeSentTo: 'ಈ ನಂಬರ್‌ಗೆ SMS ನಲ್ಲಿ 6 ಅಂಕಿಯ ಕೋಡ್ ಕಳಿಸಿದ್ದೇವೆ.',
+  codeLabel: '6 ಅಂಕಿಯ ಕೋಡ್',
+  verify: 'ಕನ್ಫರ್ಮ್ ಮಾಡಿ',
+  resend: 'ಹೊಸ ಕೋಡ್ ಕಳಿಸಿ',
+  resendCountdown: 'SMS ಬಂದಿಲ್ವಾ? {{remainingS, duration}} ಬಿಟ್ಟು ಮತ್ತೆ ಕೇಳಿ.',
+  resent: 'ಹೊಸ ಕೋಡ್ ಕಳಿಸಿದ್ದೇವೆ.',
+  changeNumber: 'ಬೇರೆ ನಂಬರ್ ಹಾಕಿ',
+};
