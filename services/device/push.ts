@@ -5,7 +5,7 @@ import { i18n } from '@/locales';
 import { OFFER_NOTIFICATION_ID } from '@/services/device/offerAlert';
 import type { Unsubscribe } from '@/services/subscription';
 
-const CHANNEL_ID = 'ride-updates';
+export const UPDATES_CHANNEL_ID = 'ride-updates';
 
 /** `blocked` means that the system shows no further prompt, so only its settings can grant the permission. */
 export type PushPermission = 'granted' | 'requestable' | 'blocked';
@@ -39,7 +39,7 @@ async function getPermission(): Promise<PushPermission> {
 
 /** Has no effect on iOS. On an existing channel it updates the name, which follows the app's language. */
 async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+  await Notifications.setNotificationChannelAsync(UPDATES_CHANNEL_ID, {
     name: i18n.t('notifications.channelName'),
     importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: true,
@@ -83,7 +83,7 @@ export function createDevicePush(): PushService {
           priority: Notifications.AndroidNotificationPriority.HIGH,
           data: { payload },
         },
-        trigger: { channelId: CHANNEL_ID },
+        trigger: { channelId: UPDATES_CHANNEL_ID },
       });
       for (const listener of messageListeners) listener(message);
     },

@@ -8,6 +8,7 @@ import { TICK_INTERVAL_MS } from '@/domain/driver/positionSampling';
 import type { Position } from '@/domain/geo/point';
 import { i18n } from '@/locales';
 import { convertLocation, convertPermission, type LocationPermission } from '@/services/device/location';
+import { UPDATES_CHANNEL_ID } from '@/services/device/push';
 
 export const LOCATION_TASK_NAME = 'driver-location';
 const STOPPED_ALERT_ID = 'location-updates-stopped';
@@ -87,6 +88,7 @@ export const deviceTracking: TrackingService = {
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         seconds: STOPPED_ALERT_DELAY_S,
+        channelId: UPDATES_CHANNEL_ID,
       },
     });
   },
