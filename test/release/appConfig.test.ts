@@ -2,6 +2,7 @@ import type { ConfigContext } from 'expo/config';
 import type { ExportedConfig } from 'expo/config-plugins';
 
 import createAppConfig from '@/app.config';
+import { LANGUAGES } from '@/domain/account/user';
 
 import { RELEASE_SETTINGS, runExpo } from './runExpo';
 
@@ -51,6 +52,15 @@ describe('native configuration', () => {
       NSLocationAlwaysUsageDescription: expect.stringContaining('in the background'),
       NSPhotoLibraryUsageDescription: expect.stringContaining('riders'),
     });
+  });
+
+  it('declares every language, each with every iOS permission text', () => {
+    const { infoPlist } = config._internal.modResults.ios;
+    const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+
+    expect(infoPlist.CFBundleLocalizations).toEqual(LANGUAGES);
+    for (const language of LANGUAGES)
+      expect(Object.keys(config.locales[language].ios).sort()).toEqual(usageKeys.sort());
   });
 
   it('embeds the settings from the environment', () => {
