@@ -17,6 +17,11 @@ export function convertPermission({ status, canAskAgain }: Location.PermissionRe
   return status === Location.PermissionStatus.DENIED && !canAskAgain ? 'blocked' : status;
 }
 
+/** iOS marks invalid coordinates with a negative accuracy. */
+export function isValidLocation({ coords }: Location.LocationObject): boolean {
+  return (coords.accuracy ?? 0) >= 0;
+}
+
 export function convertLocation({ coords, timestamp }: Location.LocationObject): Position {
   return {
     lat: coords.latitude,
@@ -35,7 +40,11 @@ export const deviceLocation: LocationService = {
     const subscription = Location.watchPositionAsync(
       // Android's settings dialog pauses the app, which restarts the watch and would show the dialog again.
       { accuracy: Location.Accuracy.High, distanceInterval: 10, mayShowUserSettingsDialog: false },
-      (location) => next(convertLocation(location)),
+      (location) => {
+        if (isValidLocation(location)) next(convertLocation(location));
+      },
+      // iOS resolves the promise first, and then reports here that location is off or that the watch has ended.
+      (reason) => error(new Error(reason)),
     ).catch(error);
     return () => void subscription.then((started) => started?.remove());
   },

@@ -7,7 +7,12 @@ import { lightTheme } from '@/constants/theme';
 import { TICK_INTERVAL_MS } from '@/domain/driver/positionSampling';
 import type { Position } from '@/domain/geo/point';
 import { i18n } from '@/locales';
-import { convertLocation, convertPermission, type LocationPermission } from '@/services/device/location';
+import {
+  convertLocation,
+  convertPermission,
+  isValidLocation,
+  type LocationPermission,
+} from '@/services/device/location';
 import { UPDATES_CHANNEL_ID } from '@/services/device/push';
 
 export const LOCATION_TASK_NAME = 'driver-location';
@@ -42,7 +47,7 @@ export const deviceTracking: TrackingService = {
     // `data` is null when iOS reports a failed fix.
     TaskManager.defineTask<{ locations: Location.LocationObject[] } | null>(LOCATION_TASK_NAME, ({ data }) =>
       handleTick({
-        positions: data?.locations.map(convertLocation) ?? [],
+        positions: data?.locations.filter(isValidLocation).map(convertLocation) ?? [],
         isBackground: AppState.currentState !== 'active',
       }),
     );

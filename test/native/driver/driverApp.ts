@@ -108,11 +108,11 @@ export function launchApp({ backend }: ReturnType<typeof createFakeBackend>) {
 }
 
 /** Runs the location task `tickCount` times at one position, moving the clock without firing timers. */
-export async function runTicks(tickCount: number) {
+export async function runTicks(tickCount: number, accuracy = 8) {
   const [, executeTask] = jest.mocked(TaskManager.defineTask).mock.lastCall!;
   for (let index = 0; index < tickCount; index += 1) {
     jest.setSystemTime(Date.now() + TICK_INTERVAL_MS);
-    const coords = { latitude: PICKUP.lat, longitude: PICKUP.lng, heading: -1, accuracy: 8 };
+    const coords = { latitude: PICKUP.lat, longitude: PICKUP.lng, heading: -1, accuracy };
     await executeTask({
       data: { locations: [{ coords, timestamp: Date.now() }] },
       error: null,

@@ -29,6 +29,14 @@ function getPingTimes(createPings: jest.Mock, startTime: number) {
 beforeEach(resetDevice);
 
 describe('the location task, with nothing rendered and no timer firing', () => {
+  it('leaves out an invalid iOS fix, for which the rules would refuse a whole batch of pings', async () => {
+    const { backend } = await launchHeadless(createDriverBackend('onRide'));
+    await runTicks(4, -1);
+    expect(backend.createPings).not.toHaveBeenCalled();
+    await runTicks(1);
+    expect(backend.createPings).toHaveBeenCalledTimes(1);
+  });
+
   it('uploads an idle, stationary driver at least every 15 s', async () => {
     const { backend } = await launchHeadless(createDriverBackend('online'));
     expect(mockLocation.startLocationUpdatesAsync.mock.calls).toMatchObject([
