@@ -1,12 +1,10 @@
 import { parseArgs } from 'node:util';
 
-import { initializeApp } from 'firebase-admin/app';
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { phoneSchema } from '@/domain/account/phone';
 import { normalizeLine } from '@/domain/normalizeText';
 import { Database } from '@/functions/src/db/database';
 import { setOperatorRole } from '@/functions/src/operations/operator/setOperatorRole';
+import { connectProject } from '@/scripts/connectProject';
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
@@ -18,11 +16,10 @@ async function main(): Promise<void> {
   if (!phoneSchema.isValidSync(phoneText)) {
     throw new Error(`PHONE must be an Indian mobile number, received "${phoneText}"`);
   }
-  const projectId = process.env.GOOGLE_CLOUD_PROJECT || process.env.GCLOUD_PROJECT;
-  if (!projectId) throw new Error('GOOGLE_CLOUD_PROJECT or GCLOUD_PROJECT must name the Firebase project');
+  const { projectId, firestore } = connectProject();
 
   const phone = phoneSchema.cast(phoneText);
-  const db = new Database(getFirestore(initializeApp({ projectId })));
+  const db = new Database(firestore);
   const name = await setOperatorRole({ db, clock: { now: Date.now } }, phone, !values.revoke);
   console.log(
     `${normalizeLine(name)} (${phone}) is ${values.revoke ? 'not ' : ''}an operator of ${projectId}`,

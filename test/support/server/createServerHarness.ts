@@ -2,6 +2,7 @@ import type { App } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createServerContext, type ServerServices } from '@/functions/src/context';
+import { auditData } from '@/functions/src/operations/audit/auditData';
 import { runHourlyJobs, runSweepJobs } from '@/functions/src/operations/backgroundJobs';
 
 import { createAccountFixtures } from './accountFixtures';
@@ -19,6 +20,7 @@ export function createServerHarness(app: App, services: ServerServices) {
     ...documents,
     ...createAccountFixtures(context, documents),
     ...createRideFixtures(documents),
+    listViolations: async () => (await auditData(firestore, services.clock.now())).violations,
     runSweepJobs: () => runSweepJobs(context),
     runHourlyJobs: () => runHourlyJobs(context),
   };
