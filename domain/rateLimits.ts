@@ -12,12 +12,14 @@ export interface RateLimit {
 export const RATE_LIMITS = {
   // Keyed by ride and sender, with no shared limit, so the first alert of a ride is never refused.
   alertsPerRideParty: { maxCount: 10, windowMs: millisecondsInDay },
+  bookingsPerUser: { maxCount: 200, windowMs: millisecondsInHour },
   callsPerRideParty: { maxCount: 10, windowMs: 10 * millisecondsInMinute },
   codeFailuresPerPhone: { maxCount: 20, windowMs: millisecondsInHour },
   codesInTotal: { maxCount: 6_400, windowMs: millisecondsInHour, shardCount: 128 },
   codesPerPhoneDaily: { maxCount: 25, windowMs: millisecondsInDay },
   codesPerPhoneHourly: { maxCount: 10, windowMs: millisecondsInHour },
   paymentOrdersPerUser: { maxCount: 100, windowMs: millisecondsInHour },
+  searchesPerUser: { maxCount: 3_000, windowMs: 5 * millisecondsInMinute },
   shareLinksPerUser: { maxCount: 30, windowMs: millisecondsInHour },
   ticketsPerUser: { maxCount: 20, windowMs: millisecondsInDay },
 } satisfies Record<string, RateLimit>;

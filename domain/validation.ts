@@ -2,9 +2,12 @@ import { boolean, number, object, string, type NumberSchema, type StringSchema }
 
 // Messages that a form can show are translation keys.
 
+/** Cutting text inside an emoji leaves one. It has no UTF-8 encoding, so Firestore cannot store it. */
+const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
+
 /** A trimmed string. Unlike `string()`, it does not cast other types. */
 export const textSchema = string().transform((_cast: unknown, original: unknown) =>
-  typeof original === 'string' ? original.trim() : original,
+  typeof original === 'string' ? original.replace(LONE_SURROGATE_PATTERN, '').trim() : original,
 );
 
 /** A string that `normalize` rewrites to its canonical form before the other rules run. */

@@ -24,6 +24,7 @@ const INTERNAL_EMULATORS = ['hub', 'logging', 'eventarc', 'tasks'] as const;
 const READY_LINE = /All emulators ready/;
 const ROUTINE_LINES = [
   /^\s*$|[│┌├└]/,
+  /"severity":"INFO"/,
   /^[i✔] (?!.*downloading)/i,
   /verification passed|Emulator (UI|Hub)|reserved ports|Issues\? Report|Env variable override|Java version < 21/,
   /emulators are not running|"node" version|function ignored because the pubsub|CLI MOTD/,

@@ -36,6 +36,7 @@ export const ERROR_STATUSES = {
   ride_in_progress: 'failed-precondition',
   ride_not_disputed: 'failed-precondition',
   rider_balance_too_low: 'failed-precondition',
+  server_busy: 'unavailable',
   sms_failed: 'unavailable',
   trip_too_long: 'out-of-range',
   trip_too_short: 'out-of-range',
@@ -61,8 +62,13 @@ export class OperationError extends Error {
   }
 }
 
-/** A failure as the app sees it. After `network` or `unexpected`, the request may still have taken effect. */
+/** A failure as the app sees it. */
 export interface ApiError {
   code: ErrorCode | 'network' | 'unexpected';
   params: ErrorParams;
+}
+
+/** True if the request may have taken effect, so that a retry must repeat its ids. */
+export function isOutcomeUnknown({ code }: ApiError): boolean {
+  return code === 'network' || code === 'server_busy' || code === 'unexpected';
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
+import { isOutcomeUnknown } from '@/domain/api/errors';
 import type { Offer } from '@/domain/ride/offer';
 import { useCommand } from '@/hooks/useCommand';
 import { useServerTime } from '@/hooks/useServerTime';
@@ -36,8 +37,8 @@ export function useOfferResponse({ id: offerId, rideId, sentAt, expiresAt }: Off
       system.playHaptic('success');
       dispatch(rideOpened(rideId));
     }
-    // After a network failure the driver can answer again until the offer expires.
-    if (error?.code !== 'network') dispatch(offerClosed(offerId));
+    // Without a definite result the driver can answer again until the offer expires.
+    if (!error || !isOutcomeUnknown(error)) dispatch(offerClosed(offerId));
   }
 
   return {

@@ -6,6 +6,7 @@ import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { isOutcomeUnknown } from '@/domain/api/errors';
 import { PAISE_PER_RUPEE, parseRupees } from '@/domain/money/rupees';
 import { topUpAmountSchema, topUpFormSchema, type TopUpStatus } from '@/domain/money/wallet';
 import { useIsPaymentAvailable } from '@/hooks/money/useIsPaymentAvailable';
@@ -73,7 +74,7 @@ export function useAddMoney(suggestedAmount: number | undefined): AddMoneyModel 
     const input = { txnId: openAttempt?.txnId ?? randomUUID(), amount };
     const { result, error } = await createTopUp.run(input);
     if (result) setAttempt({ ...input, isStored: true });
-    else setAttempt(error.code === 'network' ? (openAttempt ?? { ...input, isStored: false }) : null);
+    else setAttempt(isOutcomeUnknown(error) ? (openAttempt ?? { ...input, isStored: false }) : null);
     if (result?.gatewayCheckoutUrl) openCheckout(result.gatewayCheckoutUrl);
   }
 

@@ -32,6 +32,7 @@ export const errors = {
   registration_taken: 'This vehicle is already on another Tipahi account. Check the number.',
   ride_already_paid: 'This ride is already paid. Return any extra cash to the rider.',
   ride_in_progress: 'Finish your current ride first.',
+  server_busy: 'Tipahi is busy right now. Try again in a few seconds.',
   sms_failed: 'We could not send the SMS. Please try again.',
   trip_too_long: 'The drop is too far. Choose one within 100 km.',
   trip_too_short: 'The drop is too close. Choose one at least 100 m from the pickup.',

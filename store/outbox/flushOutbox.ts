@@ -7,7 +7,12 @@ import type { AppThunk } from '@/store/types';
 /** A request on a dead connection can stay pending for minutes. After this time another may replace it. */
 export const ATTEMPT_TIMEOUT_MS = 15_000;
 export const MAX_UNEXPECTED_ERROR_COUNT = 10;
-const TRANSIENT_CODES: readonly ApiError['code'][] = ['network', 'rate_limited', 'unauthenticated'];
+const TRANSIENT_CODES: readonly ApiError['code'][] = [
+  'network',
+  'rate_limited',
+  'server_busy',
+  'unauthenticated',
+];
 
 function isRetriable({ code }: ApiError, unexpectedErrorCount: number): boolean {
   return code === 'unexpected'

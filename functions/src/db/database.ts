@@ -1,11 +1,11 @@
 import { AggregateField, GrpcStatus, type Firestore } from 'firebase-admin/firestore';
-import { error as logError } from 'firebase-functions/logger';
 
 import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import { createPage, type Page, type QuerySpec } from '@/domain/data/query';
 import { decodeSnapshot } from '@/domain/data/timestamps';
 import { buildQuery, type ServerQuerySpec, type SumQuerySpec } from '@/functions/src/db/buildQuery';
 import { Transaction, type DocumentVersion } from '@/functions/src/db/transaction';
+import { logFailure } from '@/functions/src/log';
 
 /** A commit failed because a document passed to `Transaction.requireVersion` had changed. */
 export class VersionConflictError extends Error {}
@@ -84,7 +84,7 @@ export class Database {
     // The commit stands whether or not an effect succeeds, so the caller must not see a failure.
     await Promise.all(
       effects.map((effect) =>
-        effect().catch((error: unknown) => logError('post-commit effect failed', error)),
+        effect().catch((error: unknown) => logFailure('post-commit effect failed', error)),
       ),
     );
     return result;

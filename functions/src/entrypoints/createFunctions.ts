@@ -9,6 +9,7 @@ import { defineCallable } from '@/functions/src/entrypoints/defineCallable';
 import { definePaymentCallback } from '@/functions/src/entrypoints/definePaymentCallback';
 import { definePublicPage } from '@/functions/src/entrypoints/definePublicPage';
 import type { Task } from '@/functions/src/gateways/types';
+import { runWithLog } from '@/functions/src/log';
 import { runHourlyJobs, runSweepJobs, runTask } from '@/functions/src/operations/backgroundJobs';
 import { buildDeletionPage } from '@/functions/src/operations/deletion/buildDeletionPage';
 import { buildSharePage } from '@/functions/src/operations/safety/buildSharePage';
@@ -54,13 +55,16 @@ export function createFunctions(
     handleSharePage: definePublicPage(buildSharePage, getOptions(), getContext),
     handleTask: onTaskDispatched<Task>(
       { ...getOptions('sms'), minInstances, retryConfig: { maxAttempts: 5, minBackoffSeconds: 1 } },
-      ({ data }) => runTask(getContext(), data),
+      ({ data }) =>
+        runWithLog({ operation: data.name, rideId: 'rideId' in data ? data.rideId : undefined }, () =>
+          runTask(getContext(), data),
+        ),
     ),
-    runSweepJobs: onSchedule({ ...getOptions('sms'), schedule: 'every 1 minutes' }, () =>
-      runSweepJobs(getContext()),
+    runSweepJobs: onSchedule({ ...getOptions('sms'), schedule: 'every 1 minutes', timeoutSeconds: 300 }, () =>
+      runWithLog({ operation: 'runSweepJobs' }, () => runSweepJobs(getContext())),
     ),
     runHourlyJobs: onSchedule({ ...getOptions(), schedule: 'every 1 hours', timeoutSeconds: 1800 }, () =>
-      runHourlyJobs(getContext()),
+      runWithLog({ operation: 'runHourlyJobs' }, () => runHourlyJobs(getContext())),
     ),
   };
 }

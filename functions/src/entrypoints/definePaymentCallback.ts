@@ -1,8 +1,8 @@
 import { onRequest, type HttpsFunction, type HttpsOptions } from 'firebase-functions/https';
-import { warn as logWarning } from 'firebase-functions/logger';
 
 import type { ServerContext } from '@/functions/src/context';
 import { SIGNATURE_HEADER } from '@/functions/src/gateways/signedRequest';
+import { addLogFields, runWithLog } from '@/functions/src/log';
 import {
   processPaymentCallback,
   type CallbackOutcome,
@@ -22,12 +22,18 @@ export function definePaymentCallback(options: HttpsOptions, getContext: () => S
       response.set('Allow', 'POST').sendStatus(405);
       return;
     }
-    const outcome = await processPaymentCallback(getContext(), {
-      // rawBody is unset for a request without a body.
+    // rawBody is unset for a request without a body.
+    const callback = {
       rawBody: request.rawBody ?? Buffer.alloc(0),
       signature: request.get(SIGNATURE_HEADER),
-    });
-    if (outcome !== 'accepted') logWarning(`payment callback refused: ${outcome}`);
+    };
+    const context = getContext();
+    // Status 503 tells the gateway to send the callback again.
+    const outcome = await runWithLog({ operation: 'paymentCallback' }, async () => {
+      const result = await processPaymentCallback(context, callback);
+      addLogFields({ outcome: result });
+      return result;
+    }).catch((): CallbackOutcome => 'unavailable');
     response.status(HTTP_STATUSES[outcome]).json({ outcome });
   });
 }

@@ -2,7 +2,9 @@ import { ValidationError, type Schema } from 'yup';
 
 import { OperationError } from '@/domain/api/errors';
 import { OPERATIONS, type OperationName, type OperationResult } from '@/domain/api/operations';
+import { getOfferRideId } from '@/domain/ride/offer';
 import type { ServerContext } from '@/functions/src/context';
+import { addLogFields } from '@/functions/src/log';
 import { OPERATION_HANDLERS } from '@/functions/src/operations/handlers';
 
 export function parseInput<Input>(schema: Schema<Input>, input: unknown): Input {
@@ -34,5 +36,8 @@ export async function executeOperation<Name extends OperationName>(
     handlerContext: ServerContext & { uid: string | null },
     handlerInput: unknown,
   ) => Promise<OperationResult<Name>>;
-  return handler({ ...context, uid }, parseInput(inputSchema, input));
+  const parsedInput = parseInput(inputSchema, input);
+  const { rideId, offerId } = parsedInput as { rideId?: string; offerId?: string };
+  addLogFields({ rideId: rideId ?? (offerId && getOfferRideId(offerId)) });
+  return handler({ ...context, uid }, parsedInput);
 }

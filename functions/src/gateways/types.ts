@@ -42,7 +42,7 @@ export interface PaymentGateway {
 
 /** Work to do later. Tasks arrive at least once, and can be late or lost. */
 export type Task =
-  | { name: 'advanceMatching'; rideId: string }
+  | { name: 'advanceMatching'; rideId: string; runAt: number }
   | { name: 'retryAlertSms'; alertId: string }
   | { name: 'sendFallbackSms'; notificationId: string };
 

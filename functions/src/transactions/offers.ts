@@ -51,6 +51,21 @@ function createOffer(
   return { ...ride, ...changes };
 }
 
+/**
+ * The task's id depends only on the ride's state, so scheduling it again has no effect. A repeated command
+ * or task does schedule it again, because its first run can have died between the commit and this effect.
+ */
+export function scheduleMatchingStep(context: ServerContext, transaction: Transaction, ride: Ride): void {
+  const runAt = getNextStepTime(ride, context.clock.now(), context.durations.searchRetryIntervalMs);
+  transaction.runAfterCommit(() =>
+    context.taskScheduler.scheduleTask({
+      id: `${ride.id}-matching-${runAt}`,
+      task: { name: 'advanceMatching', rideId: ride.id, runAt },
+      runAt,
+    }),
+  );
+}
+
 /** Offers `ride`, which has no pending offer, to `candidate` if there is one, and schedules the next step. */
 export function continueSearch(
   context: ServerContext,
@@ -59,14 +74,7 @@ export function continueSearch(
   candidate: Candidate | undefined,
 ): void {
   const updatedRide = candidate ? createOffer(context, transaction, ride, candidate) : ride;
-  const runAt = getNextStepTime(updatedRide, context.clock.now(), context.durations.searchRetryIntervalMs);
-  transaction.runAfterCommit(() =>
-    context.taskScheduler.scheduleTask({
-      id: `${ride.id}-matching-${runAt}`,
-      task: { name: 'advanceMatching', rideId: ride.id },
-      runAt,
-    }),
-  );
+  scheduleMatchingStep(context, transaction, updatedRide);
 }
 
 export function getPendingOfferId(ride: Ride): string | null {

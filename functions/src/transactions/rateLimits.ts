@@ -17,6 +17,13 @@ export function pickRateLimitShard(name: RateLimitName): string {
   return String(randomInt(shardCount));
 }
 
+export function createRateLimitError(name: RateLimitName, retryAfterMs: number): OperationError {
+  const { maxCount, windowMs } = RATE_LIMITS[name];
+  return new OperationError('rate_limited', `${name} allows ${maxCount} requests in ${windowMs} ms`, {
+    retryAfterS: Math.ceil(retryAfterMs / 1000),
+  });
+}
+
 /** Throws `rate_limited` if `subject` has reached the limit. Counts nothing. */
 export async function checkRateLimit(
   context: ServerContext,
@@ -31,9 +38,7 @@ export async function checkRateLimit(
   // TTL deletion lags, so the counter of a past window can still exist.
   if (!counter || counter.purgeAt <= now) return { id, count: 0, purgeAt: now + windowMs };
   if (counter.count < maxCount / shardCount) return counter;
-  throw new OperationError('rate_limited', `${name} allows ${maxCount} requests in ${windowMs} ms`, {
-    retryAfterS: Math.ceil((counter.purgeAt - now) / 1000),
-  });
+  throw createRateLimitError(name, counter.purgeAt - now);
 }
 
 /** Counts one request when `transaction` commits, or throws `rate_limited`. */

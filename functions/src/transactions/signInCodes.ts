@@ -1,14 +1,13 @@
 import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 
-import { error as logError } from 'firebase-functions/logger';
-
 import { MAX_CODE_FAILURE_COUNT, SIGN_IN_CODE_LENGTH } from '@/domain/account/signInCode';
 import type { Language } from '@/domain/account/user';
 import { OperationError } from '@/domain/api/errors';
 import type { RateLimitName } from '@/domain/rateLimits';
 import type { ServerContext } from '@/functions/src/context';
 import { hashDocumentId } from '@/functions/src/db/hashDocumentId';
+import { logFailure } from '@/functions/src/log';
 import {
   checkRateLimit,
   consumeRateLimit,
@@ -61,7 +60,7 @@ export async function sendCode(
   try {
     await context.smsGateway.sendMessage({ phone, template: purpose, text });
   } catch (error) {
-    logError(`the SMS gateway failed for template ${purpose}`, error);
+    logFailure('sms gateway failed', error, { operation: purpose });
     throw new OperationError('sms_failed', 'the SMS gateway did not accept the message');
   }
 }

@@ -1,9 +1,8 @@
-import { error as logError } from 'firebase-functions/logger';
-
 import { OperationError } from '@/domain/api/errors';
 import type { OperationInput, OperationResult } from '@/domain/api/operations';
 import { isActiveStatus } from '@/domain/ride/stateMachine';
 import type { UserContext } from '@/functions/src/context';
+import { logFailure } from '@/functions/src/log';
 import { consumeRateLimit } from '@/functions/src/transactions/rateLimits';
 import { requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
 
@@ -36,7 +35,7 @@ export async function createCallSession(
     });
     return { proxyPhone };
   } catch (error) {
-    logError(`the call masking gateway failed for ride ${rideId}`, error);
+    logFailure('call gateway failed', error);
     throw new OperationError('call_failed', 'the call masking gateway did not create a session');
   }
 }

@@ -3,7 +3,12 @@ import { getOfferRideId } from '@/domain/ride/offer';
 import { getPickup } from '@/domain/ride/ride';
 import type { ServerContext, UserContext } from '@/functions/src/context';
 import { runMatchingTransaction } from '@/functions/src/operations/matching/runMatchingTransaction';
-import { closePendingOffer, continueSearch, getPendingOfferId } from '@/functions/src/transactions/offers';
+import {
+  closePendingOffer,
+  continueSearch,
+  getPendingOfferId,
+  scheduleMatchingStep,
+} from '@/functions/src/transactions/offers';
 import { requireRide } from '@/functions/src/transactions/requireDocuments';
 import { expireOverdueRide } from '@/functions/src/transactions/rideCancellation';
 
@@ -15,7 +20,8 @@ function runMatchingStep(context: ServerContext, rideId: string, declinedOfferId
     if (ride.status !== 'requested') return;
 
     const isOfferOpen = context.clock.now() < (ride.offerExpiresAt ?? -Infinity);
-    if (isOfferOpen && getPendingOfferId(ride) !== declinedOfferId) return;
+    if (isOfferOpen && getPendingOfferId(ride) !== declinedOfferId)
+      return scheduleMatchingStep(context, transaction, ride);
 
     const [searchingRide, candidate] = await Promise.all([
       closePendingOffer(transaction, ride, isOfferOpen ? 'declined' : 'expired'),
@@ -34,8 +40,13 @@ function runMatchingStep(context: ServerContext, rideId: string, declinedOfferId
  * One idempotent step of a search: ends it if it is past its deadline, or else expires the pending offer if
  * that is due, makes an offer to the nearest driver not yet asked, and schedules the next step.
  */
-export function advanceMatching(context: ServerContext, { rideId }: { rideId: string }): Promise<void> {
-  return runMatchingStep(context, rideId);
+export function advanceMatching(
+  context: ServerContext,
+  { rideId, runAt = 0 }: { rideId: string; runAt?: number },
+): Promise<void> {
+  // This instance's clock can be behind the queue's. A step before runAt would find nothing due and schedule
+  // its own task id, which the queue discards.
+  return runMatchingStep({ ...context, clock: { now: () => Math.max(context.clock.now(), runAt) } }, rideId);
 }
 
 /** Declines `offerId` if it is still pending, and offers its ride to the next driver. */

@@ -1,9 +1,8 @@
-import { error as logError } from 'firebase-functions/logger';
-
 import { OperationError } from '@/domain/api/errors';
 import type { CheckoutResult } from '@/domain/api/moneyOperations';
 import type { PaymentOrder } from '@/domain/money/types';
 import type { ServerContext } from '@/functions/src/context';
+import { logFailure } from '@/functions/src/log';
 import { requirePaymentGateway } from '@/functions/src/transactions/createPaymentOrder';
 import { failPaymentOrder } from '@/functions/src/transactions/resolvePaymentOrder';
 
@@ -16,17 +15,22 @@ export async function openCheckout(
 
   const checkout = await requirePaymentGateway(context)
     .createOrder({ orderId: id, amount })
-    .catch((error: unknown) => logError(`createOrder failed for order ${id}`, error));
+    .catch((error: unknown) => logFailure('payment gateway failed', error, { orderId: id }));
 
-  await context.db.runTransaction(async (transaction) => {
+  // While the gateway responds, a repeat of the command or a callback can register, fail or settle the order.
+  const result = await context.db.runTransaction(async (transaction): Promise<CheckoutResult | null> => {
     const order = await transaction.get('paymentOrders', id);
-    // A concurrent repeat of the command can have registered the order.
-    if (!order || order.gatewayOrderId) return;
-    if (!checkout) return failPaymentOrder(context, transaction, order, 'failed');
+    if (order?.status !== 'pending') return order?.status === 'success' ? {} : null;
+    if (order.checkoutUrl) return { gatewayCheckoutUrl: order.checkoutUrl };
+    if (!checkout) {
+      await failPaymentOrder(context, transaction, order, 'failed');
+      return null;
+    }
     transaction.update('paymentOrders', id, checkout);
     if (order.txnId)
       transaction.update('walletTxns', order.txnId, { gatewayOrderId: checkout.gatewayOrderId });
+    return { gatewayCheckoutUrl: checkout.checkoutUrl };
   });
-  if (!checkout) throw new OperationError('payment_gateway_failed', `the gateway did not create order ${id}`);
-  return { gatewayCheckoutUrl: checkout.checkoutUrl };
+  if (!result) throw new OperationError('payment_gateway_failed', `the gateway did not create order ${id}`);
+  return result;
 }

@@ -1,5 +1,6 @@
 import type { ServerContext } from '@/functions/src/context';
 import type { PaymentGateway } from '@/functions/src/gateways/types';
+import { addLogFields } from '@/functions/src/log';
 import { failPaymentOrder, receiveOrderPayment } from '@/functions/src/transactions/resolvePaymentOrder';
 
 export type CallbackOutcome =
@@ -16,6 +17,7 @@ export async function processPaymentCallback(
 
   return context.db.runTransaction(async (transaction) => {
     const order = await transaction.get('paymentOrders', result.orderId);
+    addLogFields({ orderId: result.orderId, rideId: order?.rideId ?? undefined });
     if (!order) return 'unknown_order';
     if (order.amount !== result.amount) return 'amount_mismatch';
     if (result.outcome === 'success') await receiveOrderPayment(context, transaction, order);

@@ -14,7 +14,8 @@ import { releaseOffer } from '@/functions/src/operations/matching/advanceMatchin
 import { runMatchingTransaction } from '@/functions/src/operations/matching/runMatchingTransaction';
 import { estimateTrip } from '@/functions/src/operations/rides/estimateFares';
 import { assignActiveRide } from '@/functions/src/transactions/applyRideTransition';
-import { continueSearch } from '@/functions/src/transactions/offers';
+import { continueSearch, scheduleMatchingStep } from '@/functions/src/transactions/offers';
+import { consumeRateLimit, getRateLimitKey } from '@/functions/src/transactions/rateLimits';
 import { readFareRule } from '@/functions/src/transactions/readFareRule';
 import { requireActiveUser } from '@/functions/src/transactions/requireDocuments';
 import { reserveRidePayment } from '@/functions/src/transactions/reserveRidePayment';
@@ -52,6 +53,7 @@ async function writeBooking(
     ['users', uid],
     ['driverProfiles', uid],
     ['fareRules', vehicleType],
+    getRateLimitKey('bookingsPerUser', uid),
   ];
   if (paymentMethod === 'wallet') keys.push(['wallets', uid]);
   const [, pickupLocality, dropLocality] = await Promise.all([
@@ -61,7 +63,10 @@ async function writeBooking(
   ]);
 
   const existingRide = await transaction.get('rides', rideId);
-  if (existingRide?.riderId === uid) return null;
+  if (existingRide?.riderId === uid) {
+    if (existingRide.status === 'requested') scheduleMatchingStep(context, transaction, existingRide);
+    return null;
+  }
   if (existingRide) throw new OperationError('forbidden', `rideId ${rideId} belongs to another user`);
 
   const user = await requireActiveUser(transaction, uid);
@@ -74,6 +79,7 @@ async function writeBooking(
     });
   }
   const payment = await reserveRidePayment(context, transaction, { riderId: uid, paymentMethod, estFare });
+  await consumeRateLimit(context, transaction, 'bookingsPerUser', uid);
 
   const requestedAt = clock.now();
   const ride = createRide({

@@ -1,11 +1,10 @@
-import { error as logError } from 'firebase-functions/logger';
-
 import type { Language } from '@/domain/account/user';
 import { getFirstName } from '@/domain/ride/createRide';
 import { getOtherPartyId, listSmsStatuses, type SmsStatus, type SosAlert } from '@/domain/safety/sosAlert';
 import type { ServerContext } from '@/functions/src/context';
 import { queryOperatorsToAlert } from '@/functions/src/db/queries/safetyQueries';
 import type { Transaction } from '@/functions/src/db/transaction';
+import { logFailure } from '@/functions/src/log';
 import { i18n } from '@/locales';
 
 /** Longer than the gateway's timeout, so an attempt that is still `sending` after this has crashed. */
@@ -39,7 +38,7 @@ async function sendPendingMessages({ db, smsGateway }: ServerContext, alert: Sos
       });
       return 'sent';
     } catch (error) {
-      logError(`${template} SMS of alert ${alert.id} failed`, error);
+      logFailure('sms gateway failed', error, { operation: template, rideId: alert.rideId });
       return 'failed';
     }
   }
