@@ -1,10 +1,11 @@
 import { getCallableName, type OperationInput, type OperationName } from '@/domain/api/operations';
 
+import { createUnsignedIdToken } from './createUnsignedIdToken';
 import { postToFunction } from './postToFunction';
 
 const UNUSED_ID = 'warm-up';
 // The Functions emulator accepts an unsigned ID token, so the warm-up leaves no Auth user behind.
-const ID_TOKEN = `${[{ alg: 'none' }, { sub: UNUSED_ID }].map((part) => Buffer.from(JSON.stringify(part)).toString('base64url')).join('.')}.`;
+const ID_TOKEN = createUnsignedIdToken(UNUSED_ID);
 
 async function sendRequest(functionName: string, data: object): Promise<void> {
   const response = await postToFunction(functionName, data, ID_TOKEN);

@@ -18,7 +18,7 @@ export function setUpRulesTest() {
     setLogLevel('silent');
     environment = await initializeTestEnvironment({
       projectId,
-      firestore: { rules: readFileSync('firestore.rules', 'utf8') },
+      firestore: { rules: readFileSync(process.env.RULES_PATH ?? 'firestore.rules', 'utf8') },
     });
   });
   beforeEach(() => environment.clearFirestore());
