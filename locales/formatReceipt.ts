@@ -39,9 +39,11 @@ export function formatFareNotes(t: TFunction, ride: BilledRide): string[] {
     distanceM: Math.abs(ride.actualDistanceM - ride.estDistanceM),
     durationS: Math.abs(ride.actualDurationS - ride.estDurationS),
   });
-  return ride.gapDistanceM > 0
-    ? [explanation, t('receipt.gapNote', { distanceM: ride.gapDistanceM })]
-    : [explanation];
+  const notes: string[] = [explanation];
+  if (ride.gapDistanceM > 0) notes.push(t('receipt.gapNote', { distanceM: ride.gapDistanceM }));
+  if (ride.refundedAmount > 0)
+    notes.push(t('notificationMessages.rideRefunded.body', { amount: ride.refundedAmount }));
+  return notes;
 }
 
 export function formatPaymentStatus(t: TFunction, ride: BilledRide): string {

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 
 import type { RideRecord } from '@/domain/operator/records';
 import type { Ride } from '@/domain/ride/ride';
-import { formatContactName } from '@/features/operator/ContactRow';
 import { formatAuditEntry } from '@/features/operator/formatAuditEntry';
 
 interface TimelineEvent<Time = number> {

@@ -1,6 +1,6 @@
 /** Refusals that only an operator can receive. `errors` includes them. */
 export const operatorErrors = {
-  account_deleted: 'This rider has deleted their account.',
+  account_deleted: 'This account has been deleted.',
   fee_being_paid:
     'The rider is paying this fee with another ride. Once that ride is paid, refund the fee from it.',
   fee_not_due: 'This fee is no longer due. If it was paid, refund it from the ride that paid it.',

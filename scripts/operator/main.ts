@@ -14,7 +14,7 @@ async function main(): Promise<void> {
   // The shell splits an unquoted number such as +91 98450 12345.
   const phoneText = positionals.join(' ');
   if (!phoneSchema.isValidSync(phoneText)) {
-    throw new Error(`PHONE must be an Indian mobile number, received "${phoneText}"`);
+    throw new Error(`PHONE must be an Indian mobile number, received ${JSON.stringify(phoneText)}`);
   }
   const { projectId, firestore } = connectProject();
 

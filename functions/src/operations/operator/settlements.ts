@@ -77,6 +77,7 @@ export function recordPayout(
       ['driverLedger', entryId],
       ['driverBalances', driverId],
       ['users', driverId],
+      ['deletionJobs', driverId],
     );
     const details = {
       id: requestId,
@@ -87,6 +88,10 @@ export function recordPayout(
     } as const;
     if (!(await createAuditEntryOnce(context, transaction, details))) return;
 
+    // The job may already have removed the uid from the ledger and the audit log.
+    if (await transaction.get('deletionJobs', driverId)) {
+      throw new OperationError('account_deleted', 'a deletion job is running for driverId');
+    }
     if (await transaction.get('driverLedger', entryId)) {
       throw new OperationError('payout_already_recorded', 'the driver has a payout with this reference');
     }
