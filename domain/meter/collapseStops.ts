@@ -1,6 +1,6 @@
 import { calculateMedian, calculateSum } from '@/domain/statistics';
 
-import { getSeparationM, getTurnAngle, listSteps, type Fix, type Vector } from './track';
+import { getSeparationM, getSpeedMps, getTurnAngle, listSteps, type Fix, type Vector } from './track';
 
 const STOP_RADIUS_M = 55;
 /** Applies where the heading is steady or the speed is high, since a U-turn or a loop through a forecourt also stays in a small area. */
@@ -78,7 +78,7 @@ function isStop({ smoothed, raw }: Cluster): boolean {
 function isManoeuvre({ smoothed, raw }: Cluster): boolean {
   const steadiness = calculateSteadiness(raw);
   if (steadiness > MIN_STEADINESS) return true;
-  const speedsMps = listSteps(smoothed).map(({ distanceM, durationS }) => distanceM / Math.max(1, durationS));
+  const speedsMps = listSteps(smoothed).map(getSpeedMps);
   return (
     steadiness > 0 &&
     getDurationS(raw) <= MAX_MANOEUVRE_DURATION_S &&

@@ -11,7 +11,7 @@ import {
   isGap,
   listSteps,
   selectUsableSamples,
-  splitAtGaps,
+  splitAtSteps,
   type Fix,
 } from './track';
 
@@ -38,7 +38,7 @@ export function measureTrip(samples: readonly PositionSample[]): TripMeasurement
     lng: calculateMedian(usableSamples.map(({ lng }) => lng)),
   });
   const plausibleFixes = removeOutliers(createFixes(usableSamples, projection));
-  const fixes = collapseStops(splitAtGaps(plausibleFixes).flatMap(smoothTrack), plausibleFixes);
+  const fixes = collapseStops(splitAtSteps(plausibleFixes, isGap).flatMap(smoothTrack), plausibleFixes);
 
   const steps = listSteps(fixes).filter(({ distanceM }) => distanceM > 0);
   const distancesM = steps.map((step, index) => measureStepM(step, steps[index - 1], steps[index + 1]));

@@ -1,8 +1,9 @@
-import { calculateQuantile } from '@/domain/statistics';
+import { calculateMedian, calculateQuantile } from '@/domain/statistics';
 
 import {
   createStep,
   getSeparationM,
+  getSpeedMps,
   getTurnAngle,
   isGap,
   listSteps,
@@ -31,6 +32,15 @@ const MAX_SKIPPED_RUN_COUNT = 40;
 const SPIKE_TURN_ANGLE = (110 * Math.PI) / 180;
 const MIN_SPIKE_SPEED_MPS = 10;
 const MIN_SPIKE_M = 30;
+
+/** The track has returned from a jump if it resumes within this share of the jump's length. */
+const MAX_RETURN_OFFSET_RATIO = 0.4;
+/** A run of identical positions is more likely to be a cell tower's. */
+const MAX_FROZEN_RETURN_OFFSET_RATIO = 1;
+/** The mean speed across a gap seldom exceeds this quantile of the track's speeds. */
+const GAP_SPEED_QUANTILE = 0.7;
+const MIN_OUTAGE_INTERVAL_COUNT = 8;
+const MAX_ISOLATED_FIX_DETOUR_RATIO = 1.25;
 
 interface CheckedStep {
   step: Step;
@@ -77,7 +87,7 @@ function isInSteadyStretch(steps: readonly Step[], step: Step, index: number): b
 
 /** The speed limit follows the track's own speed, so a track that is consistently fast has no jumps. */
 function checkSteps(steps: readonly Step[]): CheckedStep[] {
-  const speedsMps = steps.map(({ distanceM, durationS }) => distanceM / Math.max(1, durationS));
+  const speedsMps = steps.map(getSpeedMps);
   const trackMaxSpeedMps = Math.max(MAX_VEHICLE_SPEED_MPS, calculateMaxSpeedMps(speedsMps));
   return steps.map((step, index) => {
     if (calculateExcessM(step, SPEED_MARGIN_MPS) === 0)
@@ -114,6 +124,22 @@ function splitIntoRuns(firstFix: Fix, checkedSteps: readonly CheckedStep[]): Run
     }
   }
   return runs;
+}
+
+/** Removes each stationary run that the track jumps to and back from, as between two Wi-Fi positions. */
+function removeExcursions(runs: readonly Run[]): Run[] {
+  return runs.filter(({ first, last, frozenSince, fixes, boundingJumpCount }, index) => {
+    const [previous, next] = [runs[index - 1], runs[index + 1]];
+    if (!previous || !next || boundingJumpCount < 2) return true;
+    const isFrozen = frozenSince === first && last !== first;
+    const maxReturnOffsetM =
+      (isFrozen ? MAX_FROZEN_RETURN_OFFSET_RATIO : MAX_RETURN_OFFSET_RATIO) *
+      Math.min(getSeparationM(previous.last, first), getSeparationM(last, next.first));
+    return (
+      getSeparationM(previous.last, next.first) > maxReturnOffsetM ||
+      fixes.some((fix) => getSeparationM(first, fix) > MIN_SPIKE_M)
+    );
+  });
 }
 
 function calculateTransitionCost(from: Run, to: Run): number {
@@ -155,13 +181,37 @@ function removeSpikes(fixes: readonly Fix[]): Fix[] {
   });
 }
 
-export function removeOutliers(fixes: readonly Fix[]): Fix[] {
+/** Removes a fix beside a gap that implies a fast detour. Without satellites, phones report a cell tower. */
+function removeIsolatedDetours(fixes: readonly Fix[]): readonly Fix[] {
+  const steps = listSteps(fixes);
+  const minOutageS = MIN_OUTAGE_INTERVAL_COUNT * calculateMedian(steps.map(({ durationS }) => durationS));
+  const maxSpeedMps = calculateQuantile(steps.map(getSpeedMps), GAP_SPEED_QUANTILE);
+  return fixes.filter((_, index) => {
+    const [incoming, outgoing] = [steps[index - 1], steps[index]];
+    if (!incoming || !outgoing) return true;
+    const direct = createStep(incoming.from, outgoing.to);
+    return (
+      direct.durationS < minOutageS ||
+      incoming.distanceM + outgoing.distanceM <=
+        Math.max(MAX_ISOLATED_FIX_DETOUR_RATIO * direct.distanceM, maxSpeedMps * direct.durationS)
+    );
+  });
+}
+
+export function removeOutliers(allFixes: readonly Fix[]): Fix[] {
+  const fixes = removeIsolatedDetours(allFixes);
   const checkedSteps = checkSteps(listSteps(fixes));
   // With fewer plausible steps there is no evidence of which side of a jump is wrong.
   if (!fixes[0] || checkedSteps.filter(({ isJump }) => !isJump).length < MIN_CONFIRMING_STEP_COUNT) {
     return removeSpikes(fixes);
   }
-  // The bound keeps both sides of a jump if each holds over a quarter of the track: the vehicle did get there.
+  const runs = removeExcursions(splitIntoRuns(fixes[0], checkedSteps));
+  const consistentFixes = selectConsistentFixes(runs, Infinity);
+  const [startS = 0, endS = 0] = [consistentFixes[0]?.timeS, consistentFixes.at(-1)?.timeS];
+  const truncatedFixCount = fixes.filter(({ timeS }) => timeS < startS || timeS > endS).length;
+  // A jump that never returns is kept if each side holds over a quarter of the track: the vehicle did get there.
   const maxTransitionCost = Math.min(MAX_JUMP_COST, fixes.length / 4);
-  return removeSpikes(selectConsistentFixes(splitIntoRuns(fixes[0], checkedSteps), maxTransitionCost));
+  return removeSpikes(
+    truncatedFixCount > maxTransitionCost ? selectConsistentFixes(runs, maxTransitionCost) : consistentFixes,
+  );
 }

@@ -5,6 +5,7 @@ const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 const MAX_ACCURACY_M = 100;
 export const NOMINAL_INTERVAL_S = 4;
 const MIN_REAL_INTERVAL_S = 0.9;
+const MIN_BURST_FIX_COUNT = 3;
 /** A longer interval between two fixes is a gap. */
 const MAX_INTERVAL_S = 30;
 
@@ -66,14 +67,19 @@ export function listSteps(fixes: readonly Fix[]): Step[] {
   return fixes.slice(1).map((to, index) => createStep(fixes[index] ?? to, to));
 }
 
+export function getSpeedMps({ distanceM, durationS }: Step): number {
+  return distanceM / Math.max(1, durationS);
+}
+
 export function isGap(step: Step): boolean {
   return step.durationS > MAX_INTERVAL_S;
 }
 
-export function splitAtGaps(fixes: readonly Fix[]): Fix[][] {
+/** Starts a new section at each step for which `isBoundary` holds. */
+export function splitAtSteps(fixes: readonly Fix[], isBoundary: (step: Step) => boolean): Fix[][] {
   const sections = [fixes.slice(0, 1)];
   for (const step of listSteps(fixes)) {
-    if (isGap(step)) sections.push([]);
+    if (isBoundary(step)) sections.push([]);
     sections.at(-1)?.push(step.to);
   }
   return sections;
@@ -82,6 +88,20 @@ export function splitAtGaps(fixes: readonly Fix[]): Fix[][] {
 /** Returns the signed angle from `first` to `second`, in radians from -π to π. */
 export function getTurnAngle(first: Vector, second: Vector): number {
   return Math.atan2(first.x * second.y - first.y * second.x, first.x * second.x + first.y * second.y);
+}
+
+/** Removes each lone sample that returns to an exact earlier position: a cached fix with a new timestamp. */
+function removeStaleSamples(samples: readonly PositionSample[]): PositionSample[] {
+  const seenPositions = new Set<string>();
+  const isRepeated = samples.map(({ lat, lng }) => {
+    const position = `${lat},${lng}`;
+    const wasSeen = seenPositions.has(position);
+    seenPositions.add(position);
+    return wasSeen;
+  });
+  return samples.filter(
+    (_, index) => !isRepeated[index] || isRepeated[index - 1] || (isRepeated[index + 1] ?? true),
+  );
 }
 
 /** Returns the valid samples in time order, each once. Inaccurate ones are dropped unless they are the majority. */
@@ -94,7 +114,20 @@ export function selectUsableSamples(samples: readonly PositionSample[]): Positio
       return at !== previous?.at || lat !== previous.lat || lng !== previous.lng;
     });
   const accurateSamples = distinctSamples.filter(({ accuracyM }) => (accuracyM ?? 0) <= MAX_ACCURACY_M);
-  return accurateSamples.length * 2 > distinctSamples.length ? accurateSamples : distinctSamples;
+  return removeStaleSamples(
+    accurateSamples.length * 2 > distinctSamples.length ? accurateSamples : distinctSamples,
+  );
+}
+
+/** Spaces each burst of nearly simultaneous fixes evenly over the time since the fix before it. */
+function spreadBursts(fixes: readonly Fix[]): Fix[] {
+  const bursts = splitAtSteps(fixes, ({ durationS }) => durationS >= MIN_REAL_INTERVAL_S);
+  return bursts.flatMap((burst, burstIndex) => {
+    const [previous, last] = [bursts[burstIndex - 1]?.at(-1), burst.at(-1)];
+    if (!previous || !last || burst.length < MIN_BURST_FIX_COUNT) return burst;
+    const intervalS = (last.timeS - previous.timeS) / burst.length;
+    return burst.map((fix, index) => ({ ...fix, timeS: previous.timeS + (index + 1) * intervalS }));
+  });
 }
 
 /**
@@ -107,6 +140,6 @@ export function createFixes(samples: readonly PositionSample[], projection: Proj
     return { x, y, timeS: sample.at / 1000 };
   });
   if (calculateMedian(listSteps(fixes).map(({ durationS }) => durationS)) >= MIN_REAL_INTERVAL_S)
-    return fixes;
+    return spreadBursts(fixes);
   return fixes.map(({ x, y }, index) => ({ x, y, timeS: index * NOMINAL_INTERVAL_S }));
 }

@@ -122,6 +122,51 @@ describe('measureTrip', () => {
     expectDistance(samples, 2500);
   });
 
+  it('ignores a lone ping far off the road during a gap', () => {
+    expectDistance(createLine(2500).toSpliced(40, 23, createSample(204, 1275, 800)), 2500);
+  });
+
+  it('bills a plausible detour that a lone ping shows during a gap', () => {
+    const samples = createLine(2500).map((sample, index) =>
+      index > 50 ? { ...sample, at: sample.at + 400_000 } : sample,
+    );
+    expect(measureTrip([...samples, createSample(400, 1250, 800)]).distanceM).toBeGreaterThan(4000);
+  });
+
+  it('ignores a shifted run that is longer than the track before it', () => {
+    const samples = Array.from({ length: 61 }, (_, index) =>
+      createSample(index * 4, index * 25, index >= 5 && index < 28 ? 2000 : 0),
+    );
+    expectDistance(samples, 1500);
+  });
+
+  it('ignores a parked position that alternates between two points 150 m apart', () => {
+    const parked = [3, 14, 4, 12, 20, 15, 6].flatMap((count, runIndex) =>
+      Array<number>(count).fill(150 * (runIndex % 2)),
+    );
+    const samples = parked.map((eastM, index) => createSample(164 + index * 4, 1000, eastM));
+    expectDistance([...createLine(1000), ...samples], 1000, 10);
+  });
+
+  it('measures pings that all carry the time at which a gap ended', () => {
+    const samples = Array.from({ length: 101 }, (_, index) =>
+      createSample(
+        index > 40 && index < 60 ? 240 - (60 - index) / 100 : index * 4,
+        Math.min(index, 50) * 25,
+        Math.max(index - 50, 0) * 25,
+      ),
+    );
+    expectDistance(samples, 2500, 10);
+  });
+
+  it('ignores earlier positions that are repeated with a later timestamp', () => {
+    const line = createLine(2500);
+    const stale = line
+      .filter((_, index) => index % 7 === 3)
+      .map((sample) => ({ ...sample, at: sample.at + 10_000 }));
+    expectDistance([...line, ...stale], 2500);
+  });
+
   it('drops pings that report poor accuracy', () => {
     const samples = Array.from({ length: 101 }, (_, index) => {
       const errorM = Math.max(0, 300 - Math.abs(index - 50) * 30);
