@@ -1,5 +1,7 @@
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/tion/g, 'shan'],
+  [/dge/g, 'j'],
+  [/^ch(?=r)|(?<=^s|^te)ch/, 'k'],
   [/c(?=[eiy])/g, 's'],
   [/c(?!c?h)|q/g, 'k'],
   [/x/g, 'ks'],
@@ -8,6 +10,8 @@ const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/ou|[ao]w(?![aeiou])/g, 'au'],
   [/w/g, 'v'],
   [/([^aeiou])h+/g, '$1'],
+  // Speech shortens the suffix -ahalli, as in Marathalli.
+  [/(?<=.{3})ahal/g, 'al'],
   [/ee|y(?![aeiouy])/g, 'i'],
   [/oo/g, 'u'],
   [/(\D)\1+/g, '$1'],

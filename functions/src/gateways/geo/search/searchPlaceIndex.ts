@@ -19,6 +19,8 @@ const MIN_SCORE = 0.25;
 /** Below this rank of the best place, the query is tried again with its compound words split. */
 const CONFIDENT_RANK = 1.15;
 const MIN_SPLIT_SCORE = 0.82;
+/** A split below MIN_SPLIT_SCORE still counts if it exceeds the best unsplit match by this. */
+const MIN_SPLIT_SCORE_GAIN = 0.15;
 const SPLIT_RANK_FACTOR = 0.96;
 const MAX_RANK_DEFICIT = 0.55;
 const DUPLICATE_DISTANCE_M = 300;
@@ -61,14 +63,19 @@ export function searchPlaceIndex(index: PlaceIndex, query: string, biasPoint?: P
     .filter((token) => !PIN_CODE_PATTERN.test(token))
     .slice(0, MAX_TOKEN_COUNT)
     .map((token) => token.slice(0, MAX_TOKEN_LENGTH));
-  const rankedPlaces = rankMatches(index, matchNames(index, tokens, isTransliterated), MIN_SCORE, biasPoint);
+  const matches = matchNames(index, tokens, isTransliterated);
+  const rankedPlaces = rankMatches(index, matches, MIN_SCORE, biasPoint);
 
   if ((rankedPlaces[0]?.rank ?? 0) >= CONFIDENT_RANK) return selectDistinctPlaces(rankedPlaces);
 
   const splitTokens = tokens.flatMap((token) => splitCompoundWord(index, token));
   if (splitTokens.length > tokens.length && splitTokens.length <= MAX_TOKEN_COUNT) {
+    const minScore =
+      rankedPlaces.length > 0
+        ? Math.min(MIN_SPLIT_SCORE, matches.table.bestScore + MIN_SPLIT_SCORE_GAIN)
+        : MIN_SPLIT_SCORE;
     const splitMatches = matchNames(index, splitTokens, isTransliterated);
-    for (const { place, rank } of rankMatches(index, splitMatches, MIN_SPLIT_SCORE, biasPoint)) {
+    for (const { place, rank } of rankMatches(index, splitMatches, minScore, biasPoint)) {
       rankedPlaces.push({ place, rank: rank * SPLIT_RANK_FACTOR });
     }
   }
