@@ -20,6 +20,14 @@ service cloud.firestore {
       return isUser(uid) && exists(/databases/$(database)/documents/users/$(uid));
     }
 
+    function getRide(data) {
+      return get(/databases/$(database)/documents/rides/$(data.rideId)).data;
+    }
+
+    function isParty(data) {
+      return isUser(data.riderId) || isUser(data.driverId);
+    }
+
     function isOwnValidPlace(place, extraKeys) {
       return place.keys().hasOnly(['userId', 'label', 'localityLabel', 'lat', 'lng'].concat(extraKeys))
         && isTextOfLength(place.label, 1, 200)
@@ -75,14 +83,6 @@ service cloud.firestore {
     }
 
     match /messages/{messageId} {
-      function getRide(message) {
-        return get(/databases/$(database)/documents/rides/$(message.rideId)).data;
-      }
-
-      function isParty(ride) {
-        return isUser(ride.riderId) || isUser(ride.driverId);
-      }
-
       function isChatOpen(ride) {
         return ride.status in ['accepted', 'arrived', 'started']
           || (ride.driverId != null && request.time < ride.endedAt + duration.value(1, 'h'));
@@ -135,14 +135,14 @@ service cloud.firestore {
       }
 
       function matchesActiveRide(ping) {
-        let ride = get(/databases/$(database)/documents/rides/$(ping.rideId)).data;
+        let ride = getRide(ping);
         return ride.driverId == ping.driverId
           && ride.riderId == ping.riderId
           && ride.status in ['accepted', 'arrived', 'started'];
       }
 
-      // A ping names both parties, so a read needs no billed lookup of the ride.
-      allow read: if isUser(resource.data.riderId) || isUser(resource.data.driverId);
+      // A ping names both parties, so only a query by rideId alone needs a billed lookup of the ride.
+      allow read: if isParty(resource.data) || isParty(getRide(resource.data));
       allow create: if isUser(request.resource.data.driverId)
         && isValidPing(request.resource.data)
         && matchesActiveRide(request.resource.data);
@@ -169,6 +169,7 @@ service cloud.firestore {
 
       allow read: if isUser(resource.data.riderId);
       allow get: if isUser(resource.data.driverId) && isVisibleToDriver(resource.data);
+      allow list: if isUser(resource.data.driverId) && resource.data.status in ['accepted', 'arrived', 'started'];
     }
 
     match /savedPlaces/{placeId} {

@@ -61,6 +61,28 @@ it.each([
   await assertFails(getDocs(collection(getFirestoreAs(uid), name)));
 });
 
+it("lets only the ride's parties list its pings by rideId", async () => {
+  for (const actor of ACTORS) {
+    await (actor === 'rider' || actor === 'driver' ? assertSucceeds : assertFails)(
+      getDocs(query(collection(getFirestoreAs(actor), 'pings'), where('rideId', '==', 'ride'))),
+    );
+  }
+});
+
+it('lets a driver list only own active rides', async () => {
+  const listAs = (actor: string, statuses: string[]) =>
+    getDocs(
+      query(
+        collection(getFirestoreAs(actor), 'rides'),
+        where('driverId', '==', 'driver'),
+        where('status', 'in', statuses),
+      ),
+    );
+  await assertSucceeds(listAs('driver', ['accepted', 'arrived', 'started']));
+  await assertFails(listAs('driver', ['started', 'completed']));
+  await assertFails(listAs('stranger', ['started']));
+});
+
 it("denies listing driver profiles and a driver's past rides", async () => {
   await assertFails(
     getDocs(query(collection(getFirestoreAs('rider'), 'driverProfiles'), where('online', '==', true))),

@@ -31,6 +31,18 @@ describe('estimateFares', () => {
     });
   });
 
+  it('accepts a search result as a stop and a stop as a point, but no other key', async () => {
+    const { server, rider } = await setUpRider();
+    const drop = { ...DROP, localityLabel: 'Bengaluru' };
+    await rider.call('getNearbyDrivers', PICKUP);
+    await rider.call('estimateFares', { pickup: PICKUP, drop });
+    await expect(rider.call('getNearbyDrivers', { ...PICKUP, radiusM: 1 } as never)).rejects.toMatchObject({
+      code: 'invalid_input',
+    });
+    await rider.call('bookRide', { ...BOOKING, drop });
+    expect(await server.getDocument('rides', 'ride')).toMatchObject({ dropLabel: DROP.label });
+  });
+
   it.each([
     ['outside_service_area', { lat: 0, lng: 0 }],
     ['trip_too_short', getPointNearPickup(99)],
