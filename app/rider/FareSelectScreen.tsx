@@ -64,7 +64,7 @@ function FareSelect({ stops }: { stops: DraftStops }): ReactElement {
         onChoose={booking.chooseVehicleType}
         onChangeDrop={() => booking.editStop('drop')}
       />
-      {booking.openTopUp && <TopUpPrompt onTopUp={booking.openTopUp} />}
+      {booking.openTopUp && !booking.blocker && <TopUpPrompt onTopUp={booking.openTopUp} />}
     </MapScreen>
   );
 }

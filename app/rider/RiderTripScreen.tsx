@@ -5,7 +5,6 @@ import { ContactBar } from '@/app/chat/contactViews';
 import { LiveTripMap, LiveTripStatus } from '@/app/rider/liveTripViews';
 import { TripShareButton, TripSosButton } from '@/app/safety/safetyViews';
 import { Button } from '@/components/ui/Button';
-import { Divider } from '@/components/ui/Divider';
 import { MapScreen } from '@/components/ui/MapScreen';
 import { isOtpLocked, type Ride } from '@/domain/ride/ride';
 import { BookingSummary } from '@/features/booking/BookingSummary';
@@ -28,7 +27,7 @@ function RiderTrip({ ride }: { ride: Ride }): ReactElement {
   return (
     <MapScreen
       testID="rider-trip"
-      maxSheetHeightRatio={0.66}
+      maxSheetHeightRatio={0.68}
       map={<LiveTripMap ride={ride} />}
       topLeft={<TripShareButton ride={ride} />}
       topRight={<TripSosButton ride={ride} />}
@@ -37,7 +36,6 @@ function RiderTrip({ ride }: { ride: Ride }): ReactElement {
     >
       {isWaiting && <OtpPanel otp={otp} isLocked={isOtpLocked(ride)} onCancel={cancellation.openDialog} />}
       {ride.driver && <DriverCard driver={ride.driver} vehicleType={ride.vehicleType} photoUri={photoUri} />}
-      <Divider />
       <BookingSummary
         ride={ride}
         action={

@@ -12,7 +12,7 @@ export interface ChoiceContent {
   icon?: IconName;
   /** Artwork before the label of a row, or above the label of a tile. */
   leading?: ReactNode;
-  /** Replaces the radio mark of a row, as a fare does. */
+  /** Replaces the radio mark of a row, as a fare does. A tile shows it under the label. */
   trailing?: ReactNode;
   isDisabled?: boolean;
   accessibilityLabel?: string;
@@ -66,6 +66,7 @@ export function ChoiceItem({
         <Text variant={isRow ? 'bodyStrong' : 'label'} align={align}>
           {label}
         </Text>
+        {!isRow && trailing}
         {description ? (
           <Text variant={isRow ? 'small' : 'caption'} tone="muted" align={align}>
             {description}

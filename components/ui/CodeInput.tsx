@@ -114,5 +114,11 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes, typograph
   activeCell: { borderWidth: 2, borderColor: colors.text },
   verifiedCell: { borderColor: colors.success, backgroundColor: colors.successSoft },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent', fontSize: typography.body.fontSize },
+  input: {
+    opacity: 0.02,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    color: 'transparent',
+    fontSize: typography.body.fontSize,
+  },
 }));

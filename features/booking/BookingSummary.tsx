@@ -29,13 +29,6 @@ export function BookingSummary({
 
   return (
     <>
-      <RouteSummary
-        isCompact
-        pickupLabel={ride.pickupLabel}
-        pickupDetail={ride.pickupNote ?? undefined}
-        dropLabel={ride.dropLabel}
-      />
-      <Divider />
       <View style={styles.row}>
         <Icon name={PAYMENT_METHOD_ICONS[ride.paymentMethod]} size={18} tone="muted" />
         <View style={styles.fill}>
@@ -53,6 +46,13 @@ export function BookingSummary({
         </View>
         {action}
       </View>
+      <Divider />
+      <RouteSummary
+        isCompact
+        pickupLabel={ride.pickupLabel}
+        pickupDetail={ride.pickupNote ?? undefined}
+        dropLabel={ride.dropLabel}
+      />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
@@ -15,6 +15,9 @@ import { useFareSelectStyles } from '@/features/booking/fareSelect.styles';
 import type { FareEstimateState } from '@/types/booking';
 
 const CARD_HEIGHT = 63;
+const TILE_HEIGHT = 124;
+/** Below this window height, stacked cards would hide the map, so they share one row. */
+const MIN_HEIGHT_FOR_ROWS = 660;
 
 interface FareOptionsProps {
   fares: FareEstimateState;
@@ -26,6 +29,7 @@ interface FareOptionsProps {
 export function FareOptions({ fares, selectedType, onChoose, onChangeDrop }: FareOptionsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useFareSelectStyles();
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_ROWS;
   const { estimate, tripError, hasFailed, isFetching, refetch } = fares;
 
   if (tripError) {
@@ -49,9 +53,13 @@ export function FareOptions({ fares, selectedType, onChoose, onChangeDrop }: Far
   if (!estimate) {
     return (
       <View role="progressbar" aria-label={t('common.loading')} style={styles.skeletons}>
-        {VEHICLE_TYPES.map((vehicleType) => (
-          <Skeleton key={vehicleType} height={CARD_HEIGHT} radius={radii.lg} />
-        ))}
+        {isCompact ? (
+          <Skeleton height={TILE_HEIGHT} radius={radii.lg} />
+        ) : (
+          VEHICLE_TYPES.map((vehicleType) => (
+            <Skeleton key={vehicleType} height={CARD_HEIGHT} radius={radii.lg} />
+          ))
+        )}
       </View>
     );
   }
@@ -67,14 +75,19 @@ export function FareOptions({ fares, selectedType, onChoose, onChangeDrop }: Far
       label: vehicle,
       description: availability,
       accessibilityLabel: t('booking.fares.optionLabel', { vehicle, fare, availability }),
-      leading: <VehicleArtwork vehicleType={vehicleType} width={66} />,
-      trailing: <Text variant="heading">{formatRupees(fare)}</Text>,
+      leading: <VehicleArtwork vehicleType={vehicleType} width={isCompact ? 56 : 66} />,
+      trailing: (
+        <Text variant={isCompact ? 'subheading' : 'heading'} align="center">
+          {formatRupees(fare)}
+        </Text>
+      ),
       testID: `fare-option-${vehicleType}`,
     };
   });
   return (
     <ChoiceGroup
       label={t('booking.fares.title')}
+      layout={isCompact ? 'tiles' : 'rows'}
       isLabelHidden
       options={options}
       value={selectedType}
