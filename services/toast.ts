@@ -8,6 +8,10 @@ export function showToast(type: 'success' | 'info' | 'error', message: string): 
   Toast.show({ type, text1: message });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showErrorToast(error: ApiError): void {
   showToast('error', translateError(i18n.t, error));
 }

@@ -44,16 +44,16 @@ export function SosRecipients({
             <ListRow
               title={name}
               subtitle={formatPhoneNumber(phone)}
-              icon="person-outline"
+              icon={smsStatus ? undefined : 'person-outline'}
               trailing={renderStatus(smsStatus)}
             />
             <Divider />
           </Fragment>
         ))}
         <ListRow
-          icon="shield-checkmark-outline"
+          icon={operatorSmsStatus ? undefined : 'shield-checkmark-outline'}
           title={t('safety.sos.team')}
-          subtitle={t('safety.sos.teamHint')}
+          subtitle={operatorSmsStatus === 'unconfirmed' ? undefined : t('safety.sos.teamHint')}
           trailing={renderStatus(operatorSmsStatus)}
         />
         {onAddContact && (

@@ -7,7 +7,7 @@ import type { AlertPosition, SosAlert } from '@/domain/safety/sosAlert';
 import { useCommand } from '@/hooks/useCommand';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { showToast } from '@/services/toast';
+import { hideToast, showToast } from '@/services/toast';
 import { openSosComposer } from '@/store/safety/sosThunks';
 import { selectActiveAlert } from '@/store/selectors/safety';
 import { selectSosRequest, sosRequestCleared, sosRequested } from '@/store/slices/sosSlice';
@@ -54,6 +54,8 @@ export function useSos(target: SosTarget | undefined, position: AlertPosition | 
     sendAlert() {
       if (!target) return;
       setIsEndDialogOpen(false);
+      // The toast can still say that the previous alert has ended.
+      hideToast();
       dispatch(sosRequested({ ...target, alertId: randomUUID(), position }));
       system.playHaptic('selection');
     },
