@@ -34,6 +34,7 @@ export function createForegroundTracking(location: LocationService): TrackingSer
     stopUpdates: () => Promise.resolve(stopTicks?.()),
     postponeStoppedAlert: () => Promise.resolve(),
     isLocationEnabled: () => Promise.resolve(true),
+    isPermissionApproximate: () => Promise.resolve(false),
     getBackgroundPermission: () => Promise.resolve('granted'),
     requestBackgroundPermission: () => Promise.resolve('granted'),
   };

@@ -5,7 +5,7 @@ import type { SavedPlaceKey } from '@/domain/places/userPlaces';
 import type { TripErrorCode } from '@/domain/ride/tripLimits';
 
 /** Why the pickup cannot be detected. */
-export type LocationProblem = 'denied' | 'blocked' | 'unavailable' | 'outsideIndia';
+export type LocationProblem = 'denied' | 'blocked' | 'approximate' | 'unavailable' | 'outsideIndia';
 
 /** Why booking is disabled. */
 export type BookingBlocker = 'offline' | 'deletionPending';

@@ -4,7 +4,8 @@ import { DEFAULT_DURATIONS } from '@/domain/durations';
 /** How long location updates can be absent before they count as stopped. */
 export const TICK_TIMEOUT_MS = 20_000;
 
-export type LocationFault = 'permissionDenied' | 'permissionBlocked' | 'locationOff' | 'updatesStopped';
+export type LocationFault =
+  'permissionDenied' | 'permissionBlocked' | 'locationOff' | 'approximateOnly' | 'updatesStopped';
 
 /** A driver can get an offer only while `waiting`. Every other value is the reason why not. */
 export type Availability =

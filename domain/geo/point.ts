@@ -38,3 +38,10 @@ export function calculateDistanceM(from: Point, to: Point): number {
 export function roundPoint({ lat, lng }: Point, decimalCount: number): Point {
   return { lat: Number(lat.toFixed(decimalCount)), lng: Number(lng.toFixed(decimalCount)) };
 }
+
+/** Without the precise location permission, Android reports an accuracy of 2 km, and iOS of 1 to 20 km. */
+const MIN_APPROXIMATE_ACCURACY_M = 1_000;
+
+export function isApproximate({ accuracyM }: Pick<PositionSample, 'accuracyM'>): boolean {
+  return (accuracyM ?? 0) >= MIN_APPROXIMATE_ACCURACY_M;
+}

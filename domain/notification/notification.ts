@@ -48,7 +48,7 @@ export interface AppNotification {
   read: boolean;
   /** When the app reported that the user could see it. Set only for keys with an SMS fallback. */
   acknowledgedAt?: number;
-  smsSentAt?: number;
+  smsSentAt?: number | null;
   createdAt: number;
   purgeAt: number;
 }

@@ -19,7 +19,7 @@ export function LocationBanner({ problem, onRequestAccess }: LocationBannerProps
       icon="location"
       message={t(`booking.location.${isPermissionMissing ? 'permissionNeeded' : problem}`)}
       action={
-        isPermissionMissing
+        isPermissionMissing || problem === 'approximate'
           ? {
               label: t(problem === 'denied' ? 'booking.location.allow' : 'booking.location.openSettings'),
               onPress: onRequestAccess,

@@ -27,7 +27,7 @@ export interface RiderLocation {
 export function useRiderLocation(): RiderLocation {
   const dispatch = useAppDispatch();
   const { location, system } = useServices();
-  const { permission, point, isUnavailable } = useAppSelector((state) => state.riderLocation);
+  const { permission, point, isApproximate, isUnavailable } = useAppSelector((state) => state.riderLocation);
   const isForeground = useIsForeground();
   const isVisible = useIsFocused() && isForeground;
 
@@ -63,11 +63,12 @@ export function useRiderLocation(): RiderLocation {
   function getProblem(): LocationProblem | null {
     if (permission === 'denied' || permission === 'blocked') return permission;
     if (point) return isInIndia(point) ? null : 'outsideIndia';
+    if (isApproximate) return 'approximate';
     return isUnavailable ? 'unavailable' : null;
   }
 
   async function requestAccess(): Promise<void> {
-    if (permission === 'blocked') await system.openSettings();
+    if (permission === 'blocked' || getProblem() === 'approximate') await system.openSettings();
     else dispatch(permissionChecked(await location.requestPermission()));
   }
 

@@ -10,11 +10,11 @@ export function useLocationFault(): { fault: LocationFault | null; onResolve: ()
   const fault = useAppSelector(selectLocationFault);
 
   async function resolveFault(): Promise<void> {
-    if (fault === 'permissionBlocked') {
+    if (fault === 'permissionBlocked' || fault === 'approximateOnly') {
       await system.openSettings();
       dispatch(locationChecked(null));
     } else {
-      await dispatch(requestLocationAccess());
+      await dispatch(requestLocationAccess('driving'));
     }
   }
 

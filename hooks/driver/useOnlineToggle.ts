@@ -33,7 +33,7 @@ export function useOnlineToggle(): OnlineToggle {
   }
 
   async function goOnline(): Promise<void> {
-    if (!(await dispatch(requestLocationAccess()))) return system.playHaptic('error');
+    if (!(await dispatch(requestLocationAccess('driving')))) return system.playHaptic('error');
     if (hasSeenDisclosure || (await tracking.getBackgroundPermission()) === 'granted') await sendStatus(true);
     else navigation.navigate('LocationDisclosure');
   }

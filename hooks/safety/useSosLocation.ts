@@ -28,7 +28,7 @@ export function useSosLocation(): SosLocation {
     if (!isForeground) return;
     void services.location
       .getPermission()
-      .then((permission) => findLocationFault(services, permission))
+      .then((permission) => findLocationFault(services, permission, 'sos'))
       .then(setFault);
   }, [isForeground, services]);
 
@@ -45,7 +45,7 @@ export function useSosLocation(): SosLocation {
     position,
     hasLocationFault: Boolean(fault),
     async enableLocation() {
-      if (await dispatch(requestLocationAccess())) setFault(null);
+      if (await dispatch(requestLocationAccess('sos'))) setFault(null);
       else await services.system.openSettings();
     },
   };

@@ -19,6 +19,7 @@ export const booking = {
   location: {
     permissionNeeded: 'Tipahi needs your location to find your pickup. Allow it, or type your pickup.',
     unavailable: 'We cannot find you. Turn on your phone’s location, or type your pickup.',
+    approximate: 'We know only roughly where you are. Turn on Precise location, or type your pickup.',
     outsideIndia: 'Tipahi runs only in India. Type a pickup there to book a ride.',
     allow: 'Allow location',
     openSettings: 'Open settings',

@@ -42,12 +42,17 @@ export const driver = {
       message: 'Location is switched off on this phone. Switch it on so that Tipahi knows where you are.',
       action: 'Try again',
     },
+    approximateOnly: {
+      message:
+        'Tipahi knows only roughly where you are. Turn on Precise location in settings, so that it can find rides and measure your fare.',
+      action: 'Open settings',
+    },
     updatesStopped: {
       message: 'Location updates stopped. Tipahi is restarting them. It helps to be under open sky.',
     },
   },
   queuedRide: 'Your last ride is saved on this phone. It is sent as soon as you have signal.',
-  silentOffers: 'Notifications are off, so new rides make no sound. Turn them on to avoid missing one.',
+  silentOffers: 'Notifications are off, so you may not hear a new ride. Turn them on to avoid missing one.',
   battery: {
     title: 'Keep Tipahi running',
     message:

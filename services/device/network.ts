@@ -1,5 +1,6 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 
+import { isAppInForeground, subscribeToAppState } from '@/services/device/appState';
 import type { Unsubscribe } from '@/services/subscription';
 
 export interface NetworkService {
@@ -12,6 +13,13 @@ export const deviceNetwork: NetworkService = {
     const reportState = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
     const subscription = addNetworkStateListener(reportState);
     void getNetworkStateAsync().then(reportState);
-    return () => subscription.remove();
+    // Android reports no network while it blocks a background app's data, and emits no event when it unblocks it.
+    const unsubscribeFromAppState = subscribeToAppState(() => {
+      if (isAppInForeground()) void getNetworkStateAsync().then(reportState);
+    });
+    return () => {
+      subscription.remove();
+      unsubscribeFromAppState();
+    };
   },
 };

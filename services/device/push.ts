@@ -49,15 +49,18 @@ async function createChannel(): Promise<void> {
 export function createDevicePush(): PushService {
   const messageListeners = new Set<(message: PushMessage) => void>();
 
-  // The handler applies in the foreground only, where a banner would cover the offer card.
+  // The handler applies in the foreground only, where the offer card replaces the banner.
   Notifications.setNotificationHandler({
-    handleNotification: ({ request }) =>
-      Promise.resolve({
-        shouldShowBanner: request.identifier !== OFFER_NOTIFICATION_ID,
-        shouldShowList: true,
+    async handleNotification({ request }) {
+      const isOffer = request.identifier === OFFER_NOTIFICATION_ID;
+      return {
+        shouldShowBanner: !isOffer,
+        // Android plays the sound of a notification that is not shown, even without the permission.
+        shouldShowList: !isOffer || (await getPermission()) === 'granted',
         shouldPlaySound: true,
         shouldSetBadge: false,
-      }),
+      };
+    },
   });
 
   return {

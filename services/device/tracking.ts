@@ -38,6 +38,8 @@ export interface TrackingService {
   postponeStoppedAlert(): Promise<void>;
   /** Returns the state of the phone's location switch. */
   isLocationEnabled(): Promise<boolean>;
+  /** Returns whether the user has granted approximate location only, as Android 12 and iOS 14 allow. */
+  isPermissionApproximate(): Promise<boolean>;
   getBackgroundPermission(): Promise<LocationPermission>;
   requestBackgroundPermission(): Promise<LocationPermission>;
 }
@@ -83,6 +85,7 @@ export const deviceTracking: TrackingService = {
     }
   },
   async postponeStoppedAlert() {
+    await Notifications.dismissNotificationAsync(STOPPED_ALERT_ID);
     await Notifications.scheduleNotificationAsync({
       identifier: STOPPED_ALERT_ID,
       content: {
@@ -98,6 +101,10 @@ export const deviceTracking: TrackingService = {
     });
   },
   isLocationEnabled: () => Location.hasServicesEnabledAsync(),
+  async isPermissionApproximate() {
+    const { android, ios } = await Location.getForegroundPermissionsAsync();
+    return android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  },
   getBackgroundPermission: async () => convertPermission(await Location.getBackgroundPermissionsAsync()),
   requestBackgroundPermission: async () =>
     convertPermission(await Location.requestBackgroundPermissionsAsync()),

@@ -1,9 +1,11 @@
 import { isActiveStatus } from '@/domain/ride/stateMachine';
 import { offerApi } from '@/store/api/offerApi';
+import { checkForRideEnd } from '@/store/driver/checkForRideEnd';
 import { keepSubscribed } from '@/store/effects/keepSubscribed';
 import { getServerTime } from '@/store/getServerTime';
 import { selectDrivenRide, selectIsOnlineHere, selectPendingOffer } from '@/store/selectors/driver';
 import { offerClosed } from '@/store/slices/driverPromptsSlice';
+import { outboxEntryRefused } from '@/store/slices/outboxSlice';
 import { rideDismissed } from '@/store/slices/rideFlowSlice';
 import { selectUid } from '@/store/slices/sessionSlice';
 import type { RootState, StartListening } from '@/store/types';
@@ -34,6 +36,12 @@ export function startDriverEffects(startListening: StartListening): void {
       }
       listener.dispatch(offerClosed(offer.id));
     },
+  });
+
+  // The rules deny pings once the ride has ended. A failed check is repeated when the next ping is denied.
+  startListening({
+    predicate: (action) => outboxEntryRefused.match(action) && action.payload.kind === 'pings',
+    effect: (_action, { dispatch }) => dispatch(checkForRideEnd()).catch(() => undefined),
   });
 
   startListening({

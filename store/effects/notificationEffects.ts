@@ -20,6 +20,10 @@ function selectNeedsPushPermission(state: RootState): boolean {
   return user?.role === 'driver' || Boolean(user?.activeRideId);
 }
 
+function collectIds(notifications: AppNotification[] | undefined): Set<string> | null {
+  return notifications ? new Set(notifications.map(({ id }) => id)) : null;
+}
+
 function createPushMessage(notification: AppNotification): PushMessage {
   const { id, messageKey, rideId } = notification;
   return {
@@ -41,7 +45,7 @@ function acknowledgeNotifications(id?: string): AppThunk {
 
 /** A notification is acknowledged once the user can see it: in the open app, or as a system notification. */
 export function startNotificationEffects(startListening: StartListening): void {
-  /** Null until the first snapshot after a launch or sign-in, whose notifications are not displayed. */
+  /** Null until the first snapshot after a launch or sign-in, which the foreground does not display. */
   let previousIds: Set<string> | null = null;
   let isRegistered = false;
 
@@ -62,13 +66,15 @@ export function startNotificationEffects(startListening: StartListening): void {
       const notifications = payload.notifications?.value;
       if (!notifications) return;
       if (selectIsForeground(listener.getState())) listener.dispatch(acknowledgeNotifications());
+      // When the location task launches the app, no screen shows what has happened since the stored snapshot.
+      else previousIds ??= collectIds(selectLatestNotifications(listener.getOriginalState()));
 
       const minCreatedAt = getServerTime(listener.getState()) - MAX_PUSH_AGE_MS;
       const added = notifications.filter(
         ({ id, read, createdAt }) =>
           previousIds && !previousIds.has(id) && !read && createdAt >= minCreatedAt,
       );
-      previousIds = new Set(notifications.map(({ id }) => id));
+      previousIds = collectIds(notifications);
       for (const notification of added.reverse())
         await listener.extra.push.displayMessage(createPushMessage(notification));
     },

@@ -31,7 +31,7 @@ export function startTrackingEffects(startListening: StartListening): void {
 
       listener.dispatch(trackingStarted(getServerTime(listener.getState())));
       const findFault = async (): Promise<LocationFault | null> =>
-        findLocationFault(listener.extra, await location.getPermission());
+        findLocationFault(listener.extra, await location.getPermission(), purpose);
       for (;;) {
         // Android refuses a start in the background, where a task that it has restored still delivers ticks.
         await listener.pause(Promise.allSettled([tracking.startUpdates(purpose)]));

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { calculateDistanceM, isInIndia, type Point } from '@/domain/geo/point';
+import { calculateDistanceM, isApproximate, isInIndia, type Point, type Position } from '@/domain/geo/point';
 import type { LocationPermission } from '@/services/device/location';
 
 /** Smaller movements are GPS noise, and each accepted one costs a reverse geocoding request. */
@@ -13,6 +13,8 @@ interface RiderLocationState {
   point: Point | null;
   /** True if the permission is granted but the device gives no position. */
   isUnavailable: boolean;
+  /** True if the last position was too inaccurate to be a pickup. */
+  isApproximate: boolean;
   watchStoppedAt: number | null;
 }
 
@@ -20,6 +22,7 @@ const initialState: RiderLocationState = {
   permission: 'undetermined',
   point: null,
   isUnavailable: false,
+  isApproximate: false,
   watchStoppedAt: null,
 };
 
@@ -32,8 +35,11 @@ export const riderLocationSlice = createSlice({
       state.permission = payload;
       if (payload !== 'granted') state.point = null;
     },
-    pointDetected(state, { payload: { lat, lng } }: PayloadAction<Point>) {
+    pointDetected(state, { payload }: PayloadAction<Position>) {
+      const { lat, lng } = payload;
       state.isUnavailable = false;
+      state.isApproximate = isApproximate(payload);
+      if (state.isApproximate) return;
       if (!state.point || calculateDistanceM(state.point, { lat, lng }) >= MIN_MOVEMENT_M) {
         state.point = { lat, lng };
       }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { LocationFault } from '@/domain/driver/availability';
-import type { Position } from '@/domain/geo/point';
+import { isApproximate, type Position } from '@/domain/geo/point';
 
 /** Work that location ticks perform at intervals. */
 export type PeriodicJob = 'offerCheck' | 'positionUpload' | 'sosUpload' | 'stoppedAlert';
@@ -27,7 +27,7 @@ export const trackingSlice = createSlice({
     trackingStopped: ({ fault }) => ({ ...initialState, fault: fault === 'updatesStopped' ? null : fault }),
     positionRecorded(state, { payload }: PayloadAction<Position>) {
       state.position = payload;
-      state.fault = null;
+      if (state.fault !== 'approximateOnly' || !isApproximate(payload)) state.fault = null;
     },
     locationChecked(state, { payload }: PayloadAction<LocationFault | null>) {
       state.fault = payload;

@@ -27,6 +27,17 @@ describe('the SMS fallback', () => {
     ]);
   });
 
+  it('rejects on a gateway failure, and texts once when the task is retried', async () => {
+    const { server, notification } = await createArrivedRide();
+    const task = { name: 'sendFallbackSms', notificationId: notification.id } as const;
+    jest.spyOn(server.context.smsGateway, 'sendMessage').mockRejectedValueOnce(new Error('status 503'));
+
+    await expect(runTask(server.context, task)).rejects.toThrow('status 503');
+    await runTask(server.context, task);
+    await runTask(server.context, task);
+    expect(server.smsMessages).toHaveLength(1);
+  });
+
   it.each(['acknowledgeNotifications', 'markNotificationsRead'] as const)(
     'sends nothing after %s',
     async (method) => {

@@ -34,7 +34,7 @@ export function createPermission(status: `${Location.PermissionStatus}`, canAskA
   } as Location.PermissionResponse;
 }
 
-export function setForegroundPermission(permission: Location.PermissionResponse) {
+export function setForegroundPermission(permission: Location.LocationPermissionResponse) {
   mockLocation.getForegroundPermissionsAsync.mockResolvedValue(permission);
   mockLocation.requestForegroundPermissionsAsync.mockResolvedValue(permission);
 }

@@ -63,6 +63,20 @@ it.each([
   },
 );
 
+it('refuses to go online with approximate location only', async () => {
+  setForegroundPermission({
+    ...createPermission('granted'),
+    [Platform.OS]: { accuracy: Platform.OS === 'android' ? 'coarse' : 'reduced' },
+  });
+  const { backend } = await renderApp('offline');
+
+  await pressButton('Go online');
+
+  expect(screen.getByText(/Turn on Precise location/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+  expect(backend.callOperation).not.toHaveBeenCalledWith('setDriverOnline', expect.anything());
+});
+
 it('discloses background location before its prompt, and goes online although it is denied', async () => {
   mockLocation.getBackgroundPermissionsAsync.mockResolvedValue(createPermission('undetermined'));
   mockLocation.requestBackgroundPermissionsAsync.mockResolvedValue(createPermission('denied'));

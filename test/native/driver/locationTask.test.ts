@@ -26,6 +26,23 @@ function getPingTimes(createPings: jest.Mock, startTime: number) {
   return createPings.mock.calls.flatMap(([pings]: [NewPing[]]) => pings.map(({ at }) => at - startTime));
 }
 
+function cancelRideAsRider(mergeDocument: ReturnType<typeof createDriverBackend>['mergeDocument']) {
+  mergeDocument('rides', RIDE_ID, { status: 'cancelled', cancelledBy: 'rider', endedAt: Date.now() });
+  mergeDocument('notifications', 'cancellation', {
+    userId: DRIVER_ID,
+    messageKey: 'cancelledByRider',
+    messageParams: {},
+    rideId: RIDE_ID,
+    read: false,
+    createdAt: Date.now(),
+  });
+}
+
+function listCancellationAlerts() {
+  const { calls } = mockNotifications.scheduleNotificationAsync.mock;
+  return calls.filter(([{ identifier }]) => identifier === 'cancellation');
+}
+
 beforeEach(resetDevice);
 
 describe('the location task, with nothing rendered and no timer firing', () => {
@@ -128,6 +145,30 @@ describe('the location task, with nothing rendered and no timer firing', () => {
 
     await runTicks(4);
     expect(vibrate).toHaveBeenCalledTimes(1);
+  });
+
+  it('alerts to a cancellation that the listeners have not delivered, and stops its pings', async () => {
+    const { backend, mergeDocument } = await launchHeadless(createDriverBackend('onRide'));
+    await runTicks(1);
+    cancelRideAsRider(mergeDocument);
+    backend.createPings.mockRejectedValue(new FirebaseError('permission-denied', 'Denied'));
+
+    await runTicks(2);
+    expect(listCancellationAlerts()).toHaveLength(1);
+
+    await runTicks(4);
+    expect(backend.createPings).toHaveBeenCalledTimes(2);
+  });
+
+  it('alerts to a cancellation from while the app was killed, when the task relaunches it', async () => {
+    await launchHeadless(createDriverBackend('onRide'));
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    const relaunched = createDriverBackend('onRide');
+    cancelRideAsRider(relaunched.mergeDocument);
+    await launchHeadless(relaunched);
+
+    expect(listCancellationAlerts()).toHaveLength(1);
   });
 
   it('checks for an offer with one read every 4 s, in the background only', async () => {

@@ -1,11 +1,15 @@
+import { getNetworkStateAsync } from 'expo-network';
 import { FirebaseError } from 'firebase/app';
 
+import { deviceNetwork } from '@/services/device/network';
 import { sendCommand } from '@/store/api/sendCommand';
 import { RECONNECT_INTERVAL_MS, SYNC_TIMEOUT_MS } from '@/store/effects/connectionEffects';
 import { selectUser } from '@/store/selectors/session';
 import { connectivityChanged, selectIsConnected } from '@/store/slices/sessionSlice';
 import { createDriverBackend, flushPromises, resetDevice } from '@/test/native/driver/driverApp';
 import { changeAppState, launchStore } from '@/test/native/offline/launchStore';
+
+jest.mock('expo-network');
 
 async function launchSyncedStore() {
   const backend = {
@@ -51,6 +55,20 @@ it('reconnects at once when the network or the app returns', async () => {
   expect(backend.reconnect).toHaveBeenCalledTimes(1);
   changeAppState('active');
   expect(backend.reconnect).toHaveBeenCalledTimes(2);
+});
+
+it('reads the network state again on a return to the foreground', async () => {
+  const listener = jest.fn();
+  jest
+    .mocked(getNetworkStateAsync)
+    .mockResolvedValueOnce({ isConnected: false })
+    .mockResolvedValueOnce({ isConnected: true });
+  deviceNetwork.watchConnectivity(listener);
+
+  changeAppState('active');
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
 it('reconnects after failed requests, once in each interval', async () => {

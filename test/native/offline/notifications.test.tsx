@@ -1,10 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native';
-import type { NotificationResponse } from 'expo-notifications';
+import type { Notification, NotificationResponse } from 'expo-notifications';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppState } from 'react-native';
 
 import type { AppNotification } from '@/domain/notification/notification';
 import { MAX_PUSH_AGE_MS } from '@/domain/notification/pushMessage';
+import { OFFER_NOTIFICATION_ID } from '@/services/device/offerAlert';
 import {
   createDriverBackend,
   createPermission,
@@ -92,6 +93,19 @@ it('without the permission, acknowledges a notification only when the app is ope
 
   changeAppState('active');
   expect(fake.backend.acknowledgeNotifications.mock.calls).toEqual([[['new']]]);
+});
+
+it('without the permission, presents an offer in the foreground as sound only', async () => {
+  mockNotifications.getPermissionsAsync.mockResolvedValue(createPermission('denied', false));
+  await launchStore(fake.backend);
+  const [handler] = mockNotifications.setNotificationHandler.mock.lastCall!;
+
+  const notification = { request: { identifier: OFFER_NOTIFICATION_ID } } as Notification;
+  expect(await handler!.handleNotification(notification)).toMatchObject({
+    shouldShowBanner: false,
+    shouldShowList: false,
+    shouldPlaySound: true,
+  });
 });
 
 it('opens the wallet from a cold start, and marks the notification as read', async () => {

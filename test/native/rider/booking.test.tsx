@@ -64,6 +64,18 @@ it('asks for a typed pickup after 10 s without a position, until one arrives', a
   expect(screen.queryByTestId('location-banner')).toBeNull();
 });
 
+it('does not take an approximate position as the pickup', async () => {
+  await renderApp(createRiderBackend());
+
+  await reportPickupPosition(2000);
+  expect(screen.getByText(/Turn on Precise location/)).toBeOnTheScreen();
+  expect(screen.getByText('Type your pickup')).toBeOnTheScreen();
+
+  await reportPickupPosition();
+  expect(screen.getByText('Near MG Road')).toBeOnTheScreen();
+  expect(screen.queryByTestId('location-banner')).toBeNull();
+});
+
 it('offers cash only, with no top-up, when no payment gateway is configured', async () => {
   await renderApp(createRiderBackend({ getServiceStatus: () => ({ isPaymentAvailable: false }) }));
   await reportPickupPosition();

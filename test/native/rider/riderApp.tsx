@@ -87,12 +87,12 @@ export async function renderApp(fake: RiderBackend) {
   await settleRequests();
 }
 
-export async function reportPickupPosition() {
+export async function reportPickupPosition(accuracy = 8) {
   const [, listener] = mockLocation.watchPositionAsync.mock.lastCall!;
   const coords = {
     latitude: PICKUP.lat,
     longitude: PICKUP.lng,
-    accuracy: 8,
+    accuracy,
     altitude: 0,
     altitudeAccuracy: 0,
     heading: 0,

@@ -3,7 +3,10 @@ import type { ServerContext } from '@/functions/src/context';
 import { i18n } from '@/locales';
 import { translateMessage } from '@/locales/translateMessage';
 
-/** Sends an unacknowledged notification by SMS, at most once: smsSentAt is committed before the gateway is called. */
+/**
+ * Sends an unacknowledged notification by SMS. smsSentAt is committed first, so a duplicate task sends nothing.
+ * A gateway failure clears it and rejects, which makes the task queue retry.
+ */
 export async function sendFallbackSms(
   { clock, db, smsGateway }: ServerContext,
   { notificationId }: { notificationId: string },
@@ -19,12 +22,20 @@ export async function sendFallbackSms(
   if (isOutdated) return;
 
   const text = translateMessage(i18n.getFixedT(user.language), `fallbackSms.${messageKey}`, messageParams);
-  await db.runTransaction(async (transaction) => {
+  const isClaimed = await db.runTransaction(async (transaction) => {
     const lockedNotification = await transaction.get('notifications', notificationId);
-    if (!lockedNotification || !isAwaitingAcknowledgement(lockedNotification)) return;
+    if (!lockedNotification || !isAwaitingAcknowledgement(lockedNotification)) return false;
     transaction.update('notifications', notificationId, { smsSentAt: clock.now() });
-    transaction.runAfterCommit(() =>
-      smsGateway.sendMessage({ phone: user.phone, template: messageKey, text }),
-    );
+    return true;
   });
+  if (!isClaimed) return;
+
+  try {
+    await smsGateway.sendMessage({ phone: user.phone, template: messageKey, text });
+  } catch (error) {
+    await db.runTransaction((transaction) =>
+      transaction.update('notifications', notificationId, { smsSentAt: null }),
+    );
+    throw error;
+  }
 }
