@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
@@ -18,6 +18,7 @@ import { useChatStyles } from '@/features/chat/chat.styles';
 const DRAFT_SAVE_DELAY_MS = 400;
 /** The counter appears when this many characters are left. */
 const COUNTER_THRESHOLD = 50;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 interface ComposerProps {
   role: Role;
@@ -31,6 +32,7 @@ export function Composer({ role, initialDraft, onDraftChange, onSend }: Composer
   const styles = useChatStyles();
   const [draft, setDraft] = useState(initialDraft);
   const saveDraft = useDebouncedCallback(onDraftChange, DRAFT_SAVE_DELAY_MS);
+  const lastSentAt = useRef(0);
   const text = draft.trim();
   const remainingCount = MAX_MESSAGE_LENGTH - text.length;
   const canSend = text !== '' && remainingCount >= 0;
@@ -43,9 +45,17 @@ export function Composer({ role, initialDraft, onDraftChange, onSend }: Composer
   }
 
   function sendDraft(): void {
+    lastSentAt.current = Date.now();
     onSend({ text });
     changeDraft('');
     saveDraft.flush();
+  }
+
+  /** Ignores the second tap of a double tap. After a draft of several lines, a chip takes the position of Send. */
+  function sendQuickReply(quickReplyKey: QuickReplyKey, label: string): void {
+    if (Math.abs(Date.now() - lastSentAt.current) < DOUBLE_TAP_INTERVAL_MS) return;
+    lastSentAt.current = Date.now();
+    onSend({ text: label, quickReplyKey });
   }
 
   return (
@@ -61,11 +71,7 @@ export function Composer({ role, initialDraft, onDraftChange, onSend }: Composer
           {QUICK_REPLY_KEYS[role].map((quickReplyKey: QuickReplyKey) => {
             const label = t(`chat.quickReplies.${quickReplyKey}`);
             return (
-              <Chip
-                key={quickReplyKey}
-                label={label}
-                onPress={() => onSend({ text: label, quickReplyKey })}
-              />
+              <Chip key={quickReplyKey} label={label} onPress={() => sendQuickReply(quickReplyKey, label)} />
             );
           })}
         </ScrollView>

@@ -65,9 +65,12 @@ export function startNotificationEffects(startListening: StartListening): void {
     async effect({ payload }, listener) {
       const notifications = payload.notifications?.value;
       if (!notifications) return;
-      if (selectIsForeground(listener.getState())) listener.dispatch(acknowledgeNotifications());
-      // When the location task launches the app, no screen shows what has happened since the stored snapshot.
-      else previousIds ??= collectIds(selectLatestNotifications(listener.getOriginalState()));
+      if (selectIsForeground(listener.getState())) {
+        listener.dispatch(acknowledgeNotifications());
+      } else {
+        // When the location task launches the app, no screen shows the events since the stored snapshot.
+        previousIds ??= collectIds(selectLatestNotifications(listener.getOriginalState()));
+      }
 
       const minCreatedAt = getServerTime(listener.getState()) - MAX_PUSH_AGE_MS;
       const added = notifications.filter(

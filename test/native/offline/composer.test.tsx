@@ -1,0 +1,21 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { Composer } from '@/features/chat/Composer';
+import { renderUi } from '@/test/native/ui/renderUi';
+
+jest.useFakeTimers();
+
+const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
+
+it('sends one message for a double tap on Send or on a quick reply', () => {
+  const onSend = jest.fn();
+  renderUi(<Composer role="driver" initialDraft="Gate 2" onDraftChange={jest.fn()} onSend={onSend} />);
+
+  pressButton('Send');
+  pressButton('Stuck in traffic');
+  jest.setSystemTime(Date.now() + 1_000);
+  pressButton('OK');
+  pressButton('OK');
+
+  expect(onSend.mock.calls).toEqual([[{ text: 'Gate 2' }], [{ text: 'OK', quickReplyKey: 'ok' }]]);
+});
