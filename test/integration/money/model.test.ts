@@ -3,6 +3,7 @@ import { array, assert, asyncModelRun, asyncProperty, oneof } from 'fast-check';
 import { listMoneyViolations, takeRide, topUpWallet } from '@/test/support/money';
 import { MONEY_COMMANDS } from '@/test/support/money/commands';
 import { createMoneyModel, expectServerToMatchModel } from '@/test/support/money/model';
+import { listAuditActions } from '@/test/support/operator';
 import { createTestServer } from '@/test/support/server';
 
 const SEED = Number(process.env.MONEY_MODEL_SEED ?? 1);
@@ -13,6 +14,7 @@ const RUN_TIMEOUT_MS = 60_000;
 it(
   'matches the model after any interleaving of money commands',
   async () => {
+    const auditActions: string[] = [];
     await assert(
       asyncProperty(
         array(oneof(...MONEY_COMMANDS), { minLength: COMMAND_COUNT, maxLength: COMMAND_COUNT }),
@@ -21,9 +23,19 @@ it(
           const model = await createMoneyModel(server);
           await asyncModelRun(() => ({ model, real: server }), sequence);
           await expectServerToMatchModel(server, model);
+          auditActions.push(...(await listAuditActions(server)));
         },
       ),
       { seed: SEED, numRuns: RUN_COUNT, unbiased: true, endOnFailure: true },
+    );
+    // The sequences must reach accepted operator actions, not only refusals.
+    expect(auditActions).toEqual(
+      expect.arrayContaining([
+        'rideRefunded',
+        'feeWaived',
+        'payoutRecorded',
+        expect.stringMatching(/^dispute/),
+      ]),
     );
   },
   RUN_COUNT * RUN_TIMEOUT_MS,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DELETION_GRACE_PERIOD_MS } from '@/domain/account/deletion';
 import {
   getBalance,
   getOrder,
@@ -127,6 +128,31 @@ describe('settlement', () => {
     ]);
     expect(await server.listDocuments('notifications', { messageKey: 'payoutSent' })).toHaveLength(2);
   });
+});
+
+it('pays out a deleted driver under the anonymous id, and refunds no deleted rider', async () => {
+  const { server, operator, rider, driver } = await createScenario();
+  await topUpWallet(server, rider, 20_000);
+  const { rideId } = await takeRide(server, rider, driver, 'wallet');
+  for (const user of [rider, driver]) await user.call('requestDataDeletion', {});
+  server.clock.advance(DELETION_GRACE_PERIOD_MS);
+  await server.runHourlyJobs();
+
+  const [record] = (await operator.call('listSettlements', {})).items;
+  expect(record).toMatchObject({ id: expect.stringMatching(/^deleted-/), user: null, owedAmount: 12_000 });
+  await operator.call('recordPayout', {
+    requestId: 'payout',
+    driverId: record!.id,
+    amount: 12_000,
+    reference: 'UTR123',
+  });
+
+  expect(await operator.call('getSettlementTotal', {})).toEqual({ count: 0, amount: 0 });
+  expect(await operator.call('getRideRecord', { rideId })).toMatchObject({ rider: null, driver: null });
+  await expectRefusal(
+    operator.call('refundRide', { requestId: 'refund', rideId, amount: 1, reason }),
+    'account_deleted',
+  );
 });
 
 describe('forceEndRide', () => {

@@ -43,6 +43,8 @@ function findSmallTargets(page: Page) {
 
 async function saveScreenshots(page: Page, pathPrefix: string) {
   const originalViewport = page.viewportSize()!;
+  if (originalViewport.width > originalViewport.height)
+    await page.screenshot({ path: `${pathPrefix}.wide.png` });
   for (const { suffix, width, height, colorScheme } of SCREENSHOT_VARIANTS) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
@@ -55,7 +57,7 @@ async function saveScreenshots(page: Page, pathPrefix: string) {
 /**
  * Checks the current screen for serious accessibility violations and for touch targets under 44 points.
  * A finding fails the test without stopping it. Under `npm run screenshots` it also saves
- * screenshots/`name`.png, `name`.dark.png and `name`.small.png.
+ * screenshots/`name`.png, `name`.dark.png and `name`.small.png, and from a landscape page `name`.wide.png.
  */
 export async function captureScreen(page: Page, name: string) {
   await page.evaluate(() => document.fonts.ready);
