@@ -17,13 +17,14 @@ export function createForegroundTracking(location: LocationService): TrackingSer
   return {
     defineTask: (handler) => void (handleTick = handler),
     startUpdates() {
-      stopTicks?.();
       let lastPosition: Position | undefined;
       const timer = setInterval(() => void emitTick(lastPosition), TICK_INTERVAL_MS);
       const unsubscribe = location.watchPosition({
         next: (position) => void emitTick((lastPosition = position)),
         error: () => clearInterval(timer),
       });
+      // The previous watch closes last, since Chromium gives a reopened watch nothing until the position changes.
+      stopTicks?.();
       stopTicks = () => {
         stopTicks = undefined;
         clearInterval(timer);
