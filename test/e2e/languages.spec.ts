@@ -8,6 +8,7 @@ import { readOtp } from '@/test/support/e2e/riderSteps';
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 test('a driver in Kannada and a rider in Hindi complete a ride on small phones', async ({
+  browser,
   server,
   openApp,
 }) => {
@@ -70,6 +71,18 @@ test('a driver in Kannada and a rider in Hindi complete a ride on small phones',
     await captureScreen(driverPage, 'kn-chat');
     await getButton(riderPage, hi.common.back).click();
     await getButton(driverPage, kn.common.back).click();
+  });
+
+  await test.step("the shared trip opens in the rider's language", async () => {
+    const { activeRideId } = await server.getDocument('users', rider.uid);
+    const { url } = await rider.call('createShareLink', { rideId: activeRideId! });
+    const sharePage = await browser.newPage({ viewport: SMALL_VIEWPORT });
+    await sharePage.goto(url);
+    await expect(sharePage.getByText(hi.sharePage.statuses.accepted)).toBeVisible();
+    await sharePage.getByRole('link', { name: hi.sharePage.pause }).click();
+    await expect(sharePage.getByText(hi.sharePage.pausedNote)).toBeVisible();
+    await captureScreen(sharePage, 'hi-share-page');
+    await sharePage.close();
   });
 
   await test.step('the ride starts, ends and is paid in cash', async () => {
