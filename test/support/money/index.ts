@@ -2,11 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { parseCheckoutUrl, signFakeCallback } from '@/dev/payments/fakePaymentGateway';
 import type { CheckoutResult } from '@/domain/api/moneyOperations';
-import {
-  findMoneyViolations,
-  MONEY_COLLECTIONS,
-  type MoneyRecords,
-} from '@/domain/money/findMoneyViolations';
 import type { PaymentMethod } from '@/domain/money/types';
 import type { PaymentResult } from '@/functions/src/gateways/types';
 import { processPaymentCallback } from '@/functions/src/operations/money/processPaymentCallback';
@@ -61,8 +56,7 @@ export async function takeRide(
 }
 
 export async function listMoneyViolations(server: Server) {
-  const entries = await Promise.all(
-    MONEY_COLLECTIONS.map(async (name) => [name, await server.listDocuments(name)]),
-  );
-  return findMoneyViolations(Object.fromEntries(entries) as MoneyRecords);
+  return (await server.listViolations())
+    .filter(({ invariant }) => invariant === 'money')
+    .map(({ message }) => message);
 }

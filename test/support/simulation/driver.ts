@@ -23,7 +23,7 @@ async function writePings({ server, scheduler, random }: City, driver: Driver, r
   const route = planRoute(
     getPickup(ride),
     getDrop(ride),
-    ride.estDistanceM * random.drawUniform(0.8, 1.9),
+    ride.estDistanceM * random.drawUniform(0.8, 2.4),
     2,
   );
   const intervalMs = (scheduler.now() - ride.startedAt!) / (route.length - 1);

@@ -52,7 +52,7 @@ export function drawBooking({ random, drawPoint }: City, rideId: string) {
   return {
     rideId,
     pickup: { ...pickup, label: 'Pickup' },
-    drop: { ...movePoint(pickup, random.drawUniform(600, 2_000), random.drawUniform(0, 360)), label: 'Drop' },
+    drop: { ...movePoint(pickup, random.drawUniform(500, 1_500), random.drawUniform(0, 360)), label: 'Drop' },
     vehicleType: random.drawItem(VEHICLE_TYPES),
     paymentMethod: random.drawItem(PAYMENT_METHODS),
     quotedFare: ANY_AMOUNT,

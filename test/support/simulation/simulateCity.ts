@@ -21,8 +21,8 @@ const SWEEPS_PER_AUDIT = 15;
 const MAX_SWEEPS_PER_RIDE = 30;
 const RIDERS_PER_DRIVER = 0.8;
 const CLOCK_SKEW_MS = 10 * millisecondsInMinute;
-/** No amount is a whole rupee, and minFare is low enough for a short trip to be metered and capped. */
-const FARE_RULE = { baseFare: 1_050, perKm: 3_333, perMin: 75, minFare: 4_000, cancelFee: 350 };
+/** The rates are not whole rupees, and minFare is low enough for a short trip to be metered and capped. */
+const FARE_RULE = { baseFare: 1_050, perKm: 3_333, perMin: 75, minFare: 3_000, cancelFee: 350 };
 
 async function createAccounts(city: City) {
   const { options, random, server } = city;
