@@ -11,7 +11,6 @@ import { createDeviceConnection, createProductionServices } from '@/services/pro
 import { createFakeBackend } from '@/test/support/native/fakeBackend';
 import { PICKUP_POINT } from '@/test/support/server/places';
 
-jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.useFakeTimers();
 
 const RIDER = {

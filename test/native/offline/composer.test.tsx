@@ -7,9 +7,10 @@ jest.useFakeTimers();
 
 const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
 
-it('sends one message for a double tap on Send or on a quick reply', () => {
+it('sends one message for a double tap on Send or on a quick reply', async () => {
   const onSend = jest.fn();
   renderUi(<Composer role="driver" initialDraft="Gate 2" onDraftChange={jest.fn()} onSend={onSend} />);
+  await screen.findByDisplayValue('Gate 2');
 
   pressButton('Send');
   pressButton('Stuck in traffic');

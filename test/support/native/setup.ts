@@ -9,6 +9,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Importing Sentry starts an interval, which delays Jest's exit.
+jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 NativeModules.RNMapsAirModule = {};
 // On iOS, react-native-maps renders Google markers and lines only when this view manager is linked.
 UIManager.hasViewManagerConfig = (name) => name === 'AIRGoogleMap';
