@@ -1,9 +1,14 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
+const EMULATOR_PROJECT_ID = 'demo-tipahi';
+
 /** Uses Application Default Credentials, or the emulator that FIRESTORE_EMULATOR_HOST names. */
 export function connectProject(): { projectId: string; firestore: Firestore } {
-  const projectId = process.env.GOOGLE_CLOUD_PROJECT || process.env.GCLOUD_PROJECT;
+  const projectId =
+    process.env.GOOGLE_CLOUD_PROJECT ||
+    process.env.GCLOUD_PROJECT ||
+    (process.env.FIRESTORE_EMULATOR_HOST && EMULATOR_PROJECT_ID);
   if (!projectId) throw new Error('GOOGLE_CLOUD_PROJECT or GCLOUD_PROJECT must name the Firebase project');
   return { projectId, firestore: getFirestore(initializeApp({ projectId })) };
 }
