@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { addDoc, collection, deleteField, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
+import { addDoc, collection, deleteField, doc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
 import { encodeFields } from '@/domain/data/timestamps';
 import { MAX_GEO_CELL_LENGTH } from '@/domain/geo/geoCell';
@@ -101,6 +101,14 @@ describe('pings', () => {
     await assertFails(createPing('driver', { at: Date.now() - MAX_PING_AGE_MS - 1000 }));
     await assertSucceeds(createPing('driver', { at: Date.now() + MAX_PING_CLOCK_SKEW_MS - 1000 }));
     await assertFails(createPing('driver', { at: Date.now() + MAX_PING_CLOCK_SKEW_MS + LATENCY_MARGIN_MS }));
+  });
+
+  it('can be sent again by their driver, but not changed', async () => {
+    const ping = encodeFields({ ...PING, at: Date.now() });
+    const reference = doc(getFirestoreAs('driver'), 'pings/ping');
+    await setDoc(reference, ping);
+    await assertSucceeds(setDoc(reference, ping));
+    await assertFails(setDoc(reference, { ...ping, lat: 13 }));
   });
 
   it('can set purgeAt only to PING_RETENTION_MS after the capture time', async () => {

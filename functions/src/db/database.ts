@@ -4,11 +4,17 @@ import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import { createPage, type Page, type QuerySpec } from '@/domain/data/query';
 import { decodeSnapshot } from '@/domain/data/timestamps';
 import { buildQuery, type ServerQuerySpec, type SumQuerySpec } from '@/functions/src/db/buildQuery';
+import { isClosedTransactionError } from '@/functions/src/db/isTransientError';
 import { Transaction, type DocumentVersion } from '@/functions/src/db/transaction';
 import { logFailure } from '@/functions/src/log';
 
 /** A commit failed because a document passed to `Transaction.requireVersion` had changed. */
 export class VersionConflictError extends Error {}
+
+/** The SDK retries a transaction whose body rejects with ABORTED. */
+function rethrowClosedAsAborted(error: Error): never {
+  throw isClosedTransactionError(error) ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
+}
 
 /** Typed access to Firestore, with times in epoch milliseconds. */
 export class Database {
@@ -71,7 +77,7 @@ export class Database {
       .runTransaction(async (firestoreTransaction) => {
         isCommitting = false;
         const transaction = new Transaction(this.firestore, firestoreTransaction);
-        const bodyResult = await body(transaction);
+        const bodyResult = await Promise.resolve(body(transaction)).catch(rethrowClosedAsAborted);
         transaction.flushWrites();
         isCommitting = true;
         return { result: bodyResult, effects: transaction.effects };

@@ -12,7 +12,15 @@ const TRANSIENT_CODES: readonly unknown[] = [
   'auth/quota-exceeded',
 ];
 
+/** A transaction that lost a lock conflict can get this at its next request. The SDK does not retry it. */
+export function isClosedTransactionError(error: unknown): boolean {
+  const { code, message } = Object(error) as { code?: unknown; message?: string };
+  return code === GrpcStatus.INVALID_ARGUMENT && /transaction (is invalid|has expired)/i.test(message ?? '');
+}
+
 /** True for contention or an outage that outlasted the Admin SDK's own retries. */
 export function isTransientError(error: unknown): boolean {
-  return TRANSIENT_CODES.includes((Object(error) as { code?: unknown }).code);
+  return (
+    isClosedTransactionError(error) || TRANSIENT_CODES.includes((Object(error) as { code?: unknown }).code)
+  );
 }

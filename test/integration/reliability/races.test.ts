@@ -139,5 +139,7 @@ it(
 
 it('leaves every invariant intact after the races', async () => {
   expect(await server.listViolations()).toEqual([]);
-  expect(functions.logLines.filter((line) => /"ERROR"/.test(line) && !/ABORTED/.test(line))).toEqual([]);
+  expect(
+    functions.logLines.filter((line) => /"ERROR"/.test(line) && !/ABORTED|Transaction is invalid/.test(line)),
+  ).toEqual([]);
 });

@@ -1,3 +1,5 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+
 import { fakePaymentGateway } from '@/dev/payments/fakePaymentGateway';
 import { RATE_LIMITS } from '@/domain/rateLimits';
 import type { PaymentGateway } from '@/functions/src/gateways/types';
@@ -18,6 +20,14 @@ it('continues a search whose task arrives 5 ms early by the clock of its instanc
   await server.advanceTime(5_000);
 
   expect((await server.getPendingOffer(driver)).rideId).toBe(rideId);
+});
+
+it('retries a transaction that Firestore closed between two reads', async () => {
+  const error = Object.assign(new Error('Transaction is invalid or closed.'), {
+    code: GrpcStatus.INVALID_ARGUMENT,
+  });
+  const body = jest.fn().mockRejectedValueOnce(error).mockResolvedValue('committed');
+  expect(await createTestServer().context.db.runTransaction(body)).toBe('committed');
 });
 
 it('counts a booking once, and refuses bookings above the limit until the window ends', async () => {

@@ -64,8 +64,12 @@ export async function declineOffer(
   context: UserContext,
   { offerId }: OperationInput<'declineOffer'>,
 ): Promise<void> {
-  const { response } = await requireOffer(context.db, offerId, context.uid);
-  if (response === 'accepted')
+  let offer = await requireOffer(context.db, offerId, context.uid);
+  if (offer.response === 'pending') {
+    await releaseOffer(context, offerId);
+    // A concurrent acceptOffer can have committed first.
+    offer = await requireOffer(context.db, offerId, context.uid);
+  }
+  if (offer.response === 'accepted')
     throw new OperationError('invalid_ride_status', `offer ${offerId} is already accepted`);
-  if (response === 'pending') await releaseOffer(context, offerId);
 }
