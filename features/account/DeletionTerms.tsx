@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import type { StatusTone } from '@/components/ui/tones';
 import { DELETION_GRACE_DAYS } from '@/domain/account/deletion';
@@ -28,7 +29,7 @@ function TermRow({
   return (
     <View style={styles.factRow}>
       <IconTile icon={icon} tone={tone} />
-      <View style={styles.rowText}>
+      <View style={layoutStyles.fill}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="small" tone="muted">
           {text}

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { formatPhoneNumber } from '@/domain/account/phone';
 import type { User } from '@/domain/account/user';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
-import { useStyles } from '@/features/account/account.styles';
 
 const STATUS_BADGES = {
   pending: { tone: 'warning', icon: 'time' },
@@ -25,13 +25,12 @@ interface ProfileCardProps {
 
 export function ProfileCard({ user, driverProfile, photoUri }: ProfileCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   return (
     <Card testID="profile-card">
-      <View style={styles.profileRow}>
+      <View style={layoutStyles.row}>
         <Avatar name={user.name} photoUri={photoUri} size={64} />
-        <View style={styles.rowText}>
+        <View style={layoutStyles.fill}>
           <Text variant="heading">{user.name}</Text>
           <Text variant="small" tone="muted">
             {formatPhoneNumber(user.phone)}
@@ -44,7 +43,7 @@ export function ProfileCard({ user, driverProfile, photoUri }: ProfileCardProps)
         </View>
       </View>
       {driverProfile && (
-        <View style={styles.badges}>
+        <View style={layoutStyles.wrapRow}>
           <StatusBadge
             {...STATUS_BADGES[driverProfile.status]}
             label={t(`account.driverStatuses.${driverProfile.status}`)}

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { RouteSummary } from '@/components/ui/RouteSummary';
 import { Text } from '@/components/ui/Text';
 import { sumAmounts } from '@/domain/money/rupees';
 import type { Ride } from '@/domain/ride/ride';
-import { useSearchingStyles } from '@/features/booking/searching.styles';
 import { PAYMENT_METHOD_ICONS } from '@/features/money/paymentMethodIcons';
 
 interface BookingSummaryProps {
@@ -25,13 +25,12 @@ export function BookingSummary({
   action,
 }: BookingSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useSearchingStyles();
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={layoutStyles.row}>
         <Icon name={PAYMENT_METHOD_ICONS[ride.paymentMethod]} size={18} tone="muted" />
-        <View style={styles.fill}>
+        <View style={layoutStyles.fill}>
           <Text variant="label">
             {t('booking.searching.fareEstimate', {
               fare: ride.estFare,

@@ -4,8 +4,9 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { interactionStyles } from '@/components/ui/interactionStyles';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
-import { useHomeStyles } from '@/features/booking/home.styles';
+import { useStyles } from '@/features/booking/home.styles';
 
 interface DestinationButtonProps {
   isDisabled: boolean;
@@ -14,7 +15,7 @@ interface DestinationButtonProps {
 
 export function DestinationButton({ isDisabled, onPress }: DestinationButtonProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useHomeStyles();
+  const styles = useStyles();
 
   return (
     <Pressable
@@ -29,7 +30,7 @@ export function DestinationButton({ isDisabled, onPress }: DestinationButtonProp
       ]}
     >
       <Icon name="search" tone="accent" />
-      <Text variant="heading" style={styles.fill}>
+      <Text variant="heading" style={layoutStyles.fill}>
         {t('booking.whereTo')}
       </Text>
       <View style={styles.destinationArrow}>

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { TextPromptDialog } from '@/components/ui/TextPromptDialog';
 import type { RouteEstimate } from '@/domain/geo/estimateRoute';
 import { pickupNoteSchema } from '@/domain/ride/booking';
 import { clampEtaS } from '@/domain/ride/tripProgress';
-import { useFareSelectStyles } from '@/features/booking/fareSelect.styles';
 
 interface FareHeaderProps {
   route: RouteEstimate | undefined;
@@ -18,7 +18,6 @@ interface FareHeaderProps {
 
 export function FareHeader({ route, pickupNote, onChangePickupNote }: FareHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useFareSelectStyles();
   const [isEditingNote, setIsEditingNote] = useState(false);
 
   function saveNote(note: string): void {
@@ -27,8 +26,8 @@ export function FareHeader({ route, pickupNote, onChangePickupNote }: FareHeader
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.fill}>
+    <View style={layoutStyles.compactRow}>
+      <View style={layoutStyles.fill}>
         <Text role="heading" variant="subheading">
           {route
             ? t('booking.fares.route', { distanceM: route.distanceM, durationS: clampEtaS(route.durationS) })

@@ -11,7 +11,7 @@ import { radii } from '@/constants/theme';
 import { VEHICLE_TYPES, type VehicleType } from '@/domain/account/vehicle';
 import { formatRupees } from '@/domain/money/rupees';
 import { clampEtaS } from '@/domain/ride/tripProgress';
-import { useFareSelectStyles } from '@/features/booking/fareSelect.styles';
+import { useStyles } from '@/features/booking/fareSelect.styles';
 import type { FareEstimateState } from '@/types/booking';
 
 const CARD_HEIGHT = 63;
@@ -28,7 +28,7 @@ interface FareOptionsProps {
 
 export function FareOptions({ fares, selectedType, onChoose, onChangeDrop }: FareOptionsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useFareSelectStyles();
+  const styles = useStyles();
   const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_ROWS;
   const { estimate, tripError, hasFailed, isFetching, refetch } = fares;
 

@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { interactionStyles } from '@/components/ui/interactionStyles';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
 import { VEHICLE_TYPES } from '@/domain/account/vehicle';
 import type { NearbyDriver } from '@/domain/api/rideOperations';
-import { useHomeStyles } from '@/features/booking/home.styles';
+import { useStyles } from '@/features/booking/home.styles';
 
 export function NearbySummary({ drivers }: { drivers: NearbyDriver[] | undefined }): ReactElement {
   const { t } = useTranslation();
-  const styles = useHomeStyles();
+  const styles = useStyles();
   const count = drivers?.length ?? 0;
   const emptyLabel = t(drivers ? 'booking.noNearbyDrivers' : 'booking.findingDrivers');
 
@@ -20,7 +21,7 @@ export function NearbySummary({ drivers }: { drivers: NearbyDriver[] | undefined
       <Text
         variant={count > 0 ? 'label' : 'small'}
         tone={count > 0 ? 'success' : 'muted'}
-        style={styles.fill}
+        style={layoutStyles.fill}
       >
         {count > 0 ? t('booking.nearbyDrivers', { count }) : emptyLabel}
       </Text>

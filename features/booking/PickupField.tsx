@@ -4,9 +4,10 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { interactionStyles } from '@/components/ui/interactionStyles';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { StopSymbol } from '@/components/ui/StopSymbol';
 import { Text } from '@/components/ui/Text';
-import { useHomeStyles } from '@/features/booking/home.styles';
+import { useStyles } from '@/features/booking/home.styles';
 import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 interface PickupFieldProps {
@@ -19,7 +20,7 @@ interface PickupFieldProps {
 
 export function PickupField({ pickupLabel, canDetect, isFloating, onPress }: PickupFieldProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useHomeStyles();
+  const styles = useStyles();
   const label = pickupLabel
     ? translatePlaceLabel(t, pickupLabel)
     : t(canDetect ? 'booking.findingPickup' : 'booking.typePickup');
@@ -36,7 +37,7 @@ export function PickupField({ pickupLabel, canDetect, isFloating, onPress }: Pic
       ]}
     >
       <StopSymbol kind="pickup" />
-      <View style={styles.fill}>
+      <View style={layoutStyles.fill}>
         <Text variant="caption" tone="muted">
           {t('common.pickup')}
         </Text>

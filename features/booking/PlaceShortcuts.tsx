@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { findEmptyPresetSlots, type SavedPlace, type SavedPlaceKey } from '@/domain/places/userPlaces';
-import { useHomeStyles } from '@/features/booking/home.styles';
+import { useStyles } from '@/features/booking/home.styles';
 import { getSavedPlaceIcon, getSavedPlaceName } from '@/features/places/savedPlaceLabels';
 
 interface PlaceShortcutsProps {
@@ -24,7 +24,7 @@ export function PlaceShortcuts({
   onManage,
 }: PlaceShortcutsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useHomeStyles();
+  const styles = useStyles();
   const emptySlots = savedPlaces ? findEmptyPresetSlots(savedPlaces) : [];
 
   return (

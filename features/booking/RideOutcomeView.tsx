@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { MapScreen } from '@/components/ui/MapScreen';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +14,7 @@ import { DRIVER_CANCEL_REASONS } from '@/domain/ride/cancelReasons';
 import { getDrop, getPickup, type Ride } from '@/domain/ride/ride';
 import { BookingSummary } from '@/features/booking/BookingSummary';
 import { RouteMap } from '@/features/booking/RouteMap';
-import { useSearchingStyles } from '@/features/booking/searching.styles';
+import { useStyles } from '@/features/booking/searching.styles';
 
 const EXPLAINED_REASONS = [...DRIVER_CANCEL_REASONS, 'pickup_timeout', 'operator'] as const;
 
@@ -56,7 +57,7 @@ export function RideOutcomeView({
   onDismiss,
 }: RideOutcomeViewProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useSearchingStyles();
+  const styles = useStyles();
   const { title, message } = describeOutcome(t, ride);
   useAnnouncement(title);
 
@@ -94,8 +95,8 @@ export function RideOutcomeView({
         </>
       }
     >
-      <View style={styles.row}>
-        <View style={styles.outcomeTexts}>
+      <View style={layoutStyles.row}>
+        <View style={layoutStyles.fillColumn}>
           <Text role="heading" variant="heading">
             {title}
           </Text>

@@ -3,20 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
 import type { Ride } from '@/domain/ride/ride';
-import {
-  PULSE_DURATION_MS,
-  searchingAnimations,
-  useSearchingStyles,
-} from '@/features/booking/searching.styles';
+import { PULSE_DURATION_MS, searchingAnimations, useStyles } from '@/features/booking/searching.styles';
 
 const RING_DELAYS_MS = [0, 1, 2].map((index) => (index * PULSE_DURATION_MS) / 3);
 
 export function SearchStatus({ ride, now }: { ride: Ride; now: number }): ReactElement {
   const { t } = useTranslation();
-  const styles = useSearchingStyles();
+  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const { requestedAt, deadlineAt, offerExpiresAt, vehicleType } = ride;
   const elapsedRatio = deadlineAt === null ? 1 : (now - requestedAt) / (deadlineAt - requestedAt);
@@ -24,8 +21,8 @@ export function SearchStatus({ ride, now }: { ride: Ride; now: number }): ReactE
 
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.fill}>
+      <View style={layoutStyles.row}>
+        <View style={layoutStyles.fill}>
           <Text role="heading" variant="heading">
             {t('booking.searching.title')}
           </Text>

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { interactionStyles } from '@/components/ui/interactionStyles';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { StopSymbol, type StopKind } from '@/components/ui/StopSymbol';
 import { Text } from '@/components/ui/Text';
-import { useFareSelectStyles } from '@/features/booking/fareSelect.styles';
+import { useStyles } from '@/features/booking/fareSelect.styles';
 import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
 interface StopsBarProps {
@@ -16,7 +17,7 @@ interface StopsBarProps {
 
 export function StopsBar({ pickupLabel, dropLabel, onEdit }: StopsBarProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useFareSelectStyles();
+  const styles = useStyles();
   const renderStop = (kind: StopKind, label: string): ReactElement => (
     <Pressable
       role="button"
@@ -25,7 +26,7 @@ export function StopsBar({ pickupLabel, dropLabel, onEdit }: StopsBarProps): Rea
       style={({ pressed }) => [styles.stop, pressed && interactionStyles.pressed]}
     >
       <StopSymbol kind={kind} />
-      <Text variant="captionStrong" numberOfLines={2} style={styles.fill}>
+      <Text variant="captionStrong" numberOfLines={2} style={layoutStyles.fill}>
         {label}
       </Text>
     </Pressable>

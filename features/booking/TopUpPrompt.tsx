@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
-import { useFareSelectStyles } from '@/features/booking/fareSelect.styles';
+import { useStyles } from '@/features/booking/fareSelect.styles';
 
 export function TopUpPrompt({ onTopUp }: { onTopUp: () => void }): ReactElement {
   const { t } = useTranslation();
-  const styles = useFareSelectStyles();
+  const styles = useStyles();
 
   return (
-    <View style={[styles.row, styles.topUpRow]}>
-      <Text variant="caption" tone="muted" style={styles.fill}>
+    <View style={[layoutStyles.compactRow, styles.topUpRow]}>
+      <Text variant="caption" tone="muted" style={layoutStyles.fill}>
         {t('booking.payment.lowBalance')}
       </Text>
       <Button variant="text" size="small" label={t('booking.payment.addMoney')} onPress={onTopUp} />

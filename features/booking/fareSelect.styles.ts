@@ -1,6 +1,6 @@
 import { createThemedStyles } from '@/components/ui/theme';
 
-export const useFareSelectStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
+export const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   stopsBar: {
     flex: 1,
     flexDirection: 'row',
@@ -19,8 +19,6 @@ export const useFareSelectStyles = createThemedStyles(({ colors, spacing, radii,
     paddingHorizontal: spacing.sm,
   },
   stopDivider: { width: 1, height: spacing.xl, backgroundColor: colors.border },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   topUpRow: { marginVertical: -spacing.sm, paddingLeft: spacing.xs },
-  fill: { flex: 1 },
   skeletons: { gap: spacing.sm },
 }));

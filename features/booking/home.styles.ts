@@ -1,6 +1,6 @@
 import { createThemedStyles } from '@/components/ui/theme';
 
-export const useHomeStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
+export const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   pickupField: {
     minHeight: sizes.input,
     flexDirection: 'row',
@@ -14,7 +14,6 @@ export const useHomeStyles = createThemedStyles(({ colors, spacing, radii, sizes
     backgroundColor: colors.card,
   },
   floatingField: { flex: 1, borderRadius: radii.pill, boxShadow: `0 2px 8px ${colors.shadow}` },
-  fill: { flex: 1 },
   destinationButton: {
     minHeight: sizes.largeButton,
     flexDirection: 'row',

@@ -19,10 +19,7 @@ export const searchingAnimations = css.create({
   },
 });
 
-export const useSearchingStyles = createThemedStyles(({ colors, spacing, radii }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
-  outcomeTexts: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+export const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   pulse: { width: PULSE_SIZE, height: PULSE_SIZE, alignItems: 'center', justifyContent: 'center' },
   pulseRing: {
     position: 'absolute',

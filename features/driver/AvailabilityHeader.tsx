@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
 import type { StatusTone } from '@/components/ui/tones';
 import { isAccountBlocked, type Availability } from '@/domain/driver/availability';
-import { styles } from '@/features/driver/driver.styles';
 
 const SYMBOLS: Record<Availability, { icon: IconName; tone: StatusTone }> = {
   pending: { icon: 'hourglass', tone: 'info' },
@@ -38,9 +38,9 @@ export function AvailabilityHeader({
   const { t } = useTranslation();
 
   return (
-    <View style={styles.row}>
+    <View style={layoutStyles.row}>
       <IconTile {...SYMBOLS[availability]} />
-      <View role="status" aria-live="polite" style={styles.fill} testID="driver-availability">
+      <View role="status" aria-live="polite" style={layoutStyles.fill} testID="driver-availability">
         <Text role="heading" variant="subheading">
           {t(`driver.availability.${availability}.title`)}
         </Text>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { StopKind } from '@/components/ui/StopSymbol';
 import { Text } from '@/components/ui/Text';
 import { estimateRoute } from '@/domain/geo/estimateRoute';
 import type { Point, Position } from '@/domain/geo/point';
-import { styles } from '@/features/driver/driver.styles';
 
 const NEARBY_DISTANCE_M = 100;
 
@@ -23,8 +23,8 @@ export function LegHeader({ leg, position, destination, onNavigate }: LegHeaderP
   const route = position && estimateRoute(position, destination, position.at);
 
   return (
-    <View style={styles.row}>
-      <View style={styles.fill}>
+    <View style={layoutStyles.row}>
+      <View style={layoutStyles.fill}>
         <Text role="heading" variant="heading">
           {t(`driverTrip.headings.${leg}`)}
         </Text>

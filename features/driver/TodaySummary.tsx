@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import type { DailyEarnings } from '@/domain/money/ledger';
 import { formatRupees } from '@/domain/money/rupees';
-import { styles } from '@/features/driver/driver.styles';
 
 interface TodaySummaryProps {
   today: DailyEarnings | null;
@@ -18,8 +18,8 @@ export function TodaySummary({ today, onPress }: TodaySummaryProps): ReactElemen
   const { t } = useTranslation();
 
   return (
-    <Card onPress={onPress} style={styles.row} testID="today-summary">
-      <View style={styles.fill}>
+    <Card onPress={onPress} style={layoutStyles.row} testID="today-summary">
+      <View style={layoutStyles.fill}>
         <Text variant="bodyStrong">{t('earnings.today')}</Text>
         <Text variant="small" tone="muted">
           {today ? t('earnings.tripCount', { count: today.tripCount }) : t('common.loading')}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Divider } from '@/components/ui/Divider';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { StopSymbol, type StopKind } from '@/components/ui/StopSymbol';
 import { Text } from '@/components/ui/Text';
 import type { Ride } from '@/domain/ride/ride';
@@ -24,9 +25,9 @@ export function TripDetails({ ride, leg, contactActions }: TripDetailsProps): Re
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={layoutStyles.row}>
         <StopSymbol kind={leg} />
-        <Text variant="bodyStrong" style={styles.fill}>
+        <Text variant="bodyStrong" style={layoutStyles.fill}>
           {translatePlaceLabel(t, leg === 'pickup' ? ride.pickupLabel : ride.dropLabel)}
         </Text>
       </View>
@@ -34,9 +35,9 @@ export function TripDetails({ ride, leg, contactActions }: TripDetailsProps): Re
         <Banner icon="chatbox-ellipses" title={t('driverTrip.pickupNote', { name })} message={pickupNote} />
       ) : null}
       <Divider />
-      <View style={styles.row}>
+      <View style={layoutStyles.row}>
         <Avatar name={name} />
-        <View style={styles.fill}>
+        <View style={layoutStyles.fill}>
           <Text variant="bodyStrong" numberOfLines={1}>
             {name}
           </Text>

@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NumberPlate } from '@/components/ui/NumberPlate';
 import { Section } from '@/components/ui/Section';
 import { StarRating } from '@/components/ui/StarRating';
@@ -28,9 +29,9 @@ export function PastDriverCard({ ride, photoUri, onRate }: PastDriverCardProps):
   return (
     <Section title={t('receipt.driver')}>
       <Card>
-        <View style={styles.row}>
+        <View style={layoutStyles.row}>
           <Avatar name={driver.name} photoUri={photoUri} />
-          <View style={styles.rowText}>
+          <View style={layoutStyles.fill}>
             <Text variant="bodyStrong">{driver.name}</Text>
             <View style={styles.spreadRow}>
               <Text variant="small" tone="muted">

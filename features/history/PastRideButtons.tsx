@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { isBilledRide } from '@/domain/money/ridePayment';
 import type { Ride } from '@/domain/ride/ride';
-import { useStyles } from '@/features/history/history.styles';
 
 interface PastRideButtonsProps {
   ride: Ride;
@@ -23,7 +23,6 @@ export function PastRideButtons({
   onOpenPayment,
 }: PastRideButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isUnpaid = isBilledRide(ride) && ride.paymentStatus !== 'paid';
 
   return (
@@ -38,20 +37,20 @@ export function PastRideButtons({
           onPress={() => onOpenPayment(ride)}
         />
       )}
-      <View style={styles.buttons}>
+      <View style={layoutStyles.wrapRow}>
         <Button
           variant="outline"
           label={t('history.returnTrip')}
           onPress={() => onBookReturn(ride)}
           isDisabled={!canBook}
-          style={styles.button}
+          style={layoutStyles.grow}
         />
         <Button
           variant={isUnpaid ? 'outline' : 'filled'}
           label={t('history.bookAgain')}
           onPress={() => onBookAgain(ride)}
           isDisabled={!canBook}
-          style={styles.button}
+          style={layoutStyles.grow}
         />
       </View>
     </>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import type { ForegroundTone } from '@/components/ui/tones';
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
@@ -27,9 +28,9 @@ export function RideHeadline({ ride, dateLabel }: { ride: Ride; dateLabel: strin
   const amount = getChargedAmount(ride);
 
   return (
-    <View style={styles.row}>
+    <View style={layoutStyles.row}>
       <VehicleArtwork vehicleType={ride.vehicleType} width={54} />
-      <View style={styles.rowText}>
+      <View style={layoutStyles.fill}>
         <View style={styles.spreadRow}>
           <Text variant="bodyStrong">{t(`history.rideTitles.${ride.vehicleType}`)}</Text>
           {amount !== null && (

@@ -1,8 +1,6 @@
 import { createThemedStyles } from '@/components/ui/theme';
 
 export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  rowText: { flex: 1 },
   spreadRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -18,6 +16,4 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
 }));

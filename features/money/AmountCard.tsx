@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
 import type { BilledRide } from '@/domain/money/ridePayment';
@@ -21,10 +22,15 @@ export function AmountCard({ ride, statusLabel, detail }: AmountCardProps): Reac
 
   return (
     <Card tone={isPaid ? 'success' : 'accent'} style={styles.card} testID="amount-card">
-      <View style={styles.texts}>
+      <View style={layoutStyles.fill}>
         <View style={styles.status}>
           {isPaid && <Icon name="checkmark-circle" size={18} tone="success" />}
-          <Text variant="label" tone={isPaid ? 'success' : 'accent'} aria-live="polite" style={styles.texts}>
+          <Text
+            variant="label"
+            tone={isPaid ? 'success' : 'accent'}
+            aria-live="polite"
+            style={layoutStyles.fill}
+          >
             {statusLabel}
           </Text>
         </View>

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import type { CashAnswer, LedgerEntry } from '@/domain/money/ledger';
-import { useStyles } from '@/features/money/UnconfirmedCashCard.styles';
 import { formatDateTime } from '@/locales/formatDate';
 
 const ANSWER_KINDS = ['notPaid', 'collected'] as const;
@@ -30,7 +30,6 @@ export function UnconfirmedCashCard({
   onAnswerSubmit,
 }: UnconfirmedCashCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [entry] = entries;
 
   return (
@@ -48,7 +47,7 @@ export function UnconfirmedCashCard({
               {formatDateTime(t, entry.createdAt)}
             </Text>
           </View>
-          <View style={styles.actions}>
+          <View style={layoutStyles.wrapRow}>
             {ANSWER_KINDS.map((kind) => (
               <Button
                 key={kind}
@@ -56,7 +55,7 @@ export function UnconfirmedCashCard({
                 size="small"
                 label={t(`earnings.unconfirmed.${kind}.action`)}
                 onPress={() => onAnswerChange({ kind, entry })}
-                style={styles.action}
+                style={layoutStyles.grow}
               />
             ))}
           </View>

@@ -7,7 +7,6 @@ export const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     paddingVertical: spacing.md,
   },
   readCard: { backgroundColor: colors.canvas },
-  texts: { flex: 1 },
   time: { marginTop: spacing.xs },
   unreadDot: {
     width: 10,

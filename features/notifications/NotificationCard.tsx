@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import type { StatusTone } from '@/components/ui/tones';
 import type { AppNotification, NotificationKey } from '@/domain/notification/notification';
@@ -60,7 +61,7 @@ export function NotificationCard({ notification, now, onPress }: NotificationCar
       testID="notification"
     >
       <IconTile icon={icon} tone={read ? 'neutral' : tone} />
-      <View style={styles.texts}>
+      <View style={layoutStyles.fill}>
         <Text variant={read ? 'body' : 'bodyStrong'}>{title}</Text>
         <Text variant="small" tone={read ? 'muted' : 'neutral'}>
           {body}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { RouteSummary } from '@/components/ui/RouteSummary';
 import { Sheet } from '@/components/ui/Sheet';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -50,8 +51,8 @@ export function OfferCard({
   }, []);
 
   const header = (
-    <View style={styles.row}>
-      <View style={styles.summary}>
+    <View style={layoutStyles.row}>
+      <View style={layoutStyles.fill}>
         <Text role="heading" variant="bodyStrong" tone="muted">
           {t('offer.title')}
         </Text>
@@ -68,7 +69,7 @@ export function OfferCard({
     </View>
   );
   const footer = (
-    <View style={styles.row}>
+    <View style={layoutStyles.row}>
       <Button
         size="large"
         variant="outline"
@@ -76,7 +77,7 @@ export function OfferCard({
         isLoading={isDeclining}
         isDisabled={isAccepting}
         onPress={onDecline}
-        style={styles.declineButton}
+        style={layoutStyles.grow}
       />
       <Button
         size="large"

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import type { AuditRecord } from '@/domain/operator/records';
 import { formatAuditEntry } from '@/features/operator/formatAuditEntry';
-import { useStyles } from '@/features/operator/operator.styles';
 import { formatDateTime } from '@/locales/formatDate';
 
 export function AuditCard({
@@ -18,13 +18,16 @@ export function AuditCard({
   onOpenRide: (rideId: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { title, operatorName, detail } = formatAuditEntry(t, entry);
   const { rideId } = entry;
 
   return (
-    <Card onPress={rideId ? () => onOpenRide(rideId) : undefined} style={styles.row} testID="audit-entry">
-      <View style={styles.fill}>
+    <Card
+      onPress={rideId ? () => onOpenRide(rideId) : undefined}
+      style={layoutStyles.row}
+      testID="audit-entry"
+    >
+      <View style={layoutStyles.fill}>
         <Text variant="bodyStrong">{title}</Text>
         {detail ? <Text variant="small">{detail}</Text> : null}
         <Text variant="caption" tone="muted">

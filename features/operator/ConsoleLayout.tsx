@@ -4,6 +4,7 @@ import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { interactionStyles } from '@/components/ui/interactionStyles';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { useScreenInsets } from '@/components/ui/useScreenInsets';
@@ -45,7 +46,7 @@ function Sidebar({ selectedSection, onSelect }: SidebarProps): ReactElement {
               ]}
             >
               <Icon name={SECTION_ICONS[section]} tone={isSelected ? 'accent' : 'muted'} />
-              <Text variant="bodyStrong" tone={isSelected ? 'accent' : 'neutral'} style={styles.fill}>
+              <Text variant="bodyStrong" tone={isSelected ? 'accent' : 'neutral'} style={layoutStyles.fill}>
                 {t(`operator.sections.${section}`)}
               </Text>
             </Pressable>
@@ -67,7 +68,7 @@ export function ConsoleLayout({
   return (
     <View style={styles.layout}>
       {isWide && <Sidebar {...sidebarProps} />}
-      <View style={[styles.fill, isWide && styles.wideContent]}>{children}</View>
+      <View style={[layoutStyles.fill, isWide && styles.wideContent]}>{children}</View>
     </View>
   );
 }

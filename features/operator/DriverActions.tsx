@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FormField } from '@/components/ui/FormField';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { DriverStatus } from '@/domain/driver/driverProfile';
 import { ActionDialog } from '@/features/operator/ActionDialog';
 import { useStyles } from '@/features/operator/operator.styles';
@@ -26,7 +27,7 @@ export function DriverActions({
   const styles = useStyles();
 
   return (
-    <View style={styles.wrapRow}>
+    <View style={layoutStyles.wrapRow}>
       {status !== 'suspended' && (
         <Button
           variant="dangerOutline"

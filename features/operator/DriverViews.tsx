@@ -6,6 +6,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NumberPlate } from '@/components/ui/NumberPlate';
 import { Section } from '@/components/ui/Section';
 import { StatusBadge } from '@/components/ui/StatusBadge';
@@ -14,7 +15,6 @@ import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
 import { formatRupees } from '@/domain/money/rupees';
 import type { DriverRecord } from '@/domain/operator/records';
 import { ContactRow, formatContactName } from '@/features/operator/ContactRow';
-import { useStyles } from '@/features/operator/operator.styles';
 import { formatDate } from '@/locales/formatDate';
 
 const STATUS_TONES = { pending: 'warning', approved: 'success', suspended: 'danger' } as const;
@@ -36,7 +36,7 @@ function DriverBadges({ driver: { status, online } }: { driver: DriverRecord }):
   const { t } = useTranslation();
 
   return (
-    <View style={useStyles().wrapRow}>
+    <View style={layoutStyles.wrapRow}>
       <StatusBadge tone={STATUS_TONES[status]} label={t(`operatorDrivers.statuses.${status}`)} />
       {online && <StatusBadge tone="info" label={t('operatorDrivers.online')} />}
     </View>
@@ -45,16 +45,15 @@ function DriverBadges({ driver: { status, online } }: { driver: DriverRecord }):
 
 export function DriverCard({ driver, photoUri, onPress }: DriverCardProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const name = formatContactName(t, driver.user);
 
   return (
     <Card onPress={onPress} testID="operator-driver-card">
-      <View style={styles.row}>
+      <View style={layoutStyles.row}>
         <Avatar name={name} photoUri={photoUri} size={56} />
-        <View style={styles.stack}>
+        <View style={layoutStyles.fillColumn}>
           <Text variant="bodyStrong">{name}</Text>
-          <View style={styles.wrapRow}>
+          <View style={layoutStyles.wrapRow}>
             <NumberPlate regNumber={driver.regNumber} size="small" />
           </View>
         </View>
@@ -68,14 +67,13 @@ export function DriverCard({ driver, photoUri, onPress }: DriverCardProps): Reac
 
 export function DriverDetails({ driver, photoUri, onCall, onOpenRide }: DriverDetailsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { activeRideId, ratingAvg, ratingCount, statusReason } = driver;
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={layoutStyles.row}>
         <Avatar name={formatContactName(t, driver.user)} photoUri={photoUri} size={112} />
-        <View style={styles.stack}>
+        <View style={layoutStyles.fillColumn}>
           <DriverBadges driver={driver} />
           <Text variant="small" tone="muted">
             {t('operatorDrivers.joined', { date: formatDate(t, driver.createdAt) })}
@@ -98,7 +96,7 @@ export function DriverDetails({ driver, photoUri, onCall, onOpenRide }: DriverDe
         />
       ) : null}
       <Card>
-        <View style={styles.row}>
+        <View style={layoutStyles.row}>
           <VehicleArtwork vehicleType={driver.vehicleType} width={64} />
           <NumberPlate regNumber={driver.regNumber} size="small" />
         </View>

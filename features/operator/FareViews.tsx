@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { FormField } from '@/components/ui/FormField';
 import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Section } from '@/components/ui/Section';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
@@ -36,13 +37,12 @@ export function FareRuleCard({
   onPress,
 }: FareRuleRecord & { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
 
   return (
     <Card onPress={onPress} testID={`fare-rule-${rule.vehicleType}`}>
-      <View style={styles.row}>
+      <View style={layoutStyles.row}>
         <VehicleArtwork vehicleType={rule.vehicleType} width={54} />
-        <Text variant="subheading" style={styles.fill}>
+        <Text variant="subheading" style={layoutStyles.fill}>
           {t(`common.vehicleTypes.${rule.vehicleType}`)}
         </Text>
         <View>{isDefault && <StatusBadge tone="warning" label={t('operatorFares.default')} />}</View>

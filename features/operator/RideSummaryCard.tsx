@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { RouteSummary } from '@/components/ui/RouteSummary';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
@@ -12,7 +13,6 @@ import { getCollectionStatus, isBilledRide, type CollectionStatus } from '@/doma
 import { formatRupees } from '@/domain/money/rupees';
 import type { Ride } from '@/domain/ride/ride';
 import type { RideStatus } from '@/domain/ride/stateMachine';
-import { useStyles } from '@/features/operator/operator.styles';
 import { formatDateTime } from '@/locales/formatDate';
 
 const STATUS_TONES: Record<RideStatus | CollectionStatus, StatusTone> = {
@@ -32,16 +32,15 @@ const STATUS_TONES: Record<RideStatus | CollectionStatus, StatusTone> = {
 /** With `onPress` it is a list item, and shortens the addresses. */
 export function RideSummaryCard({ ride, onPress }: { ride: Ride; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { amountDue, cancelFee, cancelFeeStatus, driver, refundedAmount } = ride;
   const status = isBilledRide(ride) ? getCollectionStatus(ride) : ride.status;
   const riderName = ride.riderFirstName || t('operator.deletedAccount');
 
   return (
     <Card onPress={onPress} testID={onPress ? 'operator-ride-card' : 'operator-ride-summary'}>
-      <View style={styles.row}>
+      <View style={layoutStyles.row}>
         <VehicleArtwork vehicleType={ride.vehicleType} width={48} />
-        <View style={styles.fill}>
+        <View style={layoutStyles.fill}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {driver ? t('operatorRides.parties', { riderName, driverName: driver.name }) : riderName}
           </Text>
@@ -56,7 +55,7 @@ export function RideSummaryCard({ ride, onPress }: { ride: Ride; onPress?: () =>
         )}
       </View>
       <RouteSummary isCompact={Boolean(onPress)} pickupLabel={ride.pickupLabel} dropLabel={ride.dropLabel} />
-      <View style={styles.wrapRow}>
+      <View style={layoutStyles.wrapRow}>
         <StatusBadge tone={STATUS_TONES[status]} label={t(`operatorRides.statuses.${status}`)} />
         {refundedAmount > 0 && (
           <StatusBadge tone="info" label={t('operatorRides.refunded', { refundedAmount })} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import type { RideRecord } from '@/domain/operator/records';
@@ -26,7 +27,7 @@ export function RideTimeline({ record }: { record: RideRecord }): ReactElement {
                 <View style={[styles.timelineDot, Boolean(operatorName) && styles.operatorDot]} />
                 {index < events.length - 1 && <View style={styles.timelineLine} />}
               </View>
-              <View style={styles.fill}>
+              <View style={layoutStyles.fill}>
                 <Text variant="bodyStrong">{title}</Text>
                 {detail ? <Text variant="small">{detail}</Text> : null}
                 <Text variant="caption" tone="muted">

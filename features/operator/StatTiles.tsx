@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { useStyles } from '@/features/operator/operator.styles';
 
@@ -17,7 +18,7 @@ export function StatTiles({ stats }: { stats: Stat[] }): ReactElement {
   const styles = useStyles();
 
   return (
-    <View style={styles.wrapRow}>
+    <View style={layoutStyles.wrapRow}>
       {stats.map(({ label, value, onPress }) => (
         <Card key={label} onPress={onPress} style={styles.statTile} testID="stat-tile">
           <Text variant="title" isTabular>

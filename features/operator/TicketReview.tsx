@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { FormField } from '@/components/ui/FormField';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { TicketRecord } from '@/domain/operator/records';
 import { ActionDialog } from '@/features/operator/ActionDialog';
 import { ContactRow, formatContactName } from '@/features/operator/ContactRow';
@@ -28,7 +29,7 @@ export function TicketReview({ ticket, dialog, onCall, onOpenRide }: TicketRevie
       <View>
         <Divider />
         <ContactRow contact={ticket.user} userRole={ticket.role} onCall={onCall} />
-        <View style={styles.wrapRow}>
+        <View style={layoutStyles.wrapRow}>
           {onOpenRide && (
             <Button
               variant="text"

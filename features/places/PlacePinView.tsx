@@ -10,7 +10,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { Point } from '@/domain/geo/point';
 import type { DescribedPlace } from '@/domain/places/userPlaces';
-import { usePlaceStyles } from '@/features/places/places.styles';
+import { useStyles } from '@/features/places/places.styles';
 import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 import type { PlaceTarget } from '@/types/booking';
 
@@ -41,7 +41,7 @@ export function PlacePinView({
   onBack,
 }: PlacePinViewProps): ReactElement {
   const { t } = useTranslation();
-  const styles = usePlaceStyles();
+  const styles = useStyles();
   const isPickup = target === 'pickup';
   const title = problem ? t(`places.pin.${problem}`) : place && translatePlaceLabel(t, place.label);
 

@@ -4,11 +4,12 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { StopSymbol } from '@/components/ui/StopSymbol';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_LABEL_LENGTH } from '@/domain/validation';
-import { usePlaceStyles } from '@/features/places/places.styles';
+import { useStyles } from '@/features/places/places.styles';
 import { getSavedPlaceName } from '@/features/places/savedPlaceLabels';
 import type { PlaceTarget } from '@/types/booking';
 
@@ -35,7 +36,7 @@ export function PlaceSearchLayout({
   children,
 }: PlaceSearchLayoutProps): ReactElement {
   const { t } = useTranslation();
-  const styles = usePlaceStyles();
+  const styles = useStyles();
   const isStop = typeof target === 'string';
   const title = isStop
     ? t(`places.search.titles.${target}`)
@@ -71,7 +72,7 @@ export function PlaceSearchLayout({
         />
       </View>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
-        <View style={styles.actions}>
+        <View style={layoutStyles.wrapRow}>
           <Chip icon="map-outline" label={t('places.search.chooseOnMap')} onPress={onOpenPin} />
           {onUseCurrentLocation && (
             <Chip

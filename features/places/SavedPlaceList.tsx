@@ -12,7 +12,7 @@ import {
   type SavedPlace,
   type SavedPlaceKey,
 } from '@/domain/places/userPlaces';
-import { usePlaceStyles } from '@/features/places/places.styles';
+import { useStyles } from '@/features/places/places.styles';
 import { getSavedPlaceIcon, getSavedPlaceName } from '@/features/places/savedPlaceLabels';
 import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
 
@@ -56,7 +56,7 @@ function SavedPlaceRow({
   onRemove,
 }: RowEvents & { place: SavedPlace }): ReactElement {
   const { t } = useTranslation();
-  const styles = usePlaceStyles();
+  const styles = useStyles();
   const name = getSavedPlaceName(t, place);
 
   return (

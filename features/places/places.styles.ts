@@ -1,6 +1,6 @@
 import { createThemedStyles } from '@/components/ui/theme';
 
-export const usePlaceStyles = createThemedStyles(({ spacing, sizes }) => ({
+export const useStyles = createThemedStyles(({ spacing, sizes }) => ({
   fields: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   results: {
     gap: spacing.md,
@@ -8,7 +8,6 @@ export const usePlaceStyles = createThemedStyles(({ spacing, sizes }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   rowActions: { flexDirection: 'row' },
   // A constant height keeps the map, which is centred above the sheet, from moving under the pin.
   pinPlace: { minHeight: sizes.header, flexDirection: 'row', alignItems: 'center', gap: spacing.md },

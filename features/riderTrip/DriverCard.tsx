@@ -4,13 +4,14 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NumberPlate } from '@/components/ui/NumberPlate';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/theme';
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
 import type { VehicleType } from '@/domain/account/vehicle';
 import type { DriverSnapshot } from '@/domain/ride/ride';
-import { useRiderTripStyles } from '@/features/riderTrip/riderTrip.styles';
+import { useStyles } from '@/features/riderTrip/riderTrip.styles';
 
 /** Below this width, at a font scale of 1, the number plate needs the artwork's space. */
 const MIN_WIDTH_FOR_ARTWORK = 375;
@@ -24,17 +25,17 @@ interface DriverCardProps {
 export function DriverCard({ driver, vehicleType, photoUri }: DriverCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useRiderTripStyles();
+  const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const rating = driver.ratingAvg?.toFixed(1);
 
   return (
-    <View style={styles.row} testID="driver-card">
+    <View style={layoutStyles.row} testID="driver-card">
       <Avatar name={driver.name} photoUri={photoUri} size={60} />
       <View style={styles.driverTexts}>
         <NumberPlate regNumber={driver.regNumber} />
         <View style={styles.driverName}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.shrink}>
+          <Text variant="bodyStrong" numberOfLines={1} style={layoutStyles.shrink}>
             {driver.name}
           </Text>
           {rating ? (

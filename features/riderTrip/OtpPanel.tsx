@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { OTP_LENGTH } from '@/domain/ride/ride';
-import { useRiderTripStyles } from '@/features/riderTrip/riderTrip.styles';
+import { useStyles } from '@/features/riderTrip/riderTrip.styles';
 
 interface OtpPanelProps {
   /** Undefined while loading. */
@@ -17,7 +18,7 @@ interface OtpPanelProps {
 
 export function OtpPanel({ otp, isLocked, onCancel }: OtpPanelProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useRiderTripStyles();
+  const styles = useStyles();
   if (isLocked) {
     return (
       <Banner
@@ -34,7 +35,7 @@ export function OtpPanel({ otp, isLocked, onCancel }: OtpPanelProps): ReactEleme
   const label = otp ? t('riderTrip.otpLabel', { digits: [...otp].join(' ') }) : t('common.loading');
   return (
     <View style={styles.otpPanel}>
-      <View style={styles.fill}>
+      <View style={layoutStyles.fill}>
         <Text variant="bodyStrong">{t('riderTrip.otpTitle')}</Text>
         <Text variant="caption" tone="muted">
           {t('riderTrip.otpReminder')}

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { RouteEstimate } from '@/domain/geo/estimateRoute';
 import type { RideStatus } from '@/domain/ride/stateMachine';
-import { useRiderTripStyles } from '@/features/riderTrip/riderTrip.styles';
+import { useStyles } from '@/features/riderTrip/riderTrip.styles';
 import { formatDuration } from '@/locales/formatters';
 
 interface TripStatusProps {
@@ -17,7 +18,7 @@ interface TripStatusProps {
 
 export function TripStatus({ status, remainingRoute, isDelayed }: TripStatusProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useRiderTripStyles();
+  const styles = useStyles();
   const title = t(`riderTrip.titles.${status === 'arrived' || status === 'started' ? status : 'accepted'}`);
   useAnnouncement(title);
 
@@ -30,8 +31,8 @@ export function TripStatus({ status, remainingRoute, isDelayed }: TripStatusProp
   }
 
   return (
-    <View style={styles.row}>
-      <View style={styles.fill}>
+    <View style={layoutStyles.row}>
+      <View style={layoutStyles.fill}>
         <Text role="heading" variant="subheading">
           {title}
         </Text>

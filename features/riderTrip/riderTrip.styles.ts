@@ -1,8 +1,6 @@
 import { createThemedStyles } from '@/components/ui/theme';
 
-export const useRiderTripStyles = createThemedStyles(({ colors, spacing, radii }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fill: { flex: 1 },
+export const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   eta: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
@@ -37,6 +35,5 @@ export const useRiderTripStyles = createThemedStyles(({ colors, spacing, radii }
     gap: spacing.sm,
     marginTop: spacing.xs,
   },
-  shrink: { flexShrink: 1 },
   rating: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

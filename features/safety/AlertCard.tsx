@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { formatPhoneNumber } from '@/domain/account/phone';
@@ -31,7 +32,7 @@ export function AlertCard({
   const styles = useStyles();
   const { contacts, endedAt, position } = alert;
   const title = t(`operatorAlerts.titles.${alert.role}`, { name: alert.name });
-  const actionProps = { variant: 'outline', size: 'small', style: styles.action } as const;
+  const actionProps = { variant: 'outline', size: 'small', style: layoutStyles.grow } as const;
   useAnnouncement(title);
 
   return (
@@ -60,7 +61,7 @@ export function AlertCard({
           </Text>
         ))}
       </View>
-      <View style={styles.actions}>
+      <View style={layoutStyles.wrapRow}>
         <Button
           {...actionProps}
           variant="danger"

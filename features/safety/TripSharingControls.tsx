@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SHARE_GRACE_PERIOD_MS } from '@/domain/safety/shareLink';
 import { useStyles } from '@/features/safety/floatingButton.styles';
 import type { TripSharingModel } from '@/types/safety';
@@ -28,7 +29,7 @@ export function TripSharingControls({
         label={t(isShared ? 'safety.share.active' : 'safety.share.open')}
         isLoading={isCreating}
         onPress={isShared ? () => onDialogChange(true) : onShare}
-        style={[styles.button, styles.shrinkable]}
+        style={[styles.button, layoutStyles.shrink]}
       />
       <Dialog
         isVisible={isDialogOpen}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { CodeInput } from '@/components/ui/CodeInput';
 import { IconTile } from '@/components/ui/IconTile';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Screen } from '@/components/ui/Screen';
 import { SubmitFooter } from '@/components/ui/SubmitFooter';
 import { Text } from '@/components/ui/Text';
@@ -47,9 +48,9 @@ export function CodeForm(props: CodeFormProps): ReactElement {
         />
       }
     >
-      <View style={styles.codeIntro}>
+      <View style={layoutStyles.row}>
         <IconTile icon="chatbubble-ellipses" tone="accent" size={56} />
-        <View style={styles.codeIntroText}>
+        <View style={layoutStyles.fill}>
           <Text variant="heading">{formatPhoneNumber(phone)}</Text>
           <Text variant="small" tone="muted">
             {t('signIn.codeSentTo')}

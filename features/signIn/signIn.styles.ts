@@ -5,7 +5,5 @@ export const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
   hero: { flexGrow: 1, overflow: 'hidden', borderRadius: radii.xxl, backgroundColor: colors.accentSoft },
   brand: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg, paddingBottom: 0 },
   scene: { flexGrow: 3, minHeight: 88, maxHeight: 240 },
-  codeIntro: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  codeIntroText: { flex: 1 },
   resendCountdown: { paddingVertical: spacing.md },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import type { SupportTicket } from '@/domain/support/ticket';
@@ -23,8 +24,12 @@ export function TicketCard({
   return (
     <Card testID="ticket-card">
       <View>
-        <View style={styles.header}>
-          <Text variant="bodyStrong" tone={category === 'safety' ? 'danger' : 'neutral'} style={styles.title}>
+        <View style={layoutStyles.compactRow}>
+          <Text
+            variant="bodyStrong"
+            tone={category === 'safety' ? 'danger' : 'neutral'}
+            style={layoutStyles.fill}
+          >
             {t(`support.categories.${category}`)}
           </Text>
           <StatusBadge tone={answer ? 'success' : 'warning'} label={t(`support.statuses.${status}`)} />

@@ -1,6 +1,0 @@
-import { createThemedStyles } from '@/components/ui/theme';
-
-export const useStyles = createThemedStyles(({ spacing }) => ({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
-}));
