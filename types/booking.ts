@@ -1,7 +1,8 @@
 import type { ApiError } from '@/domain/api/errors';
 import type { PlaceSearchResult } from '@/domain/api/placeOperations';
 import type { FareEstimate } from '@/domain/api/rideOperations';
-import type { SavedPlaceKey } from '@/domain/places/userPlaces';
+import type { Point } from '@/domain/geo/point';
+import type { DescribedPlace, SavedPlaceKey } from '@/domain/places/userPlaces';
 import type { TripErrorCode } from '@/domain/ride/tripLimits';
 
 /** Why the pickup cannot be detected. */
@@ -30,4 +31,15 @@ export interface FareEstimateState {
   hasFailed: boolean;
   isFetching: boolean;
   refetch: () => void;
+}
+
+export interface PlacePinModel {
+  /** Null while the map moves or the label loads. */
+  place: DescribedPlace | null;
+  pointError: 'unset' | 'outsideIndia' | null;
+  isSaving: boolean;
+  onMoveStart: () => void;
+  onMoveEnd: (point: Point) => void;
+  onConfirm: () => void;
+  onBack: () => void;
 }

@@ -53,8 +53,8 @@ export type RootStackParamList = {
   DeleteData: undefined;
   DriverRides: undefined;
   DriverWallet: undefined;
-  EditPayout: undefined;
   EditContact: { slot: ContactSlot };
+  EditPayout: undefined;
   EditProfile: undefined;
   EditVehicle: undefined;
   EmergencyContacts: undefined;
@@ -72,6 +72,11 @@ export type RootStackParamList = {
   SavedPlaces: undefined;
   Sos: SosTarget | undefined;
 };
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
 
 /** The routes that a relaunch restores. */
 export const BOOKING_ROUTE_NAMES = [

@@ -2,22 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MenuSection } from '@/components/ui/MenuSection';
 import type { User } from '@/domain/account/user';
-import { MenuSection } from '@/features/account/MenuSection';
 import { useDriverProfile } from '@/hooks/driver/useDriverState';
 
 interface AccountMenuProps {
   user: User;
-  /** Undefined until the driver profile has loaded. */
-  makeModel: string | undefined;
   onEditPhoto: () => void;
   onSignOut: () => void;
 }
 
-export function AccountMenu({ user, makeModel, onEditPhoto, onSignOut }: AccountMenuProps): ReactElement {
+export function AccountMenu({ user, onEditPhoto, onSignOut }: AccountMenuProps): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const payoutUpiId = useDriverProfile()?.payoutUpiId;
+  const { makeModel, payoutUpiId } = useDriverProfile() ?? {};
 
   return (
     <>

@@ -47,12 +47,7 @@ export function AccountScreen(): ReactElement | null {
       <Section title={t('account.language')}>
         <LanguageChoice {...languageChoice} />
       </Section>
-      <AccountMenu
-        user={user}
-        makeModel={driverProfile?.makeModel}
-        onEditPhoto={photoEditor.onOpen}
-        onSignOut={signOut.onOpen}
-      />
+      <AccountMenu user={user} onEditPhoto={photoEditor.onOpen} onSignOut={signOut.onOpen} />
       <PhotoDialog {...photoEditor} name={user.name} photoUri={photoUri} />
       <SignOutDialog {...signOut} />
     </Screen>

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { EditorLayout } from '@/components/ui/EditorLayout';
 import { FormField } from '@/components/ui/FormField';
-import { EditorLayout } from '@/features/account/EditorLayout';
 import { usePayoutEditor } from '@/hooks/account/usePayoutEditor';
 
 export function EditPayoutScreen(): ReactElement {

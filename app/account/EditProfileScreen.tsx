@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditorLayout } from '@/components/ui/EditorLayout';
 import { TextField } from '@/components/ui/TextField';
 import { formatPhoneNumber } from '@/domain/account/phone';
 import type { User } from '@/domain/account/user';
-import { EditorLayout } from '@/features/account/EditorLayout';
 import { PersonalDetailsFields } from '@/features/account/PersonalDetailsFields';
 import { useProfileEditor } from '@/hooks/account/useProfileEditor';
 import { useUser } from '@/hooks/useSession';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { EditorLayout } from '@/components/ui/EditorLayout';
 import type { Vehicle } from '@/domain/account/vehicle';
-import { EditorLayout } from '@/features/account/EditorLayout';
 import { VehicleFields } from '@/features/account/VehicleFields';
 import { useVehicleEditor } from '@/hooks/account/useVehicleEditor';
 import { useDriverProfile } from '@/hooks/driver/useDriverState';

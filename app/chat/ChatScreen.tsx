@@ -1,8 +1,7 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CallButton } from '@/app/chat/contactViews';
+import { CallButton } from '@/app/chat/liveViews';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { getChatCloseTime, type Conversation } from '@/domain/chat/conversation';
@@ -11,12 +10,9 @@ import { MessageList } from '@/features/chat/MessageList';
 import { useChat } from '@/hooks/chat/useChat';
 import { useConversation } from '@/hooks/chat/useConversation';
 import { formatTime } from '@/locales/formatDate';
-import type { RootStackParamList } from '@/types/routes';
+import type { RootScreenProps } from '@/types/routes';
 
-export function ChatScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<RootStackParamList, 'Chat'>): ReactElement {
+export function ChatScreen({ route, navigation }: RootScreenProps<'Chat'>): ReactElement {
   const { t } = useTranslation();
   const conversation = useConversation(route.params.rideId);
   const onBack = (): void => navigation.goBack();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContactButtons } from '@/app/chat/contactViews';
+import { ContactButtons } from '@/app/chat/liveViews';
 import { LiveDriverMap, LiveLegHeader, LiveUnconfirmedCashCard } from '@/app/driver/liveViews';
-import { TripSosButton } from '@/app/safety/safetyViews';
+import { TripSosButton } from '@/app/safety/liveViews';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { MapScreen } from '@/components/ui/MapScreen';

@@ -2,15 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AfterTripSosButton } from '@/app/safety/safetyViews';
+import { AfterTripSosButton } from '@/app/safety/liveViews';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import type { Ride } from '@/domain/ride/ride';
 import { CollectionCard } from '@/features/driver/CollectionCard';
+import { CashAnswerDialog } from '@/features/money/CashAnswerDialog';
 import { FareBreakdown } from '@/features/money/FareBreakdown';
 import { useCollection } from '@/hooks/driver/useCollection';
 import { useDismissTrip } from '@/hooks/driver/useDismissTrip';
@@ -64,19 +64,15 @@ export function CollectScreen({ ride }: { ride: Ride }): ReactElement {
       />
       {isQueued && <Banner icon="cloud-upload" message={t('driverTrip.collect.queued')} />}
       <FareBreakdown ride={billedRide} hasNotes={false} />
-      <Dialog
-        isVisible={isDisputeOpen && state === 'awaiting_cash'}
-        tone="danger"
-        title={t('earnings.unconfirmed.notPaid.title', { amount: amountDue })}
-        message={t('earnings.unconfirmed.notPaid.message')}
-        confirmAction={{
-          label: t('earnings.unconfirmed.notPaid.confirm'),
-          isLoading: isDisputing,
-          onPress: disputeCash,
-        }}
-        cancelLabel={t('common.back')}
-        onClose={() => setIsDisputeOpen(false)}
-      />
+      {isDisputeOpen && state === 'awaiting_cash' && (
+        <CashAnswerDialog
+          kind="notPaid"
+          amount={amountDue}
+          isSubmitting={isDisputing}
+          onConfirm={disputeCash}
+          onClose={() => setIsDisputeOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConversationLink } from '@/app/chat/contactViews';
+import { ConversationLink } from '@/app/chat/liveViews';
 import { ReportProblemLink } from '@/app/support/ReportProblemLink';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -16,12 +15,9 @@ import { FareBreakdown } from '@/features/money/FareBreakdown';
 import { useDriverPhoto } from '@/hooks/account/useDriverPhoto';
 import { usePastRide } from '@/hooks/history/usePastRide';
 import { usePastRideActions } from '@/hooks/history/usePastRideActions';
-import type { RootStackParamList } from '@/types/routes';
+import type { RootScreenProps } from '@/types/routes';
 
-export function RideDetailScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<RootStackParamList, 'RideDetail'>): ReactElement {
+export function RideDetailScreen({ route, navigation }: RootScreenProps<'RideDetail'>): ReactElement {
   const { t } = useTranslation();
   const { ride, isError, reloadRide } = usePastRide(route.params.rideId);
   const photoUri = useDriverPhoto(ride?.driver?.photoId);

@@ -1,4 +1,3 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,12 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TopUpForm } from '@/features/wallet/TopUpForm';
 import { useAddMoney } from '@/hooks/money/useAddMoney';
-import type { RootStackParamList } from '@/types/routes';
+import type { RootScreenProps } from '@/types/routes';
 
-export function AddMoneyScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<RootStackParamList, 'AddMoney'>): ReactElement {
+export function AddMoneyScreen({ route, navigation }: RootScreenProps<'AddMoney'>): ReactElement {
   const { t } = useTranslation();
   const { control, amount, balance, status, isSubmitting, setAmount, submitTopUp } = useAddMoney(
     route.params?.suggestedAmount,

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConversationLink } from '@/app/chat/contactViews';
-import { AfterTripSosButton } from '@/app/safety/safetyViews';
+import { ConversationLink } from '@/app/chat/liveViews';
+import { AfterTripSosButton } from '@/app/safety/liveViews';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';

@@ -1,4 +1,3 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,12 +9,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { ReceiptDetails } from '@/features/money/ReceiptDetails';
 import { useReceipt } from '@/hooks/money/useReceipt';
-import type { RootStackParamList } from '@/types/routes';
+import type { RootScreenProps } from '@/types/routes';
 
-export function ReceiptScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<RootStackParamList, 'Receipt'>): ReactElement {
+export function ReceiptScreen({ route, navigation }: RootScreenProps<'Receipt'>): ReactElement {
   const { t } = useTranslation();
   const { ride, isError, reloadRide, shareReceipt } = useReceipt(route.params.rideId);
   const placeholder = isError ? <ErrorState onRetry={reloadRide} /> : <SkeletonList />;

@@ -6,7 +6,7 @@ import { PaymentScreen } from '@/app/money/PaymentScreen';
 import { TabNavigator } from '@/app/navigation/TabNavigator';
 import { RiderTripScreen } from '@/app/rider/RiderTripScreen';
 import { SearchingScreen } from '@/app/rider/SearchingScreen';
-import { SosStripHost } from '@/app/safety/safetyViews';
+import { SosStripHost } from '@/app/safety/liveViews';
 import { ProfileSetupScreen } from '@/app/signIn/ProfileSetupScreen';
 import { SignInScreen } from '@/app/signIn/SignInScreen';
 import { useActiveScreen } from '@/hooks/useSession';

@@ -3,7 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConversationLink } from '@/app/chat/contactViews';
+import { ConversationLink } from '@/app/chat/liveViews';
 import { Banner } from '@/components/ui/Banner';
 import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';

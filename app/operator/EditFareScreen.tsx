@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorLayout } from '@/features/account/EditorLayout';
+import { EditorLayout } from '@/components/ui/EditorLayout';
 import { ActionDialog } from '@/features/operator/ActionDialog';
 import { FareChanges, FareFields, FarePreviewCard } from '@/features/operator/FareViews';
 import { useFareEditor } from '@/hooks/operator/useFareEditor';

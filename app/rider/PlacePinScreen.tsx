@@ -1,13 +1,10 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { PlacePinView } from '@/features/places/PlacePinView';
 import { usePlacePin } from '@/hooks/places/usePlacePin';
-import type { RootStackParamList } from '@/types/routes';
+import type { RootScreenProps } from '@/types/routes';
 
-export function PlacePinScreen({
-  route,
-}: NativeStackScreenProps<RootStackParamList, 'PlacePin'>): ReactElement {
+export function PlacePinScreen({ route }: RootScreenProps<'PlacePin'>): ReactElement {
   const { target, center } = route.params;
   return <PlacePinView target={target} initialCenter={center} {...usePlacePin(target, center)} />;
 }

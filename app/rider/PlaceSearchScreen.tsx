@@ -1,4 +1,3 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { LocationBanner } from '@/features/booking/LocationBanner';
@@ -7,11 +6,9 @@ import { KnownPlaces } from '@/features/places/KnownPlaces';
 import { PlaceSearchLayout } from '@/features/places/PlaceSearchLayout';
 import { SuggestionList } from '@/features/places/SuggestionList';
 import { usePlaceSearch } from '@/hooks/places/usePlaceSearch';
-import type { RootStackParamList } from '@/types/routes';
+import type { RootScreenProps } from '@/types/routes';
 
-export function PlaceSearchScreen({
-  route,
-}: NativeStackScreenProps<RootStackParamList, 'PlaceSearch'>): ReactElement {
+export function PlaceSearchScreen({ route }: RootScreenProps<'PlaceSearch'>): ReactElement {
   const { target } = route.params;
   const { location, suggestions, isSaving, choosePlace, ...search } = usePlaceSearch(target);
   const isPickup = target === 'pickup';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ContactBar } from '@/app/chat/contactViews';
-import { LiveTripMap, LiveTripStatus } from '@/app/rider/liveTripViews';
-import { TripShareButton, TripSosButton } from '@/app/safety/safetyViews';
+import { ContactBar } from '@/app/chat/liveViews';
+import { LiveTripMap, LiveTripStatus } from '@/app/rider/liveViews';
+import { TripShareButton, TripSosButton } from '@/app/safety/liveViews';
 import { Button } from '@/components/ui/Button';
 import { MapScreen } from '@/components/ui/MapScreen';
 import { isOtpLocked, type Ride } from '@/domain/ride/ride';

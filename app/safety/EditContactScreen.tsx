@@ -1,15 +1,14 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditorLayout } from '@/components/ui/EditorLayout';
 import type { User } from '@/domain/account/user';
-import { EditorLayout } from '@/features/account/EditorLayout';
 import { ContactFields } from '@/features/safety/ContactFields';
 import { useContactEditor } from '@/hooks/safety/useContactEditor';
 import { useUser } from '@/hooks/useSession';
-import type { RootStackParamList } from '@/types/routes';
+import type { RootScreenProps } from '@/types/routes';
 
-type EditContactProps = NativeStackScreenProps<RootStackParamList, 'EditContact'>;
+type EditContactProps = RootScreenProps<'EditContact'>;
 
 function ContactEditor({ user, navigation, route }: EditContactProps & { user: User }): ReactElement {
   const { t } = useTranslation();

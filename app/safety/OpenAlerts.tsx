@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LivePositionAge } from '@/app/safety/safetyViews';
+import { LivePositionAge } from '@/app/safety/liveViews';
 import { Banner } from '@/components/ui/Banner';
 import { TextPromptDialog } from '@/components/ui/TextPromptDialog';
 import { TopStripHost } from '@/components/ui/TopStripHost';

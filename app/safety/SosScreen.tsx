@@ -1,8 +1,7 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LivePositionAge } from '@/app/safety/safetyViews';
+import { LivePositionAge } from '@/app/safety/liveViews';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -15,12 +14,9 @@ import { SosStatus } from '@/features/safety/SosStatus';
 import { useEmergencyContacts } from '@/hooks/safety/useEmergencyContacts';
 import { useSos } from '@/hooks/safety/useSos';
 import { useSosLocation } from '@/hooks/safety/useSosLocation';
-import type { RootStackParamList } from '@/types/routes';
+import type { RootScreenProps } from '@/types/routes';
 
-export function SosScreen({
-  navigation,
-  route,
-}: NativeStackScreenProps<RootStackParamList, 'Sos'>): ReactElement {
+export function SosScreen({ navigation, route }: RootScreenProps<'Sos'>): ReactElement {
   const { t } = useTranslation();
   const { position, hasLocationFault, enableLocation } = useSosLocation();
   const { phase, alert, ...sos } = useSos(route.params, position);

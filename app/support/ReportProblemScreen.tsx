@@ -1,16 +1,12 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditorLayout } from '@/features/account/EditorLayout';
+import { EditorLayout } from '@/components/ui/EditorLayout';
 import { TicketFields } from '@/features/support/TicketFields';
 import { useTicketForm } from '@/hooks/support/useTicketForm';
-import type { RootStackParamList } from '@/types/routes';
+import type { RootScreenProps } from '@/types/routes';
 
-export function ReportProblemScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<RootStackParamList, 'ReportProblem'>): ReactElement {
+export function ReportProblemScreen({ route, navigation }: RootScreenProps<'ReportProblem'>): ReactElement {
   const { t } = useTranslation();
   const editor = useTicketForm(route.params.rideId);
 

@@ -9,7 +9,6 @@ interface AvatarProps {
   name: string;
   photoUri?: string | null;
   size?: number;
-  testID?: string;
 }
 
 function getInitials(name: string): string {
@@ -21,12 +20,12 @@ function getInitials(name: string): string {
 }
 
 /** A photo over the initials of `name`. Hidden from screen readers, since the name is shown beside it. */
-export function Avatar({ name, photoUri, size = 48, testID }: AvatarProps): ReactElement {
+export function Avatar({ name, photoUri, size = 48 }: AvatarProps): ReactElement {
   const styles = useStyles();
   const initials = getInitials(name);
 
   return (
-    <View aria-hidden style={[styles.avatar, { width: size, height: size }]} testID={testID}>
+    <View aria-hidden style={[styles.avatar, { width: size, height: size }]}>
       {initials ? (
         <Text
           variant="heading"

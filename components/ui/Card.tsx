@@ -7,8 +7,8 @@ import { getSurfaceColor, type StatusTone } from './tones';
 
 interface CardProps {
   children: ReactNode;
-  /** `list` fits ListRows and Dividers; `floating` adds a shadow, for use over a map. */
-  variant?: 'padded' | 'list' | 'floating';
+  /** `list` fits ListRows and Dividers. */
+  variant?: 'padded' | 'list';
   /** Fills the card with the tone's soft surface. */
   tone?: StatusTone;
   /** Makes the card one button, which must not contain other controls. */
@@ -54,5 +54,4 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   },
   padded: { gap: spacing.md, paddingVertical: spacing.lg },
   list: { paddingVertical: spacing.xs },
-  floating: { paddingVertical: spacing.sm, boxShadow: `0 2px 8px ${colors.shadow}` },
 }));

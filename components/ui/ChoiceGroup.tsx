@@ -11,7 +11,7 @@ export interface ChoiceOption<Value extends string | number> extends ChoiceConte
   value: Value;
 }
 
-interface ChoiceGroupProps<Value extends string | number> {
+export interface ChoiceGroupProps<Value extends string | number> {
   label: string;
   isLabelHidden?: boolean;
   options: readonly ChoiceOption<Value>[];

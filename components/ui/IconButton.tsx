@@ -21,7 +21,6 @@ interface IconButtonProps {
   isLoading?: boolean;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function IconButton({
@@ -34,7 +33,6 @@ export function IconButton({
   isLoading = false,
   isDisabled = false,
   style,
-  testID,
 }: IconButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -50,7 +48,6 @@ export function IconButton({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      testID={testID}
       style={({ pressed }) => [
         styles.button,
         styles[variant],

@@ -24,8 +24,6 @@ interface MapScreenProps {
   topLeft?: ReactNode;
   /** Floats at the top right: `floating` IconButtons. */
   topRight?: ReactNode;
-  /** Floats under the top row: Banners. */
-  banner?: ReactNode;
   /** Pinned at the top of the sheet. */
   header?: ReactNode;
   /** The sheet's scrolling content. */
@@ -47,7 +45,6 @@ export function MapScreen({
   onBack,
   topLeft,
   topRight,
-  banner,
   maxSheetHeightRatio = 0.72,
   testID,
   ...sheetProps
@@ -86,7 +83,6 @@ export function MapScreen({
             <View style={styles.topLeft}>{topLeft}</View>
             {topRight}
           </View>
-          {banner}
         </View>
         <Sheet
           {...sheetProps}
@@ -105,7 +101,6 @@ const useStyles = createThemedStyles(({ mapColors, spacing, sizes }) => ({
     width: '100%',
     maxWidth: sizes.contentMaxWidth,
     alignSelf: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
     pointerEvents: 'box-none',

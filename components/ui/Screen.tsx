@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { createThemedStyles } from './theme';
@@ -10,7 +10,6 @@ interface ScreenProps extends ScreenHeaderProps {
   isScrollable?: boolean;
   /** Pinned under the body and above the keyboard. Holds the screen's main button. */
   footer?: ReactNode;
-  contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
   testID?: string;
 }
@@ -19,7 +18,6 @@ interface ScreenProps extends ScreenHeaderProps {
 export function Screen({
   isScrollable = true,
   footer,
-  contentStyle,
   children,
   testID,
   ...headerProps
@@ -47,12 +45,12 @@ export function Screen({
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.body}
-            contentContainerStyle={[styles.content, contentStyle]}
+            contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.body, contentStyle]}>{children}</View>
+          <View style={styles.body}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>

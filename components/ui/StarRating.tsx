@@ -14,7 +14,6 @@ interface StarRatingProps {
   onChange?: (rating: (typeof RATINGS)[number]) => void;
   /** Names the radio group. */
   accessibilityLabel?: string;
-  isDisabled?: boolean;
   size?: number;
 }
 
@@ -22,7 +21,6 @@ export function StarRating({
   value,
   onChange,
   accessibilityLabel,
-  isDisabled = false,
   size = onChange ? 36 : 16,
 }: StarRatingProps): ReactElement {
   const { t } = useTranslation();
@@ -62,7 +60,6 @@ export function StarRating({
           role="radio"
           aria-label={t('common.stars', { count: rating })}
           aria-checked={rating === value}
-          disabled={isDisabled}
           onPress={() => onChange(rating)}
           style={({ pressed }) => [styles.target, pressed && interactionStyles.pressed]}
         >

@@ -10,17 +10,16 @@ interface StatusBadgeProps {
   label: string;
   tone?: StatusTone;
   icon?: IconName;
-  testID?: string;
 }
 
-export function StatusBadge({ label, tone = 'neutral', icon, testID }: StatusBadgeProps): ReactElement {
+export function StatusBadge({ label, tone = 'neutral', icon }: StatusBadgeProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
 
   // The outer row keeps the badge at its content width inside a column that stretches its children.
   return (
     <View style={styles.row}>
-      <View style={[styles.badge, { backgroundColor: getSurfaceColor(colors, tone) }]} testID={testID}>
+      <View style={[styles.badge, { backgroundColor: getSurfaceColor(colors, tone) }]}>
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <Text variant="captionStrong" tone={tone} style={styles.label}>
           {label}

@@ -15,7 +15,6 @@ interface SwitchProps {
   onValueChange: (value: boolean) => void;
   accessibilityLabel: string;
   isDisabled?: boolean;
-  testID?: string;
 }
 
 /** Unlike the platform switch, it moves only when `value` changes, so a refused change never shows as on. */
@@ -24,7 +23,6 @@ export function Switch({
   onValueChange,
   accessibilityLabel,
   isDisabled = false,
-  testID,
 }: SwitchProps): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
@@ -38,7 +36,6 @@ export function Switch({
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onValueChange(!isOn)}
-      testID={testID}
       style={({ pressed }) => [
         styles.target,
         isDisabled && interactionStyles.disabled,

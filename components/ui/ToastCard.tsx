@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import type { ToastConfigParams } from 'react-native-toast-message';
 
 import type { IconName } from './Icon';
@@ -14,37 +14,19 @@ interface ToastCardProps extends ToastConfigParams<unknown> {
   icon: IconName;
 }
 
-export function ToastCard({
-  text1,
-  text2,
-  isVisible,
-  tone,
-  icon,
-  onPress,
-  hide,
-}: ToastCardProps): ReactElement | null {
+export function ToastCard({ text1, isVisible, tone, icon, hide }: ToastCardProps): ReactElement | null {
   const styles = useStyles();
-  useAnnouncement(isVisible ? [text1, text2].filter(Boolean).join('. ') : undefined);
+  useAnnouncement(isVisible ? text1 : undefined);
 
   // The library keeps a hidden toast mounted off screen, where screen readers would still reach it.
   if (!isVisible) return null;
 
-  function handlePress(): void {
-    onPress();
-    hide();
-  }
-
   return (
-    <Pressable role="alert" onPress={handlePress} style={styles.toast} testID="toast">
+    <Pressable role="alert" onPress={() => hide()} style={styles.toast} testID="toast">
       <IconTile icon={icon} tone={tone} />
-      <View style={styles.texts}>
-        <Text variant="label">{text1}</Text>
-        {text2 ? (
-          <Text variant="small" tone="muted">
-            {text2}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="label" style={styles.message}>
+        {text1}
+      </Text>
     </Pressable>
   );
 }
@@ -63,5 +45,5 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
-  texts: { flex: 1 },
+  message: { flex: 1 },
 }));

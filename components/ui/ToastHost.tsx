@@ -12,7 +12,7 @@ const toastConfig: ToastConfig = {
   info: (params) => <ToastCard {...params} tone="info" icon="information-circle" />,
 };
 
-/** Displays `Toast.show({ type: 'success' | 'error' | 'info', text1, text2 })`. Mount it last at the root. */
+/** Displays the messages of `showToast`. Mount it last at the root. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { FormChoice } from '@/components/ui/FormChoice';
 import { FormField } from '@/components/ui/FormField';
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
 import { VEHICLE_TYPES, type Vehicle } from '@/domain/account/vehicle';
@@ -11,16 +11,16 @@ import { VEHICLE_TYPES, type Vehicle } from '@/domain/account/vehicle';
 export function VehicleFields(): ReactElement {
   const { t } = useTranslation();
   const { control, setFocus } = useFormContext<{ vehicle: Vehicle }>();
-  const { value: vehicleType, onChange } = useController({ control, name: 'vehicle.vehicleType' }).field;
+  const vehicleType = useWatch({ control, name: 'vehicle.vehicleType' });
   const fieldProps = { control, autoComplete: 'off', autoCorrect: false } as const;
 
   return (
     <>
-      <ChoiceGroup
+      <FormChoice
+        control={control}
+        name="vehicle.vehicleType"
         label={t('profile.vehicleType')}
         layout="tiles"
-        value={vehicleType}
-        onChange={onChange}
         options={VEHICLE_TYPES.map((value) => ({
           value,
           label: t(`common.vehicleTypes.${value}`),

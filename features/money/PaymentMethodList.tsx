@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
 import { formatRupees } from '@/domain/money/rupees';
 import type { PaymentMethod } from '@/domain/money/types';
+import { PAYMENT_METHOD_ICONS } from '@/features/money/paymentMethodIcons';
 
 interface PaymentMethodListProps {
   method: PaymentMethod;
@@ -29,19 +30,19 @@ export function PaymentMethodList({
       options={[
         {
           value: 'cash',
-          icon: 'cash-outline',
+          icon: PAYMENT_METHOD_ICONS.cash,
           label: t('payment.methods.cash'),
         },
         {
           value: 'upi',
-          icon: 'phone-portrait-outline',
+          icon: PAYMENT_METHOD_ICONS.upi,
           label: t('payment.methods.upi'),
           description: isUpiAvailable ? undefined : t('payment.unavailable'),
           isDisabled: !isUpiAvailable,
         },
         {
           value: 'wallet',
-          icon: 'wallet-outline',
+          icon: PAYMENT_METHOD_ICONS.wallet,
           label: t('payment.methods.wallet'),
           description: balance === undefined ? undefined : formatRupees(balance),
         },

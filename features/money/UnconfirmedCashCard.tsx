@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import type { CashAnswer, LedgerEntry } from '@/domain/money/ledger';
+import { CashAnswerDialog } from '@/features/money/CashAnswerDialog';
 import { formatDateTime } from '@/locales/formatDate';
 
 const ANSWER_KINDS = ['notPaid', 'collected'] as const;
@@ -67,20 +67,11 @@ export function UnconfirmedCashCard({
         </Card>
       )}
       {answer && (
-        <Dialog
-          isVisible
-          icon="cash-outline"
-          tone={answer.kind === 'notPaid' ? 'danger' : 'success'}
-          title={t(`earnings.unconfirmed.${answer.kind}.title`, {
-            amount: answer.entry.trip?.amountDue ?? 0,
-          })}
-          message={t(`earnings.unconfirmed.${answer.kind}.message`)}
-          confirmAction={{
-            label: t(`earnings.unconfirmed.${answer.kind}.confirm`),
-            isLoading: isSubmitting,
-            onPress: onAnswerSubmit,
-          }}
-          cancelLabel={t('common.back')}
+        <CashAnswerDialog
+          kind={answer.kind}
+          amount={answer.entry.trip?.amountDue ?? 0}
+          isSubmitting={isSubmitting}
+          onConfirm={onAnswerSubmit}
           onClose={() => onAnswerChange(null)}
         />
       )}

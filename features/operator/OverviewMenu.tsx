@@ -2,9 +2,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ListRow } from '@/components/ui/ListRow';
+import { MenuSection } from '@/components/ui/MenuSection';
 import { Text } from '@/components/ui/Text';
 import type { QueueCounts } from '@/domain/operator/records';
-import { MenuSection } from '@/features/account/MenuSection';
 import { SECTION_ICONS } from '@/features/operator/consoleSections';
 import { StatTiles } from '@/features/operator/StatTiles';
 import type { OperatorSection } from '@/types/routes';

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { FormChoice } from '@/components/ui/FormChoice';
 import { FormField } from '@/components/ui/FormField';
-import { useFieldError } from '@/components/ui/useFieldError';
 import { DISPUTE_OUTCOMES, type RideAction } from '@/domain/operator/rideActions';
 import { ActionDialog } from '@/features/operator/ActionDialog';
 import { AmountField } from '@/features/operator/AmountField';
@@ -15,28 +13,6 @@ interface RideActionButtonProps {
   action: RideAction;
   refundableAmount: number;
   dialog: ActionDialogModel<RideActionValues>;
-}
-
-function OutcomeField({ control }: { control: Control<RideActionValues> }): ReactElement {
-  const { t } = useTranslation();
-  const {
-    field: { value, onChange },
-    fieldState,
-  } = useController({ control, name: 'outcome' });
-
-  return (
-    <ChoiceGroup
-      label={t('operatorRides.outcome')}
-      options={DISPUTE_OUTCOMES.map((outcome) => ({
-        value: outcome,
-        label: t(`operatorRides.outcomes.${outcome}.label`),
-        description: t(`operatorRides.outcomes.${outcome}.description`),
-      }))}
-      value={value}
-      onChange={onChange}
-      error={useFieldError(fieldState.error)}
-    />
-  );
 }
 
 export function RideActionButton({ action, refundableAmount, dialog }: RideActionButtonProps): ReactElement {
@@ -64,7 +40,18 @@ export function RideActionButton({ action, refundableAmount, dialog }: RideActio
             onFill={(amountText) => setValue('amountText', amountText, { shouldValidate: true })}
           />
         )}
-        {action === 'resolveDispute' && <OutcomeField control={control} />}
+        {action === 'resolveDispute' && (
+          <FormChoice
+            control={control}
+            name="outcome"
+            label={t('operatorRides.outcome')}
+            options={DISPUTE_OUTCOMES.map((value) => ({
+              value,
+              label: t(`operatorRides.outcomes.${value}.label`),
+              description: t(`operatorRides.outcomes.${value}.description`),
+            }))}
+          />
+        )}
         <FormField
           control={control}
           name="reason"

@@ -9,31 +9,23 @@ import { MapScreen } from '@/components/ui/MapScreen';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { Point } from '@/domain/geo/point';
-import type { DescribedPlace } from '@/domain/places/userPlaces';
 import { useStyles } from '@/features/places/places.styles';
 import { translatePlaceLabel } from '@/locales/translatePlaceLabel';
-import type { PlaceTarget } from '@/types/booking';
+import type { PlacePinModel, PlaceTarget } from '@/types/booking';
 
 const STREET_ZOOM = 16.5;
 const INDIA_CAMERA = { center: { lat: 20.6, lng: 78.9 }, zoom: 5 };
 
-interface PlacePinViewProps {
+interface PlacePinViewProps extends PlacePinModel {
   target: PlaceTarget;
   initialCenter: Point | null;
-  place: DescribedPlace | null;
-  problem: 'unset' | 'outsideIndia' | null;
-  isSaving: boolean;
-  onMoveStart: () => void;
-  onMoveEnd: (center: Point) => void;
-  onConfirm: () => void;
-  onBack: () => void;
 }
 
 export function PlacePinView({
   target,
   initialCenter,
   place,
-  problem,
+  pointError,
   isSaving,
   onMoveStart,
   onMoveEnd,
@@ -43,7 +35,7 @@ export function PlacePinView({
   const { t } = useTranslation();
   const styles = useStyles();
   const isPickup = target === 'pickup';
-  const title = problem ? t(`places.pin.${problem}`) : place && translatePlaceLabel(t, place.label);
+  const title = pointError ? t(`places.pin.${pointError}`) : place && translatePlaceLabel(t, place.label);
 
   return (
     <MapScreen

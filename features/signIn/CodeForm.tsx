@@ -13,22 +13,9 @@ import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { formatPhoneNumber } from '@/domain/account/phone';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/account/signInCode';
 import { useStyles } from '@/features/signIn/signIn.styles';
+import type { CodeFormModel } from '@/types/signIn';
 
-interface CodeFormProps {
-  phone: string;
-  code: string;
-  onChangeCode: (code: string) => void;
-  onVerify: (code: string) => void;
-  isVerifying: boolean;
-  codeError: string | undefined;
-  submitError: string | undefined;
-  resendDelayS: number;
-  onResend: () => void;
-  isResending: boolean;
-  onChangeNumber: () => void;
-}
-
-export function CodeForm(props: CodeFormProps): ReactElement {
+export function CodeForm(props: CodeFormModel & { phone: string }): ReactElement {
   const { phone, code, onVerify, resendDelayS, onChangeNumber } = props;
   const { t } = useTranslation();
   const styles = useStyles();

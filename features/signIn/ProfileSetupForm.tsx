@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { FormProvider, useController } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup';
+import { FormChoice } from '@/components/ui/FormChoice';
 import { Screen } from '@/components/ui/Screen';
 import { SubmitFooter } from '@/components/ui/SubmitFooter';
 import type { NewProfile } from '@/domain/account/profileSchemas';
@@ -21,7 +21,7 @@ interface ProfileSetupFormProps extends FormModel<NewProfile> {
 
 export function ProfileSetupForm({ form, onChangeNumber, ...submit }: ProfileSetupFormProps): ReactElement {
   const { t } = useTranslation();
-  const { value: role, onChange } = useController({ control: form.control, name: 'role' }).field;
+  const role = useWatch({ control: form.control, name: 'role' });
 
   return (
     <Screen
@@ -31,10 +31,10 @@ export function ProfileSetupForm({ form, onChangeNumber, ...submit }: ProfileSet
     >
       <FormProvider {...form}>
         <PersonalDetailsFields />
-        <ChoiceGroup
+        <FormChoice
+          control={form.control}
+          name="role"
           label={t('profile.role')}
-          value={role}
-          onChange={onChange}
           options={ROLES.map((value) => ({
             value,
             icon: ROLE_ICONS[value],

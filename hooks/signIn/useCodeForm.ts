@@ -12,23 +12,11 @@ import { translateError } from '@/locales/translateError';
 import { convertToApiError } from '@/services/backend/errors';
 import { showToast } from '@/services/toast';
 import { codeDismissed, type CodeRequest } from '@/store/slices/signInSlice';
+import type { CodeFormModel } from '@/types/signIn';
 
 /** An SMS can take this long to arrive, and a new code voids the one in transit. */
 const RESEND_DELAY_S = 30;
 const VOID_CODE_ERRORS: ApiError['code'][] = ['code_expired', 'code_locked'];
-
-interface CodeFormModel {
-  code: string;
-  onChangeCode: (code: string) => void;
-  onVerify: (code: string) => void;
-  isVerifying: boolean;
-  codeError: string | undefined;
-  submitError: string | undefined;
-  resendDelayS: number;
-  onResend: () => void;
-  isResending: boolean;
-  onChangeNumber: () => void;
-}
 
 export function useCodeForm({ phone, sentAt }: CodeRequest): CodeFormModel {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { Point } from '@/domain/geo/point';
@@ -30,9 +30,6 @@ interface MapViewProps {
   accessibilityLabel?: string;
   /** Markers and RouteLines. Subscribe to a live position in a child, so that only that child renders again. */
   children?: ReactNode;
-  /** The map fills its parent unless this sets a height. */
-  style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function MapView({
@@ -43,8 +40,6 @@ export function MapView({
   isInteractive = true,
   accessibilityLabel,
   children,
-  style,
-  testID,
 }: MapViewProps): ReactElement {
   const { t } = useTranslation();
   const { mapColors } = useTheme();
@@ -70,7 +65,7 @@ export function MapView({
   }
 
   return (
-    <View style={[styles.map, style]} testID={testID}>
+    <View style={styles.map}>
       <Surface
         camera={cameraState.surfaceCamera}
         edgePadding={edgePadding}

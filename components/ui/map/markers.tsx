@@ -19,7 +19,6 @@ interface VehicleMarkerProps extends PointMarkerProps {
   vehicleType: VehicleType;
   /** Degrees clockwise from north. A missing or negative value keeps the last heading. */
   heading?: number | null;
-  accessibilityLabel?: string;
   /** In the browser the element also carries `data-lat` and `data-lng`. */
   testID?: string;
 }
@@ -74,7 +73,6 @@ export function VehicleMarker({
   point: { lat, lng },
   vehicleType,
   heading,
-  accessibilityLabel,
   testID = 'vehicle-marker',
 }: VehicleMarkerProps): ReactElement {
   const { t } = useTranslation();
@@ -89,10 +87,7 @@ export function VehicleMarker({
       lng={lng}
       heading={continuousHeading}
       transitionMs={isMotionReduced ? 0 : VEHICLE_TRANSITION_MS}
-      accessibilityLabel={
-        accessibilityLabel ??
-        t('common.map.vehicleMarker', { vehicle: t(`common.vehicleTypes.${vehicleType}`) })
-      }
+      accessibilityLabel={t('common.map.vehicleMarker', { vehicle: t(`common.vehicleTypes.${vehicleType}`) })}
       testID={testID}
     />
   );

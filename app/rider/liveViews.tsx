@@ -6,7 +6,7 @@ import { getNextStop } from '@/domain/ride/tripProgress';
 import { TripStatus } from '@/features/riderTrip/TripStatus';
 import { useDriverEta, useDriverPosition, useTripCameraPoints } from '@/hooks/riderTrip/useDriverPosition';
 
-// Only these components subscribe to the driver's pings, so a ping leaves the rest of the screen alone.
+// Only these components subscribe to the driver's pings, so a ping does not render the rest of the screen.
 
 export function LiveTripMap({ ride }: { ride: Ride }): ReactElement {
   const StopMarker = ride.status === 'started' ? DropMarker : PickupMarker;

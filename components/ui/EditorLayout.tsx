@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DiscardDialog } from '@/components/ui/DiscardDialog';
-import { Screen } from '@/components/ui/Screen';
-import { SubmitFooter } from '@/components/ui/SubmitFooter';
 import type { EditorModel } from '@/types/form';
+
+import { DiscardDialog } from './DiscardDialog';
+import { Screen } from './Screen';
+import { SubmitFooter } from './SubmitFooter';
 
 interface EditorLayoutProps<Values extends FieldValues> extends EditorModel<Values> {
   title: string;
