@@ -1,12 +1,10 @@
 import { useCallback } from 'react';
 
 import type { ApiError } from '@/domain/api/errors';
-import type { OperationInput, OperationName, OperationResult } from '@/domain/api/operations';
+import type { OperationInput, OperationName } from '@/domain/api/operations';
 import { showErrorToast } from '@/services/toast';
-import { baseApi, getApiError } from '@/store/api/baseApi';
-
-export type CommandOutcome<Name extends OperationName> =
-  { result: OperationResult<Name>; error?: undefined } | { result?: undefined; error: ApiError };
+import { baseApi } from '@/store/api/baseApi';
+import { getCommandOutcome, type CommandOutcome } from '@/store/api/sendCommand';
 
 interface CommandOptions {
   /** Failures that the caller shows itself. Any other gets a toast. */
@@ -23,11 +21,10 @@ export function useCommand<Name extends OperationName>(operation: Name): Command
   const [runCommand, { isLoading }] = baseApi.useRunCommandMutation();
   const run = useCallback<Command<Name>['run']>(
     async (input, { handledCodes = [] } = {}) => {
-      const response = await runCommand({ operation, input });
-      if (!response.error) return { result: response.data as OperationResult<Name> };
-      const error = getApiError(response.error);
-      if (handledCodes !== 'all' && !handledCodes.includes(error.code)) showErrorToast(error);
-      return { error };
+      const outcome = getCommandOutcome<Name>(await runCommand({ operation, input }));
+      const { error } = outcome;
+      if (error && handledCodes !== 'all' && !handledCodes.includes(error.code)) showErrorToast(error);
+      return outcome;
     },
     [operation, runCommand],
   );

@@ -6,6 +6,10 @@ import type { ApiError } from '@/domain/api/errors';
 import { translateError } from '@/locales/translateError';
 import type { FormModel } from '@/types/form';
 
+export type FieldsByErrorCode<Values extends FieldValues> = Partial<
+  Record<ApiError['code'], FieldPath<Values>>
+>;
+
 /**
  * Validates `form`, then calls `save`, which resolves to its failure if there is one. A failure whose code is
  * in `fieldsByErrorCode` is shown beside that field, and any other becomes `submitError`.
@@ -13,7 +17,7 @@ import type { FormModel } from '@/types/form';
 export function useFormSubmit<Values extends FieldValues>(
   form: UseFormReturn<Values>,
   save: (values: Values) => Promise<ApiError | undefined>,
-  fieldsByErrorCode: Partial<Record<ApiError['code'], FieldPath<Values>>> = {},
+  fieldsByErrorCode: FieldsByErrorCode<Values> = {},
 ): FormModel<Values> {
   const { t } = useTranslation();
   const [submitError, setSubmitError] = useState<ApiError>();

@@ -1,7 +1,6 @@
-import { useSyncExternalStore } from 'react';
-
-import { isAppInForeground, subscribeToAppState } from '@/services/device/appState';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectIsForeground } from '@/store/slices/sessionSlice';
 
 export function useIsForeground(): boolean {
-  return useSyncExternalStore(subscribeToAppState, isAppInForeground);
+  return useAppSelector(selectIsForeground);
 }

@@ -4,7 +4,7 @@ import { DropMarker, MapView, PickupMarker, RouteLine, VehicleMarker } from '@/c
 import type { Ride } from '@/domain/ride/ride';
 import { getNextStop } from '@/domain/ride/tripProgress';
 import { TripStatus } from '@/features/riderTrip/TripStatus';
-import { useDriverEta, useDriverPosition, useTripCameraPoints } from '@/hooks/riderTrip/useDriverPosition';
+import { useDriverEta, usePingPosition, useTripCameraPoints } from '@/hooks/riderTrip/useDriverPings';
 
 // Only these components subscribe to the driver's pings, so a ping does not render the rest of the screen.
 
@@ -20,7 +20,7 @@ export function LiveTripMap({ ride }: { ride: Ride }): ReactElement {
 }
 
 function LiveDriverMarker({ ride }: { ride: Ride }): ReactElement | null {
-  const position = useDriverPosition(ride);
+  const position = usePingPosition(ride);
   if (!position) return null;
 
   return (

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { accountOperations } from '@/domain/api/accountOperations';
 import { useDriverProfile } from '@/hooks/driver/useDriverState';
 import { useCommand } from '@/hooks/useCommand';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useEditor } from '@/hooks/useEditor';
 import { showToast } from '@/services/toast';
 import type { EditorModel } from '@/types/form';
 
@@ -16,14 +15,10 @@ export function usePayoutEditor(): EditorModel<{ upiId: string }> {
   const { t } = useTranslation();
   const setPayoutUpiId = useCommand('setPayoutUpiId');
   const form = useForm({ resolver, defaultValues: { upiId: useDriverProfile()?.payoutUpiId ?? '' } });
-  const { discard, closeAfterSave } = useDiscardGuard(form.formState.isDirty);
 
-  const model = useFormSubmit(form, async (input) => {
+  return useEditor(form, async (input) => {
     const { error } = await setPayoutUpiId.run(input, { handledCodes: 'all' });
-    if (error) return error;
-    showToast('success', t('payout.saved', input));
-    closeAfterSave();
-    return undefined;
+    if (!error) showToast('success', t('payout.saved', input));
+    return error;
   });
-  return { ...model, discard };
 }

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { personalDetailsSchema, type PersonalDetails } from '@/domain/account/profileSchemas';
 import type { User } from '@/domain/account/user';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useEditor } from '@/hooks/useEditor';
 import { showToast } from '@/services/toast';
 import { accountApi } from '@/store/api/accountApi';
 import { getApiError } from '@/store/api/baseApi';
@@ -20,14 +19,10 @@ export function useProfileEditor(user: User): EditorModel<PersonalDetails> {
     resolver,
     defaultValues: { name: user.name, email: user.email ?? '' },
   });
-  const { discard, closeAfterSave } = useDiscardGuard(form.formState.isDirty);
 
-  const model = useFormSubmit(form, async ({ name, email = null }) => {
+  return useEditor(form, async ({ name, email = null }) => {
     const { error } = await updateUser({ uid: user.id, changes: { name, email } });
-    if (error) return getApiError(error);
-    showToast('success', t('account.profileSaved'));
-    closeAfterSave();
-    return undefined;
+    if (!error) showToast('success', t('account.profileSaved'));
+    return error && getApiError(error);
   });
-  return { ...model, discard };
 }

@@ -19,7 +19,7 @@ export function useSignOut(): SignOutModel {
   const dispatch = useAppDispatch();
   const { backend } = useServices();
   const hasQueuedRideCommand = useAppSelector(selectHasQueuedRideCommand);
-  const [step, setStep] = useState<'closed' | 'asking' | 'confirmed'>('closed');
+  const [step, setStep] = useState<'closed' | 'open' | 'confirmed'>('closed');
   const canSignOut = step === 'confirmed' && !hasQueuedRideCommand;
 
   useEffect(() => {
@@ -30,7 +30,7 @@ export function useSignOut(): SignOutModel {
     isVisible: step !== 'closed',
     isConfirmed: step === 'confirmed',
     hasQueuedRideCommand,
-    onOpen: () => setStep('asking'),
+    onOpen: () => setStep('open'),
     onConfirm: () => setStep('confirmed'),
     onClose: () => setStep('closed'),
   };

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { isSameVehicle, pickVehicle, type Vehicle } from '@/domain/account/vehicle';
 import { accountOperations } from '@/domain/api/accountOperations';
+import type { ApiError } from '@/domain/api/errors';
 import { useCommand } from '@/hooks/useCommand';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useEditor } from '@/hooks/useEditor';
 import { showToast } from '@/services/toast';
 import type { EditorModel } from '@/types/form';
 
@@ -16,20 +16,13 @@ export function useVehicleEditor(storedVehicle: Vehicle): EditorModel<{ vehicle:
   const { t } = useTranslation();
   const updateVehicle = useCommand('updateVehicle');
   const form = useForm({ resolver, defaultValues: { vehicle: pickVehicle(storedVehicle) } });
-  const { discard, closeAfterSave } = useDiscardGuard(form.formState.isDirty);
 
-  const model = useFormSubmit(
-    form,
-    async ({ vehicle }) => {
-      if (!isSameVehicle(storedVehicle, vehicle)) {
-        const { error } = await updateVehicle.run({ vehicle }, { handledCodes: 'all' });
-        if (error) return error;
-        showToast('success', t('account.vehicleSaved'));
-      }
-      closeAfterSave();
-      return undefined;
-    },
-    { registration_taken: 'vehicle.regNumber' },
-  );
-  return { ...model, discard };
+  async function saveVehicle({ vehicle }: { vehicle: Vehicle }): Promise<ApiError | undefined> {
+    if (isSameVehicle(storedVehicle, vehicle)) return undefined;
+    const { error } = await updateVehicle.run({ vehicle }, { handledCodes: 'all' });
+    if (!error) showToast('success', t('account.vehicleSaved'));
+    return error;
+  }
+
+  return useEditor(form, saveVehicle, { fieldsByErrorCode: { registration_taken: 'vehicle.regNumber' } });
 }

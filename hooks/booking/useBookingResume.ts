@@ -1,11 +1,10 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
-import { useStore } from 'react-redux';
 
 import { useActiveScreen } from '@/hooks/useSession';
+import { useAppStore } from '@/hooks/useStore';
 import { bookingRoutesChanged, draftExpired, selectBookingDraft } from '@/store/slices/bookingSlice';
-import type { RootState } from '@/store/types';
 import { BOOKING_ROUTE_NAMES } from '@/types/routes';
 
 /** After this time the rider may be far from the draft's pickup. */
@@ -14,7 +13,7 @@ const DRAFT_TIMEOUT_MS = 30 * millisecondsInMinute;
 /** Reopens the draft's booking screens when the tabs appear, and then records them as the rider navigates. */
 export function useBookingResume(): void {
   const navigation = useNavigation();
-  const store = useStore<RootState>();
+  const store = useAppStore();
   const areTabsShown = useActiveScreen() === 'Tabs';
 
   useEffect(() => {

@@ -1,10 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useStore } from 'react-redux';
 
 import type { Place } from '@/domain/geo/point';
+import { useAppStore } from '@/hooks/useStore';
 import { selectBookingDraft, stopChosen } from '@/store/slices/bookingSlice';
 import { selectDevicePoint } from '@/store/slices/riderLocationSlice';
-import type { RootState } from '@/store/types';
 
 /** A null `place` selects the detected pickup. Returns false if no screen opened, since the drop is unset. */
 type ChooseStop = (stop: 'pickup' | 'drop', place: Place | null) => boolean;
@@ -12,7 +11,7 @@ type ChooseStop = (stop: 'pickup' | 'drop', place: Place | null) => boolean;
 /** Returns a function that stores a stop in the draft and opens the next booking screen. */
 export function useChooseStop(): ChooseStop {
   const navigation = useNavigation();
-  const store = useStore<RootState>();
+  const store = useAppStore();
 
   return (stop, place) => {
     store.dispatch(stopChosen({ stop, place, devicePoint: selectDevicePoint(store.getState()) }));

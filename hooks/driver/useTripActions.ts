@@ -7,9 +7,9 @@ import { calculateDistanceM, type Point } from '@/domain/geo/point';
 import type { DriverCancelReason } from '@/domain/ride/cancelReasons';
 import { getPickup, isOtpLocked, PICKUP_RADIUS_M, type Ride } from '@/domain/ride/ride';
 import { useCommand } from '@/hooks/useCommand';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { showToast } from '@/services/toast';
 import { queueEndRide } from '@/store/driver/queueEndRide';
 import { otpPanelClosed } from '@/store/slices/driverTripSlice';
 import { selectDriverPosition } from '@/store/slices/trackingSlice';
@@ -35,6 +35,7 @@ export function useTripActions(ride: Ride): TripActions {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { system } = useServices();
+  const openMapsApp = useOpenUrl(t('driverTrip.navigateError'));
   const arrival = useCommand('markArrived');
   const cancellation = useCommand('cancelRide');
   const [openDialog, setOpenDialog] = useState<TripDialog | null>(null);
@@ -58,11 +59,8 @@ export function useTripActions(ride: Ride): TripActions {
     openDialog,
     isPending: arrival.isPending || cancellation.isPending,
     closeDialog: () => setOpenDialog(null),
-    openDirections(destination) {
-      system
-        .openUrl(createDirectionsUrl(destination, ride.vehicleType, Platform.OS))
-        .catch(() => showToast('error', t('driverTrip.navigateError')));
-    },
+    openDirections: (destination) =>
+      openMapsApp(createDirectionsUrl(destination, ride.vehicleType, Platform.OS)),
     requestArrival: () => (isAtPickup ? void markArrived() : setOpenDialog('farArrival')),
     markArrived: () => void markArrived(),
     closeOtpPanel: () => dispatch(otpPanelClosed()),

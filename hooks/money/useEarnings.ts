@@ -3,13 +3,9 @@ import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 
 import { getIndiaWeekStart } from '@/domain/indiaTime';
-import {
-  createDriverBalance,
-  getDailyEarnings,
-  getWeeklyEarnings,
-  type WeeklyEarnings,
-} from '@/domain/money/earnings';
+import { getDailyEarnings, getWeeklyEarnings, type WeeklyEarnings } from '@/domain/money/earnings';
 import type { DailyEarnings, LedgerEntry } from '@/domain/money/ledger';
+import { useDriverBalance } from '@/hooks/money/useDriverBalance';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useServerTime } from '@/hooks/useServerTime';
 import { useAppSelector } from '@/hooks/useStore';
@@ -31,17 +27,14 @@ export function useEarnings(): EarningsModel {
   const uid = useAppSelector(selectUid);
   const now = useServerTime(millisecondsInMinute);
   const [weekOffset, selectWeekOffset] = useState(0);
-  const storedBalance = moneyApi.useWatchDriverBalanceQuery(uid ?? skipToken).data?.value;
   const { data: firstPage } = moneyApi.useWatchLedgerEntriesQuery(uid ?? skipToken);
   const statement = usePagedQuery(queryLedgerEntries(uid ?? ''), firstPage);
 
-  const balance = storedBalance === null ? createDriverBalance(uid ?? '') : storedBalance;
-  const summary = balance
-    ? {
-        today: getDailyEarnings(balance, now),
-        week: getWeeklyEarnings(balance, getIndiaWeekStart(now) + weekOffset * millisecondsInWeek),
-        owedAmount: balance.owedAmount,
-      }
-    : null;
+  const balance = useDriverBalance();
+  const summary = balance && {
+    today: getDailyEarnings(balance, now),
+    week: getWeeklyEarnings(balance, getIndiaWeekStart(now) + weekOffset * millisecondsInWeek),
+    owedAmount: balance.owedAmount,
+  };
   return { now, summary, weekOffset, selectWeekOffset, statement };
 }

@@ -1,13 +1,9 @@
-import type { SerializedError } from '@reduxjs/toolkit';
-
-import type { ApiError } from '@/domain/api/errors';
 import type { AppNotification } from '@/domain/notification/notification';
 import { useOpenNotification } from '@/hooks/notifications/useOpenNotification';
+import { reportWriteResult } from '@/hooks/reportWriteResult';
 import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useAppSelector } from '@/hooks/useStore';
 import { queryNotifications } from '@/services/backend/queries/messagingQueries';
-import { showErrorToast } from '@/services/toast';
-import { getApiError } from '@/store/api/baseApi';
 import { messagingApi } from '@/store/api/messagingApi';
 import { selectBadgeCount } from '@/store/selectors/notifications';
 import { selectUid } from '@/store/slices/sessionSlice';
@@ -18,10 +14,6 @@ interface NotificationsModel {
   isMarkingAllRead: boolean;
   markAllRead: () => void;
   openNotification: (notification: AppNotification) => void;
-}
-
-function reportFailure({ error }: { error?: ApiError | SerializedError }): void {
-  if (error) showErrorToast(getApiError(error));
 }
 
 export function useBadgeCount(): number {
@@ -40,9 +32,9 @@ export function useNotifications(): NotificationsModel {
     list,
     hasUnread: list.items.some(({ read }) => !read),
     isMarkingAllRead,
-    markAllRead: () => void markAllRead(uid).then(reportFailure),
+    markAllRead: () => void markAllRead(uid).then(reportWriteResult),
     openNotification(notification) {
-      if (!notification.read) void markRead(notification.id).then(reportFailure);
+      if (!notification.read) void markRead(notification.id).then(reportWriteResult);
       openTarget(notification);
     },
   };

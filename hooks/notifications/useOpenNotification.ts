@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useStore } from 'react-redux';
 
 import { getNotificationTarget } from '@/domain/notification/notificationTarget';
 import type { NotificationReference } from '@/domain/notification/pushMessage';
+import { useAppStore } from '@/hooks/useStore';
 import { selectActiveScreen } from '@/store/selectors/activeScreen';
 import { selectCurrentRideId, selectUser } from '@/store/selectors/session';
 import { rideOpened } from '@/store/slices/rideFlowSlice';
-import type { RootState } from '@/store/types';
 
 const TAB_NAMES = { drive: 'Drive', earnings: 'Earnings' } as const;
 
 /** Returns a function that navigates to the screen that a notification is about. */
 export function useOpenNotification(): (notification: NotificationReference) => void {
   const navigation = useNavigation();
-  const store = useStore<RootState>();
+  const store = useAppStore();
 
   return useCallback(
     (notification) => {

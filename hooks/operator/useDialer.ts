@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/hooks/useServices';
-import { showToast } from '@/services/toast';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 
 /** Returns a function that opens the dialler with an E.164 number. */
 export function useDialer(): (phone: string) => void {
   const { t } = useTranslation();
-  const { system } = useServices();
-  return (phone) =>
-    void system.openUrl(`tel:${phone}`).catch(() => showToast('error', t('operator.callFailed')));
+  const openUrl = useOpenUrl(t('operator.callFailed'));
+  return (phone) => openUrl(`tel:${phone}`);
 }

@@ -9,8 +9,7 @@ import type { FareRule } from '@/domain/money/types';
 import { FARE_BOUNDS, mapFareFields, type FareField } from '@/domain/operator/fareRules';
 import { createRupeesTextSchema } from '@/domain/operator/inputSchemas';
 import { useCommand } from '@/hooks/useCommand';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useEditor } from '@/hooks/useEditor';
 import { showToast } from '@/services/toast';
 import type { EditorModel } from '@/types/form';
 import type { ActionDialogModel } from '@/types/operator';
@@ -38,19 +37,17 @@ export function useFareEditor(storedRule: FareRule): FareEditor {
     mode: 'onTouched',
     defaultValues: mapFareFields((field) => formatRupeesInput(storedRule[field])),
   });
-  const { discard, closeAfterSave } = useDiscardGuard(form.formState.isDirty);
   const values = useWatch({ control: form.control });
   const rule = {
     ...storedRule,
     ...mapFareFields((field) => parseRupees(values[field] ?? '') ?? storedRule[field]),
   };
 
-  const model = useFormSubmit(form, async () => {
+  const { discard, ...model } = useEditor(form, async () => {
     const { error } = await setFareRule.run(rule, { handledCodes: 'all' });
     if (error) return error;
     setIsVisible(false);
     showToast('success', t('operatorFares.saved'));
-    closeAfterSave();
     return undefined;
   });
   const openConfirmation = (): void => void form.handleSubmit(() => setIsVisible(true))();

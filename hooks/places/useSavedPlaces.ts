@@ -1,11 +1,8 @@
-import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import type { ApiError } from '@/domain/api/errors';
 import type { DescribedPlace, SavedPlace, SavedPlaceKey } from '@/domain/places/userPlaces';
+import { reportWriteResult } from '@/hooks/reportWriteResult';
 import { useAppSelector } from '@/hooks/useStore';
-import { showErrorToast } from '@/services/toast';
-import { getApiError } from '@/store/api/baseApi';
 import { placesApi } from '@/store/api/placesApi';
 import { selectUid } from '@/store/slices/sessionSlice';
 
@@ -16,11 +13,6 @@ interface SavedPlaces {
   isSaving: boolean;
   savePlace: (key: SavedPlaceKey, place: DescribedPlace) => Promise<boolean>;
   removePlace: (place: SavedPlace) => Promise<boolean>;
-}
-
-function reportWriteResult({ error }: { error?: ApiError | SerializedError }): boolean {
-  if (error) showErrorToast(getApiError(error));
-  return !error;
 }
 
 export function useSavedPlaces(): SavedPlaces {

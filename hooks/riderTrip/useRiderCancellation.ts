@@ -6,9 +6,9 @@ import type { RiderCancelReason } from '@/domain/ride/cancelReasons';
 import type { Ride } from '@/domain/ride/ride';
 import { canTransition } from '@/domain/ride/stateMachine';
 import { useCommand } from '@/hooks/useCommand';
-import { useAppSelector } from '@/hooks/useStore';
+import { useAppStore } from '@/hooks/useStore';
 import { showToast } from '@/services/toast';
-import { selectClockOffsetMs } from '@/store/slices/deviceSlice';
+import { getServerTime } from '@/store/getServerTime';
 
 interface CancelQuote {
   fee: number;
@@ -28,7 +28,7 @@ export interface RiderCancellation {
 export function useRiderCancellation(ride: Ride): RiderCancellation {
   const { t } = useTranslation();
   const command = useCommand('cancelRide');
-  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
+  const store = useAppStore();
   const [quote, setQuote] = useState<CancelQuote | null>(null);
 
   async function cancelRide(reason: RiderCancelReason | null): Promise<void> {
@@ -48,7 +48,7 @@ export function useRiderCancellation(ride: Ride): RiderCancellation {
     quote: canTransition(ride.status, 'cancelled') ? quote : null,
     isCancelling: command.isPending,
     openDialog: () =>
-      setQuote({ fee: calculateCancelFee(ride, Date.now() + clockOffsetMs), hasFeeChanged: false }),
+      setQuote({ fee: calculateCancelFee(ride, getServerTime(store.getState())), hasFeeChanged: false }),
     closeDialog: () => setQuote(null),
     cancelRide: (reason) => void cancelRide(reason),
   };

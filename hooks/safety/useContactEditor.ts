@@ -11,8 +11,7 @@ import {
   type ContactValidationContext,
 } from '@/domain/safety/emergencyContact';
 import { useEmergencyContacts } from '@/hooks/safety/useEmergencyContacts';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useEditor } from '@/hooks/useEditor';
 import { showToast } from '@/services/toast';
 import { getApiError } from '@/store/api/baseApi';
 import { safetyApi } from '@/store/api/safetyApi';
@@ -32,14 +31,10 @@ export function useContactEditor(user: User, slot: ContactSlot): EditorModel<Con
       phone: savedContact?.phone.slice(INDIA_CALLING_CODE.length) ?? '',
     },
   });
-  const { discard, closeAfterSave } = useDiscardGuard(form.formState.isDirty);
 
-  const model = useFormSubmit(form, async (details) => {
+  return useEditor(form, async (details) => {
     const { error } = await setContact({ ...details, userId: user.id, slot });
-    if (error) return getApiError(error);
-    showToast('success', t('safety.contacts.saved'));
-    closeAfterSave();
-    return undefined;
+    if (!error) showToast('success', t('safety.contacts.saved'));
+    return error && getApiError(error);
   });
-  return { ...model, discard };
 }

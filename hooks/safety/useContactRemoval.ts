@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import type { EmergencyContact } from '@/domain/safety/emergencyContact';
-import { showErrorToast } from '@/services/toast';
-import { getApiError } from '@/store/api/baseApi';
+import { reportWriteResult } from '@/hooks/reportWriteResult';
 import { safetyApi } from '@/store/api/safetyApi';
 
 interface ContactRemoval {
@@ -20,9 +19,7 @@ export function useContactRemoval(): ContactRemoval {
     isRemoving: isLoading,
     selectContact,
     async removeContact(contactId) {
-      const { error } = await deleteContact(contactId);
-      if (error) showErrorToast(getApiError(error));
-      else selectContact(null);
+      if (reportWriteResult(await deleteContact(contactId))) selectContact(null);
     },
   };
 }

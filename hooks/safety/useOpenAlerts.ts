@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { SosAlert } from '@/domain/safety/sosAlert';
 import { useCommand } from '@/hooks/useCommand';
-import { useServices } from '@/hooks/useServices';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useAppSelector } from '@/hooks/useStore';
-import { showToast } from '@/services/toast';
 import { safetyApi } from '@/store/api/safetyApi';
 import { selectUid } from '@/store/slices/sessionSlice';
 
@@ -25,7 +24,6 @@ export function useOpenAlerts(): { alerts: SosAlert[]; hasError: boolean } {
 
 export function useAlertActions(alertId: string): AlertActions {
   const { t } = useTranslation();
-  const { system } = useServices();
   const { run, isPending } = useCommand('closeAlert');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return {
@@ -33,7 +31,6 @@ export function useAlertActions(alertId: string): AlertActions {
     isClosing: isPending,
     setIsDialogOpen,
     closeAlert: (note) => void run({ alertId, note }),
-    openUrl: (url) =>
-      void system.openUrl(url).catch(() => showToast('error', t('operatorAlerts.openFailed'))),
+    openUrl: useOpenUrl(t('operatorAlerts.openFailed')),
   };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EMERGENCY_CALL_URL } from '@/domain/safety/safetyUrls';
 import type { AlertPosition, SosAlert } from '@/domain/safety/sosAlert';
 import { useCommand } from '@/hooks/useCommand';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { hideToast, showToast } from '@/services/toast';
@@ -33,6 +34,7 @@ export function useSos(target: SosTarget | undefined, position: AlertPosition | 
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { system } = useServices();
+  const openDialer = useOpenUrl(t('safety.sos.callFailed'));
   const resending = useCommand('raiseAlert');
   const ending = useCommand('endAlert');
   const [isEndDialogOpen, setIsEndDialogOpen] = useState(false);
@@ -49,8 +51,7 @@ export function useSos(target: SosTarget | undefined, position: AlertPosition | 
     isEndDialogOpen,
     isEnding: ending.isPending,
     isResending: resending.isPending,
-    callEmergencyNumber: () =>
-      void system.openUrl(EMERGENCY_CALL_URL).catch(() => showToast('error', t('safety.sos.callFailed'))),
+    callEmergencyNumber: () => openDialer(EMERGENCY_CALL_URL),
     sendAlert() {
       if (!target) return;
       setIsEndDialogOpen(false);

@@ -1,10 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
-import type { Language } from '@/domain/account/user';
 import type { ApiError } from '@/domain/api/errors';
 import { useCommand } from '@/hooks/useCommand';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectClockOffsetMs } from '@/store/slices/deviceSlice';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useAppSelector, useAppStore } from '@/hooks/useStore';
+import { getServerTime } from '@/store/getServerTime';
 import { codeSent, selectCodeRequest, type CodeRequest } from '@/store/slices/signInSlice';
 
 interface CodeRequestModel {
@@ -15,18 +13,16 @@ interface CodeRequestModel {
 }
 
 export function useCodeRequest(): CodeRequestModel {
-  const { i18n } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { language } = useLanguage();
+  const store = useAppStore();
   const codeRequest = useAppSelector(selectCodeRequest);
   const { run, isPending } = useCommand('requestCode');
 
   async function sendCode(phone: string): Promise<ApiError | undefined> {
-    const { error } = await run({ phone, language: i18n.language as Language }, { handledCodes: 'all' });
+    const { error } = await run({ phone, language }, { handledCodes: 'all' });
     if (error) return error;
     // The response has just updated the clock offset, so it is read from the store, not from this render.
-    dispatch((_dispatch, getState) =>
-      dispatch(codeSent({ phone, sentAt: Date.now() + selectClockOffsetMs(getState()) })),
-    );
+    store.dispatch(codeSent({ phone, sentAt: getServerTime(store.getState()) }));
     return undefined;
   }
 

@@ -1,12 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { newProfileSchema, type NewProfile } from '@/domain/account/profileSchemas';
-import type { Language } from '@/domain/account/user';
 import { useCommand } from '@/hooks/useCommand';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useLanguage } from '@/hooks/useLanguage';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { profileDraftChanged, selectProfileDraft } from '@/store/slices/signInSlice';
@@ -27,7 +26,7 @@ const resolver = yupResolver(
 );
 
 export function useProfileSetupForm(): FormModel<NewProfile> & { onChangeNumber: () => void } {
-  const { i18n } = useTranslation();
+  const { language } = useLanguage();
   const dispatch = useAppDispatch();
   const { backend } = useServices();
   const createProfile = useCommand('createProfile');
@@ -48,10 +47,7 @@ export function useProfileSetupForm(): FormModel<NewProfile> & { onChangeNumber:
   const model = useFormSubmit(
     form,
     async (profile) => {
-      const { error } = await createProfile.run(
-        { ...profile, language: i18n.language as Language },
-        { handledCodes: 'all' },
-      );
+      const { error } = await createProfile.run({ ...profile, language }, { handledCodes: 'all' });
       if (error?.code === 'unauthenticated') await backend.signOut();
       return error;
     },

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { ApiError } from '@/domain/api/errors';
 import { ticketContentSchema, type TicketContent } from '@/domain/support/ticket';
 import { useCommand } from '@/hooks/useCommand';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFormSubmit } from '@/hooks/useFormSubmit';
+import { useEditor } from '@/hooks/useEditor';
 import { showToast } from '@/services/toast';
 import type { EditorModel } from '@/types/form';
 
@@ -18,14 +18,12 @@ export function useTicketForm(rideId: string): EditorModel<TicketContent> {
   const createTicket = useCommand('createSupportTicket');
   const [ticketId] = useState(randomUUID);
   const form = useForm({ resolver, defaultValues: { message: '' } });
-  const { discard, closeAfterSave } = useDiscardGuard(Boolean(form.formState.dirtyFields.message));
 
-  const model = useFormSubmit(form, async (content) => {
+  async function sendTicket(content: TicketContent): Promise<ApiError | undefined> {
     const { error } = await createTicket.run({ ...content, ticketId, rideId }, { handledCodes: 'all' });
-    if (error) return error;
-    showToast('success', t('support.sent'));
-    closeAfterSave();
-    return undefined;
-  });
-  return { ...model, discard };
+    if (!error) showToast('success', t('support.sent'));
+    return error;
+  }
+
+  return useEditor(form, sendTicket, { hasChanges: Boolean(form.formState.dirtyFields.message) });
 }

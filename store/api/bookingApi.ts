@@ -1,10 +1,9 @@
 import type { OperationInput, OperationResult } from '@/domain/api/operations';
 import type { Point } from '@/domain/geo/point';
 import type { Ping } from '@/domain/ride/ping';
-import type { RideOtp } from '@/domain/ride/ride';
 import { queryLatestPing } from '@/services/backend/queries/pingQueries';
 import { baseApi } from '@/store/api/baseApi';
-import { defineListener } from '@/store/api/defineListener';
+import { defineDocumentListener, defineListener } from '@/store/api/defineListener';
 
 export const bookingApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -15,12 +14,7 @@ export const bookingApi = baseApi.injectEndpoints({
       query: (input) => ({ operation: 'estimateFares', input }),
       keepUnusedDataFor: 0,
     }),
-    watchRideOtp: build.query(
-      defineListener<RideOtp | null>(
-        (backend, rideId, observer) => backend.watchDocument('rideOtps', rideId, observer),
-        'rideOtp',
-      ),
-    ),
+    watchRideOtp: build.query(defineDocumentListener('rideOtps', 'rideOtp')),
     /** Its argument is `rideId/riderId`. */
     watchLatestPing: build.query(
       defineListener<Ping | null>((backend, key, { next, error }) => {

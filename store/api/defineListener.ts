@@ -1,6 +1,8 @@
 import type { Dispatch, UnknownAction } from '@reduxjs/toolkit';
 
 import type { ApiError } from '@/domain/api/errors';
+import type { CollectionName, DocumentOf } from '@/domain/data/collections';
+import type { QuerySpec } from '@/domain/data/query';
 import type { AppServices } from '@/services/appServices';
 import type { BackendClient } from '@/services/backend/client';
 import { convertToApiError } from '@/services/backend/errors';
@@ -36,6 +38,11 @@ interface ListenerDefinition<Value> {
   onCacheEntryAdded: (id: string, api: CacheEntryApi<Value>) => Promise<void>;
 }
 
+/** Stores the latest value on the device: as the snapshot of this name, or by the action that this creates. */
+type ListenerStorage<Value> =
+  | { [Name in SnapshotName]: Value extends Snapshots[Name] ? Name : never }[SnapshotName]
+  | ((id: string, value: Value) => UnknownAction);
+
 const pendingRetries = new Set<() => void>();
 
 export function restartFailedListeners(): void {
@@ -44,14 +51,11 @@ export function restartFailedListeners(): void {
 
 /**
  * Defines a query endpoint that holds a Firestore listener open while it has subscribers. Its argument is
- * a uid or a ride id. With `storage`, the latest value is also stored on the device: as the snapshot of that
- * name, or by the action that it creates.
+ * a uid or a document id.
  */
 export function defineListener<Value>(
   subscribe: (backend: BackendClient, id: string, observer: Observer<Value>) => Unsubscribe,
-  storage?:
-    | { [Name in SnapshotName]: Value extends Snapshots[Name] ? Name : never }[SnapshotName]
-    | ((id: string, value: Value) => UnknownAction),
+  storage?: ListenerStorage<Value>,
 ): ListenerDefinition<Value> {
   const snapshotName: SnapshotName | undefined = typeof storage === 'function' ? undefined : storage;
   return {
@@ -96,4 +100,21 @@ export function defineListener<Value>(
       unsubscribe();
     },
   };
+}
+
+export function defineDocumentListener<Name extends CollectionName>(
+  collection: Name,
+  storage?: ListenerStorage<DocumentOf<Name> | null>,
+): ListenerDefinition<DocumentOf<Name> | null> {
+  return defineListener<DocumentOf<Name> | null>(
+    (backend, id, observer) => backend.watchDocument(collection, id, observer),
+    storage,
+  );
+}
+
+export function defineQueryListener<Name extends CollectionName>(
+  createQuery: (id: string) => QuerySpec<Name>,
+  storage?: ListenerStorage<DocumentOf<Name>[]>,
+): ListenerDefinition<DocumentOf<Name>[]> {
+  return defineListener((backend, id, observer) => backend.watchQuery(createQuery(id), observer), storage);
 }

@@ -3,13 +3,12 @@ import type { Point } from '@/domain/geo/point';
 import {
   sortSavedPlaces,
   type DescribedPlace,
-  type RecentPlace,
   type SavedPlace,
   type SavedPlaceKey,
 } from '@/domain/places/userPlaces';
 import { queryRecentPlaces, querySavedPlaces } from '@/services/backend/queries/placeQueries';
 import { baseApi } from '@/store/api/baseApi';
-import { defineListener } from '@/store/api/defineListener';
+import { defineListener, defineQueryListener } from '@/store/api/defineListener';
 
 export const placesApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -26,12 +25,7 @@ export const placesApi = baseApi.injectEndpoints({
     reverseGeocodePoint: build.query<OperationResult<'reverseGeocodePoint'>, Point>({
       query: ({ lat, lng }) => ({ operation: 'reverseGeocodePoint', input: { lat, lng } }),
     }),
-    watchRecentPlaces: build.query(
-      defineListener<RecentPlace[]>(
-        (backend, uid, observer) => backend.watchQuery(queryRecentPlaces(uid), observer),
-        'recentPlaces',
-      ),
-    ),
+    watchRecentPlaces: build.query(defineQueryListener(queryRecentPlaces, 'recentPlaces')),
     watchSavedPlaces: build.query(
       defineListener<SavedPlace[]>(
         (backend, uid, { next, error }) =>

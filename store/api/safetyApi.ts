@@ -1,5 +1,4 @@
 import type { EmergencyContact } from '@/domain/safety/emergencyContact';
-import type { ShareLink } from '@/domain/safety/shareLink';
 import type { SosAlert } from '@/domain/safety/sosAlert';
 import {
   queryEmergencyContacts,
@@ -8,21 +7,12 @@ import {
   queryOpenAlerts,
 } from '@/services/backend/queries/safetyQueries';
 import { baseApi } from '@/store/api/baseApi';
-import { defineListener } from '@/store/api/defineListener';
+import { defineListener, defineQueryListener } from '@/store/api/defineListener';
 
 export const safetyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
-    watchEmergencyContacts: build.query(
-      defineListener<EmergencyContact[]>(
-        (backend, uid, observer) => backend.watchQuery(queryEmergencyContacts(uid), observer),
-        'emergencyContacts',
-      ),
-    ),
-    watchShareLinks: build.query(
-      defineListener<ShareLink[]>((backend, uid, observer) =>
-        backend.watchQuery(queryLatestShareLink(uid), observer),
-      ),
-    ),
+    watchEmergencyContacts: build.query(defineQueryListener(queryEmergencyContacts, 'emergencyContacts')),
+    watchShareLinks: build.query(defineQueryListener(queryLatestShareLink)),
     watchActiveAlert: build.query(
       defineListener<SosAlert | null>(
         (backend, uid, { next, error }) =>
@@ -30,11 +20,7 @@ export const safetyApi = baseApi.injectEndpoints({
         'activeAlert',
       ),
     ),
-    watchOpenAlerts: build.query(
-      defineListener<SosAlert[]>((backend, _uid, observer) =>
-        backend.watchQuery(queryOpenAlerts(), observer),
-      ),
-    ),
+    watchOpenAlerts: build.query(defineQueryListener(queryOpenAlerts)),
     setEmergencyContact: build.mutation<null, Omit<EmergencyContact, 'id'>>({
       query: (contact) => (backend) => backend.setEmergencyContact(contact),
     }),

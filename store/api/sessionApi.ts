@@ -1,9 +1,6 @@
-import type { User } from '@/domain/account/user';
 import type { OperationResult } from '@/domain/api/operations';
-import type { DriverProfile } from '@/domain/driver/driverProfile';
-import type { Ride } from '@/domain/ride/ride';
 import { baseApi } from '@/store/api/baseApi';
-import { defineListener } from '@/store/api/defineListener';
+import { defineDocumentListener, defineListener } from '@/store/api/defineListener';
 
 export const sessionApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -13,24 +10,9 @@ export const sessionApi = baseApi.injectEndpoints({
     watchSyncState: build.query(
       defineListener<boolean>((backend, uid, observer) => backend.watchSyncState(uid, observer)),
     ),
-    watchUser: build.query(
-      defineListener<User | null>(
-        (backend, uid, observer) => backend.watchDocument('users', uid, observer),
-        'user',
-      ),
-    ),
-    watchDriverProfile: build.query(
-      defineListener<DriverProfile | null>(
-        (backend, uid, observer) => backend.watchDocument('driverProfiles', uid, observer),
-        'driverProfile',
-      ),
-    ),
+    watchUser: build.query(defineDocumentListener('users', 'user')),
+    watchDriverProfile: build.query(defineDocumentListener('driverProfiles', 'driverProfile')),
     /** Only for the current ride, since it replaces the stored `ride` snapshot. */
-    watchCurrentRide: build.query(
-      defineListener<Ride | null>(
-        (backend, rideId, observer) => backend.watchDocument('rides', rideId, observer),
-        'ride',
-      ),
-    ),
+    watchCurrentRide: build.query(defineDocumentListener('rides', 'ride')),
   }),
 });

@@ -4,7 +4,7 @@ import { selectSnapshot, snapshotReceived } from '@/store/slices/snapshotsSlice'
 import type { AppThunk } from '@/store/types';
 
 /**
- * Stands in for the listeners, which can stall in the background. It reads the driver's profile, which also
+ * Polls, because listeners can stall in the background. It reads the driver's profile, which also
  * shows whether this phone is still online, and the offer only when there is a new one.
  */
 export function checkForOffer(uid: string): AppThunk<Promise<void>> {

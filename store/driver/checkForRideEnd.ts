@@ -5,7 +5,7 @@ import { selectUid } from '@/store/slices/sessionSlice';
 import { snapshotReceived } from '@/store/slices/snapshotsSlice';
 import type { AppThunk } from '@/store/types';
 
-/** Stands in for stalled listeners. It reads the driven ride and, if that has ended, the notifications. */
+/** Polls, because listeners can stall. It reads the driven ride and, if that has ended, the notifications. */
 export function checkForRideEnd(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { backend }) => {
     const uid = selectUid(getState());

@@ -65,7 +65,7 @@ export function startConnectionEffects(startListening: StartListening): void {
 
   // A socket can die silently in the background or in a change of network.
   startListening({
-    predicate: (action, state, previousState) =>
+    predicate: (_action, state, previousState) =>
       selectUid(state) !== null &&
       selectHasNetwork(state) &&
       (!selectHasNetwork(previousState) || (selectIsForeground(state) && !selectIsForeground(previousState))),

@@ -29,7 +29,7 @@ export function flushOutbox(): AppThunk<Promise<void>> {
       if (previousStartedAt !== null && Math.abs(startedAt - previousStartedAt) < ATTEMPT_TIMEOUT_MS) return;
 
       dispatch(attemptStarted(startedAt));
-      const error = await dispatch(sendOutboxItem(entry));
+      const { error } = await dispatch(sendOutboxItem(entry));
       const { outbox, outboxAttempt } = getState();
       // Another attempt has settled the entry, or the user has signed out.
       if (outbox[0]?.id !== entry.id) return;

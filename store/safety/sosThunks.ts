@@ -5,8 +5,8 @@ import { createSmsMapUrl, createSmsUrl } from '@/domain/safety/safetyUrls';
 import { pickLatestPosition, type AlertPosition, type SosAlert } from '@/domain/safety/sosAlert';
 import { i18n } from '@/locales';
 import { formatTime } from '@/locales/formatDate';
-import { convertToApiError } from '@/services/backend/errors';
 import { showToast } from '@/services/toast';
+import { sendCommand } from '@/store/api/sendCommand';
 import { selectActiveAlert, selectPendingSosRequest } from '@/store/selectors/safety';
 import { selectUid } from '@/store/slices/sessionSlice';
 import { selectSnapshot, snapshotReceived } from '@/store/slices/snapshotsSlice';
@@ -35,30 +35,32 @@ function storeActiveAlert(userId: string, value: SosAlert | null): AppThunk {
 }
 
 export function sendSosRequest(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { backend }) => {
+  return async (dispatch, getState) => {
     const request = selectPendingSosRequest(getState());
     if (!request) return;
     const { alertId, rideId } = request;
-    try {
-      const position = getLatestPosition(getState());
-      const { alert } = await backend.callOperation('raiseAlert', { alertId, rideId, position });
-      if (selectSosRequest(getState())?.alertId !== alertId) return;
-      if (alert.endedAt === null) dispatch(storeActiveAlert(alert.userId, alert));
-      else dispatch(sosRequestCleared());
-    } catch (error) {
-      const isPermanent = PERMANENT_ERROR_CODES.includes(convertToApiError(error).code);
-      dispatch(sosRequestFailed({ alertId, status: isPermanent ? 'refused' : 'retrying' }));
+    const position = getLatestPosition(getState());
+    const { result, error } = await dispatch(sendCommand('raiseAlert', { alertId, rideId, position }));
+    if (selectSosRequest(getState())?.alertId !== alertId) return;
+
+    if (error) {
+      const status = PERMANENT_ERROR_CODES.includes(error.code) ? 'refused' : 'retrying';
+      dispatch(sosRequestFailed({ alertId, status }));
+    } else if (result.alert.endedAt === null) {
+      dispatch(storeActiveAlert(result.alert.userId, result.alert));
+    } else {
+      dispatch(sosRequestCleared());
     }
   };
 }
 
 export function uploadAlertPosition(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { backend }) => {
+  return async (dispatch, getState) => {
     const alert = selectActiveAlert(getState());
     const position = pickLatestPosition(getState().tracking.position);
     if (!alert || !position) return;
-    const { hasActiveAlert } = await backend.callOperation('updateAlertPosition', { position });
-    if (!hasActiveAlert && selectActiveAlert(getState())?.id === alert.id)
+    const { result } = await dispatch(sendCommand('updateAlertPosition', { position }));
+    if (result?.hasActiveAlert === false && selectActiveAlert(getState())?.id === alert.id)
       dispatch(storeActiveAlert(alert.userId, null));
   };
 }

@@ -33,7 +33,7 @@ function useLatestPing(ride: Ride): Ping | null | undefined {
 }
 
 /** Renders the caller again for each ping. */
-export function useDriverPosition(ride: Ride): DriverPosition | null {
+export function usePingPosition(ride: Ride): DriverPosition | null {
   return getDriverPosition(ride, useLatestPing(ride));
 }
 
