@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { View } from 'react-native';
 import type { ToastConfigParams } from 'react-native-toast-message';
 
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
+import { darkTheme, lightTheme } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { createThemedStyles } from './theme';
-import type { StatusTone } from './tones';
+import { createThemedStyles, useTheme } from './theme';
+import { getForegroundColor, type StatusTone } from './tones';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ToastCardProps extends ToastConfigParams<unknown> {
@@ -14,20 +15,22 @@ interface ToastCardProps extends ToastConfigParams<unknown> {
   icon: IconName;
 }
 
-export function ToastCard({ text1, isVisible, tone, icon, hide }: ToastCardProps): ReactElement | null {
+/** Has inverted colours to stand out from cards, and lets touches through to the controls under it. */
+export function ToastCard({ text1: message, isVisible, tone, icon }: ToastCardProps): ReactElement | null {
   const styles = useStyles();
-  useAnnouncement(isVisible ? text1 : undefined);
+  const invertedTheme = useTheme().isDark ? lightTheme : darkTheme;
+  useAnnouncement(isVisible ? message : undefined);
 
   // The library keeps a hidden toast mounted off screen, where screen readers would still reach it.
   if (!isVisible) return null;
 
   return (
-    <Pressable role="alert" onPress={() => hide()} style={styles.toast} testID="toast">
-      <IconTile icon={icon} tone={tone} />
+    <View role="alert" style={styles.toast} testID="toast">
+      <Icon name={icon} color={getForegroundColor(invertedTheme.colors, tone)} />
       <Text variant="label" style={styles.message}>
-        {text1}
+        {message}
       </Text>
-    </Pressable>
+    </View>
   );
 }
 
@@ -37,13 +40,13 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     maxWidth: sizes.contentMaxWidth - 2 * spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.xl,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.text,
     boxShadow: `0 6px 20px ${colors.shadow}`,
+    pointerEvents: 'none',
   },
-  message: { flex: 1 },
+  message: { flex: 1, color: colors.canvas },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
-import { spacing } from '@/constants/theme';
+import { sizes } from '@/constants/theme';
 
 import { ToastCard } from './ToastCard';
 
@@ -12,9 +12,9 @@ const toastConfig: ToastConfig = {
   info: (params) => <ToastCard {...params} tone="info" icon="information-circle" />,
 };
 
-/** Displays the messages of `showToast`. Mount it last at the root. */
+/** Displays the messages of `showToast` under the header, clear of Back and SOS. Mount it last at the root. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={toastConfig} topOffset={insets.top + sizes.header} />;
 }

@@ -7,7 +7,7 @@ export const places = {
   rideTo: 'Ride to {{name}}',
   savedPlaces: 'Saved places',
   recentPlaces: 'Recent places',
-  saved: 'Place saved',
+  saved: 'Place saved.',
   nameRequired: 'Type a name for this place.',
   nameTooLong: 'This name is too long. Shorten it.',
   search: {

@@ -25,6 +25,6 @@ export const wallet = {
     'Finish paying, then come back. You can leave this screen and the money will still be added.',
   retryHint: 'That payment did not go through. You can try again.',
   reopenCheckout: 'Open payment again',
-  topUpSucceeded: '{{amount, rupees}} added to your wallet',
+  topUpSucceeded: '{{amount, rupees}} added to your wallet.',
   topUpFailed: 'Payment failed. Your balance has not changed.',
 } as const;

@@ -7,7 +7,7 @@ export const places = {
   rideTo: '{{name}} की राइड',
   savedPlaces: 'सेव की हुई जगहें',
   recentPlaces: 'हाल की जगहें',
-  saved: 'जगह सेव हो गई',
+  saved: 'जगह सेव हो गई।',
   nameRequired: 'इस जगह का नाम लिखें।',
   nameTooLong: 'यह नाम बहुत लंबा है। छोटा करें।',
   search: {

@@ -23,6 +23,6 @@ export const wallet = {
   pendingMessage: 'पेमेंट पूरा करके वापस आएँ। यह स्क्रीन छोड़ने पर भी पैसे आ जाएँगे।',
   retryHint: 'वह पेमेंट नहीं हुआ। आप फिर कोशिश कर सकते हैं।',
   reopenCheckout: 'पेमेंट फिर खोलें',
-  topUpSucceeded: '{{amount, rupees}} आपके वॉलेट में आ गए',
+  topUpSucceeded: '{{amount, rupees}} आपके वॉलेट में आ गए।',
   topUpFailed: 'पेमेंट फ़ेल हो गया। आपका बैलेंस नहीं बदला।',
 };

@@ -7,7 +7,7 @@ export const places = {
   rideTo: '{{name}} ಕಡೆಗೆ ರೈಡ್',
   savedPlaces: 'ಸೇವ್ ಮಾಡಿದ ಜಾಗಗಳು',
   recentPlaces: 'ಇತ್ತೀಚಿನ ಜಾಗಗಳು',
-  saved: 'ಜಾಗ ಸೇವ್ ಆಗಿದೆ',
+  saved: 'ಜಾಗ ಸೇವ್ ಆಗಿದೆ.',
   nameRequired: 'ಈ ಜಾಗಕ್ಕೆ ಹೆಸರು ಬರೆಯಿರಿ.',
   nameTooLong: 'ಈ ಹೆಸರು ತುಂಬಾ ಉದ್ದ ಇದೆ. ಚಿಕ್ಕದು ಮಾಡಿ.',
   search: {

@@ -23,6 +23,6 @@ export const wallet = {
   pendingMessage: 'ಪೇಮೆಂಟ್ ಮುಗಿಸಿ ವಾಪಸ್ ಬನ್ನಿ. ಈ ಸ್ಕ್ರೀನ್ ಬಿಟ್ಟರೂ ಹಣ ಬರುತ್ತದೆ.',
   retryHint: 'ಆ ಪೇಮೆಂಟ್ ಆಗಲಿಲ್ಲ. ಮತ್ತೆ ಟ್ರೈ ಮಾಡಬಹುದು.',
   reopenCheckout: 'ಪೇಮೆಂಟ್ ಮತ್ತೆ ತೆರೆಯಿರಿ',
-  topUpSucceeded: '{{amount, rupees}} ನಿಮ್ಮ ವಾಲೆಟ್‌ಗೆ ಬಂದಿದೆ',
+  topUpSucceeded: '{{amount, rupees}} ನಿಮ್ಮ ವಾಲೆಟ್‌ಗೆ ಬಂದಿದೆ.',
   topUpFailed: 'ಪೇಮೆಂಟ್ ಫೇಲ್ ಆಗಿದೆ. ನಿಮ್ಮ ಬ್ಯಾಲೆನ್ಸ್ ಬದಲಾಗಿಲ್ಲ.',
 };
