@@ -1,8 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
+
+import { spacing } from '@/constants/theme';
 
 import { createThemedStyles } from './theme';
 import { useScreenInsets } from './useScreenInsets';
+
+const CONTENT_BOTTOM_PADDING = spacing.md;
 
 interface SheetProps extends ViewProps {
   /** Pinned above the scrolling content. */
@@ -15,6 +19,13 @@ interface SheetProps extends ViewProps {
 export function Sheet({ header, footer, children, style, ...viewProps }: SheetProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useScreenInsets();
+  const heights = useRef({ body: Infinity, content: 0 });
+  const [isOverflowing, setIsOverflowing] = useState(false);
+
+  function recordHeight(part: 'body' | 'content', height: number): void {
+    heights.current[part] = height;
+    setIsOverflowing(heights.current.content - heights.current.body > CONTENT_BOTTOM_PADDING);
+  }
 
   return (
     <View {...viewProps} style={[styles.sheet, { paddingBottom: bottom }, style]}>
@@ -25,17 +36,19 @@ export function Sheet({ header, footer, children, style, ...viewProps }: SheetPr
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         persistentScrollbar
+        onLayout={({ nativeEvent }) => recordHeight('body', nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => recordHeight('content', height)}
         style={styles.body}
         contentContainerStyle={styles.content}
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <View style={[styles.footer, isOverflowing && styles.dividedFooter]}>{footer}</View> : null}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -57,11 +70,12 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   },
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   body: { flexGrow: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: CONTENT_BOTTOM_PADDING },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
+  dividedFooter: { boxShadow: `0 -1px 0 ${colors.border}` },
 }));
