@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 
 import { createInstance, type TFunction } from 'i18next';
 
+import { formatRegNumber } from '@/domain/account/vehicle';
 import { formatRupees } from '@/domain/money/rupees';
 import { formatDistance, formatDuration } from '@/locales/formatters';
 import { MESSAGES, type EnglishMessages } from '@/locales/messages';
@@ -12,7 +13,7 @@ type FormatName = 'rupees' | 'distance' | 'duration';
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: EnglishMessages };
-    interpolationFormatTypeMap: Record<FormatName, number>;
+    interpolationFormatTypeMap: Record<FormatName, number> & { plate: string };
   }
 }
 
@@ -42,3 +43,4 @@ for (const [name, format] of Object.entries(FORMATTERS)) {
     format(i18n.getFixedT(language ?? 'en'), value),
   );
 }
+i18n.services.formatter?.add('plate', (regNumber = '') => formatRegNumber(regNumber));

@@ -58,6 +58,7 @@ export function SettlementScreen({ navigation }: OperatorScreenProps<'Settlement
             ]}
           />
         }
+        separator="gap"
         renderItem={({ item }) => <SettlementItem record={item} />}
         emptyState={{
           illustration: 'success',

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { artworkColors, radii, spacing } from '@/constants/theme';
+import { formatRegNumber } from '@/domain/account/vehicle';
 
 import { Text } from './Text';
 
 interface NumberPlateProps {
-  /** `KA01AB1234` is shown as `KA 01 AB 1234`. */
   regNumber: string;
   size?: 'small' | 'large';
 }
@@ -15,8 +15,7 @@ interface NumberPlateProps {
 /** A yellow commercial plate. Screen readers spell the number out. */
 export function NumberPlate({ regNumber, size = 'large' }: NumberPlateProps): ReactElement {
   const { t } = useTranslation();
-  const groups = regNumber.toUpperCase().match(/[A-Z]+|\d+/g) ?? [];
-  const characters = [...groups.join('')].join(' ');
+  const characters = [...regNumber].join(' ');
 
   return (
     <View style={styles.row}>
@@ -26,7 +25,7 @@ export function NumberPlate({ regNumber, size = 'large' }: NumberPlateProps): Re
           maxFontSizeMultiplier={1.3}
           style={styles.number}
         >
-          {groups.join(' ')}
+          {formatRegNumber(regNumber)}
         </Text>
       </View>
     </View>

@@ -20,6 +20,11 @@ export function getRegistrationId(regNumber: string): string {
   return /^[A-Z]{2}\d+$/.test(regNumber) ? regNumber : regNumber.replace(/([A-Z])0+(?=\d)/g, '$1');
 }
 
+/** Example: `KA01AB1234` gives `KA 01 AB 1234`, as on the plate. */
+export function formatRegNumber(regNumber: string): string {
+  return (regNumber.match(/[A-Z]+|\d+/g) ?? []).join(' ');
+}
+
 export function pickVehicle({ vehicleType, regNumber, makeModel, licenceNo }: Vehicle): Vehicle {
   return { vehicleType, regNumber, makeModel, licenceNo };
 }

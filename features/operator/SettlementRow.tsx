@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/ui/Card';
 import { FormField } from '@/components/ui/FormField';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { formatRegNumber } from '@/domain/account/vehicle';
 import { formatRupees } from '@/domain/money/rupees';
 import type { SettlementRecord } from '@/domain/operator/records';
 import { ActionDialog } from '@/features/operator/ActionDialog';
@@ -24,10 +26,10 @@ export function SettlementRow({
   const upiId = record.payoutUpiId ?? t('operatorSettlement.noUpiId');
 
   return (
-    <>
+    <Card variant="list">
       <ListRow
         title={name}
-        subtitle={[record.regNumber, upiId].filter(Boolean).join('\n')}
+        subtitle={[formatRegNumber(record.regNumber ?? ''), upiId].filter(Boolean).join('\n')}
         onPress={dialog.onOpen}
         hasChevron
         testID="settlement-row"
@@ -62,6 +64,6 @@ export function SettlementRow({
           autoCorrect={false}
         />
       </ActionDialog>
-    </>
+    </Card>
   );
 }

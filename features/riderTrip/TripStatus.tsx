@@ -10,6 +10,9 @@ import type { RideStatus } from '@/domain/ride/stateMachine';
 import { useStyles } from '@/features/riderTrip/riderTrip.styles';
 import { formatDuration } from '@/locales/formatters';
 
+/** A shorter distance is within the error of GPS. */
+const MIN_DISPLAYED_DISTANCE_M = 50;
+
 interface TripStatusProps {
   status: RideStatus;
   remainingRoute: RouteEstimate | null;
@@ -27,6 +30,7 @@ export function TripStatus({ status, remainingRoute, isDelayed }: TripStatusProp
     if (status === 'arrived') return t('riderTrip.meetDriver');
     if (!remainingRoute) return t('riderTrip.locatingDriver');
     const { distanceM } = remainingRoute;
+    if (distanceM < MIN_DISPLAYED_DISTANCE_M) return t('riderTrip.almostThere');
     return t(status === 'started' ? 'riderTrip.distanceToDrop' : 'riderTrip.distanceToPickup', { distanceM });
   }
 

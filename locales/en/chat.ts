@@ -2,7 +2,7 @@ export const chat = {
   action: 'Chat',
   chatWith: 'Chat with {{name}}',
   chatWithDriver: 'Chat with your driver',
-  driverSubtitle: 'Your driver, {{regNumber}}',
+  driverSubtitle: 'Your driver, {{regNumber, plate}}',
   riderSubtitle: 'Your rider',
   openUntil: 'Open until {{time}}',
   emptyTitle: 'No messages yet',

@@ -1,13 +1,13 @@
 import type { NotificationKey } from '@/domain/notification/notification';
 
 export const notificationMessages = {
-  driverAssigned: { title: 'Driver on the way', body: '{{driverName}} is coming in {{regNumber}}.' },
+  driverAssigned: { title: 'Driver on the way', body: '{{driverName}} is coming in {{regNumber, plate}}.' },
   noDriverFound: { title: 'No driver found', body: 'Nobody nearby could take your ride. Please try again.' },
   driverSetOffline: {
     title: 'You are offline',
     body: 'Your phone stopped sending its location. Go online again to get rides.',
   },
-  driverArrived: { title: 'Your driver is here', body: 'Look for {{regNumber}} at the pickup.' },
+  driverArrived: { title: 'Your driver is here', body: 'Look for {{regNumber, plate}} at the pickup.' },
   rideStarted: { title: 'Ride started', body: 'Have a safe trip.' },
   rideCompleted: { title: 'Ride completed', body: 'Your total is {{amount, rupees}}.' },
   cancelledByDriver: { title: 'Your driver cancelled', body: 'You pay nothing. Tap to find another driver.' },

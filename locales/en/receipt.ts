@@ -7,7 +7,7 @@ export const receipt = {
   notPaid: 'Not paid yet',
   cashPending: 'Driver to confirm cash',
   vehicle: 'Vehicle',
-  vehicleValue: '{{vehicleType}} · {{regNumber}}',
+  vehicleValue: '{{vehicleType}} · {{regNumber, plate}}',
   driver: 'Driver',
   rideId: 'Ride ID',
   fareTitle: 'Fare details',

@@ -6,6 +6,7 @@ export const riderTrip = {
   },
   distanceToPickup: '{{distanceM, distance}} from your pickup',
   distanceToDrop: 'About {{distanceM, distance}} to go',
+  almostThere: 'Almost there',
   meetDriver: 'Meet them at the pickup',
   locatingDriver: 'Finding the driver’s location…',
   locationDelayed: 'Driver location delayed',

@@ -2,7 +2,7 @@ export const chat = {
   action: 'चैट',
   chatWith: '{{name}} से चैट',
   chatWithDriver: 'ड्राइवर से चैट',
-  driverSubtitle: 'आपके ड्राइवर, {{regNumber}}',
+  driverSubtitle: 'आपके ड्राइवर, {{regNumber, plate}}',
   riderSubtitle: 'आपके कस्टमर',
   openUntil: '{{time}} तक चालू',
   emptyTitle: 'अभी कोई मैसेज नहीं',

@@ -1,11 +1,11 @@
 export const notificationMessages = {
-  driverAssigned: { title: 'ड्राइवर आ रहे हैं', body: '{{driverName}} गाड़ी {{regNumber}} से आ रहे हैं।' },
+  driverAssigned: { title: 'ड्राइवर आ रहे हैं', body: '{{driverName}} गाड़ी {{regNumber, plate}} से आ रहे हैं।' },
   noDriverFound: { title: 'ड्राइवर नहीं मिला', body: 'पास में कोई आपकी राइड नहीं ले पाया। फिर कोशिश करें।' },
   driverSetOffline: {
     title: 'आप ऑफ़लाइन हैं',
     body: 'आपके फ़ोन से लोकेशन आनी बंद हो गई। राइड पाने के लिए फिर ऑनलाइन हों।',
   },
-  driverArrived: { title: 'ड्राइवर आ गए हैं', body: 'पिकअप पर {{regNumber}} देखें।' },
+  driverArrived: { title: 'ड्राइवर आ गए हैं', body: 'पिकअप पर {{regNumber, plate}} देखें।' },
   rideStarted: { title: 'राइड शुरू हुई', body: 'आपका सफ़र अच्छा रहे।' },
   rideCompleted: { title: 'राइड पूरी हुई', body: 'कुल {{amount, rupees}} हुए।' },
   cancelledByDriver: { title: 'ड्राइवर ने कैंसल किया', body: 'आपको कुछ नहीं देना है। दूसरा ड्राइवर खोजने के लिए दबाएँ।' },

@@ -7,7 +7,7 @@ export const receipt = {
   notPaid: 'पेमेंट बाकी',
   cashPending: 'ड्राइवर कैश कन्फ़र्म करेंगे',
   vehicle: 'गाड़ी',
-  vehicleValue: '{{vehicleType}} · {{regNumber}}',
+  vehicleValue: '{{vehicleType}} · {{regNumber, plate}}',
   driver: 'ड्राइवर',
   rideId: 'राइड ID',
   fareTitle: 'किराए का हिसाब',

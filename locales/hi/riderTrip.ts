@@ -2,6 +2,7 @@ export const riderTrip = {
   titles: { accepted: 'ड्राइवर आ रहे हैं', arrived: 'ड्राइवर आ गए हैं', started: 'ड्रॉप की ओर जा रहे हैं' },
   distanceToPickup: 'पिकअप से {{distanceM, distance}} दूर',
   distanceToDrop: 'लगभग {{distanceM, distance}} बाकी',
+  almostThere: 'बस पहुँचने वाले हैं',
   meetDriver: 'उनसे पिकअप पर मिलें',
   locatingDriver: 'ड्राइवर की लोकेशन खोज रहे हैं…',
   locationDelayed: 'ड्राइवर की लोकेशन आने में देर',

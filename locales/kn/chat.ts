@@ -2,7 +2,7 @@ export const chat = {
   action: 'ಚಾಟ್',
   chatWith: '{{name}} ಜೊತೆ ಚಾಟ್',
   chatWithDriver: 'ಡ್ರೈವರ್ ಜೊತೆ ಚಾಟ್',
-  driverSubtitle: 'ನಿಮ್ಮ ಡ್ರೈವರ್, {{regNumber}}',
+  driverSubtitle: 'ನಿಮ್ಮ ಡ್ರೈವರ್, {{regNumber, plate}}',
   riderSubtitle: 'ನಿಮ್ಮ ಕಸ್ಟಮರ್',
   openUntil: '{{time}} ವರೆಗೆ ತೆರೆದಿದೆ',
   emptyTitle: 'ಇನ್ನೂ ಮೆಸೇಜ್ ಇಲ್ಲ',

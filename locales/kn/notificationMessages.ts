@@ -1,11 +1,11 @@
 export const notificationMessages = {
-  driverAssigned: { title: 'ಡ್ರೈವರ್ ಬರುತ್ತಿದ್ದಾರೆ', body: '{{driverName}} {{regNumber}} ಗಾಡಿಯಲ್ಲಿ ಬರುತ್ತಿದ್ದಾರೆ.' },
+  driverAssigned: { title: 'ಡ್ರೈವರ್ ಬರುತ್ತಿದ್ದಾರೆ', body: '{{driverName}} {{regNumber, plate}} ಗಾಡಿಯಲ್ಲಿ ಬರುತ್ತಿದ್ದಾರೆ.' },
   noDriverFound: { title: 'ಡ್ರೈವರ್ ಸಿಗಲಿಲ್ಲ', body: 'ಹತ್ತಿರದ ಯಾರಿಗೂ ನಿಮ್ಮ ರೈಡ್ ಮಾಡಲು ಆಗಲಿಲ್ಲ. ಮತ್ತೆ ಟ್ರೈ ಮಾಡಿ.' },
   driverSetOffline: {
     title: 'ಆಫ್‌ಲೈನ್ ಇದ್ದೀರಿ',
     body: 'ನಿಮ್ಮ ಫೋನ್‌ನಿಂದ ಲೊಕೇಶನ್ ಬರುವುದು ನಿಂತಿದೆ. ರೈಡ್ ಪಡೆಯಲು ಮತ್ತೆ ಆನ್‌ಲೈನ್ ಆಗಿ.',
   },
-  driverArrived: { title: 'ಡ್ರೈವರ್ ಬಂದಿದ್ದಾರೆ', body: 'ಪಿಕಪ್‌ನಲ್ಲಿ {{regNumber}} ನೋಡಿ.' },
+  driverArrived: { title: 'ಡ್ರೈವರ್ ಬಂದಿದ್ದಾರೆ', body: 'ಪಿಕಪ್‌ನಲ್ಲಿ {{regNumber, plate}} ನೋಡಿ.' },
   rideStarted: { title: 'ರೈಡ್ ಶುರುವಾಗಿದೆ', body: 'ಹುಷಾರಾಗಿ ಹೋಗಿ ಬನ್ನಿ.' },
   rideCompleted: { title: 'ರೈಡ್ ಮುಗಿದಿದೆ', body: 'ಒಟ್ಟು {{amount, rupees}} ಆಗಿದೆ.' },
   cancelledByDriver: { title: 'ಡ್ರೈವರ್ ಕ್ಯಾನ್ಸಲ್ ಮಾಡಿದರು', body: 'ನೀವು ಏನೂ ಕೊಡಬೇಕಿಲ್ಲ. ಬೇರೆ ಡ್ರೈವರ್ ಹುಡುಕಲು ಒತ್ತಿ.' },

@@ -7,7 +7,7 @@ export const receipt = {
   notPaid: 'ಪೇಮೆಂಟ್ ಬಾಕಿ',
   cashPending: 'ಡ್ರೈವರ್ ಕ್ಯಾಶ್ ಕನ್ಫರ್ಮ್ ಮಾಡಬೇಕು',
   vehicle: 'ಗಾಡಿ',
-  vehicleValue: '{{vehicleType}} · {{regNumber}}',
+  vehicleValue: '{{vehicleType}} · {{regNumber, plate}}',
   driver: 'ಡ್ರೈವರ್',
   rideId: 'ರೈಡ್ ID',
   fareTitle: 'ಬಾಡಿಗೆ ಲೆಕ್ಕ',

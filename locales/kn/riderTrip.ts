@@ -2,6 +2,7 @@ export const riderTrip = {
   titles: { accepted: 'ಡ್ರೈವರ್ ಬರುತ್ತಿದ್ದಾರೆ', arrived: 'ಡ್ರೈವರ್ ಬಂದಿದ್ದಾರೆ', started: 'ಡ್ರಾಪ್ ಕಡೆಗೆ ಹೊರಟಿದ್ದೀರಿ' },
   distanceToPickup: 'ಪಿಕಪ್‌ನಿಂದ {{distanceM, distance}} ದೂರ',
   distanceToDrop: 'ಇನ್ನೂ ಸುಮಾರು {{distanceM, distance}}',
+  almostThere: 'ಇನ್ನೇನು ತಲುಪಲಿದೆ',
   meetDriver: 'ಪಿಕಪ್‌ನಲ್ಲಿ ಅವರನ್ನು ಭೇಟಿ ಮಾಡಿ',
   locatingDriver: 'ಡ್ರೈವರ್ ಲೊಕೇಶನ್ ಹುಡುಕುತ್ತಿದ್ದೇವೆ…',
   locationDelayed: 'ಡ್ರೈವರ್ ಲೊಕೇಶನ್ ತಡವಾಗುತ್ತಿದೆ',

@@ -111,7 +111,7 @@ describe('receipt text', () => {
       'Pickup: MG Road',
       'Drop: Tea & {{Co}} $t(common.back)',
       'Driver: Ravi',
-      'Vehicle: Auto · KA01AB1234',
+      'Vehicle: Auto · KA 01 AB 1234',
       'Ride ID: ride-1',
       'Base fare: ₹30',
       '12.034 km × ₹12/km: ₹144.41',
