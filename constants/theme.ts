@@ -67,13 +67,13 @@ const lightMapColors = {
 export type MapColors = Record<keyof typeof lightMapColors, string>;
 
 const darkMapColors: MapColors = {
-  land: '#20231F',
-  building: '#262A25',
-  park: '#1F3123',
-  water: '#1B333B',
-  road: '#383B36',
-  roadOutline: '#1A1C19',
-  highway: '#4D493C',
+  land: '#111411',
+  building: '#171B17',
+  park: '#14251A',
+  water: '#112830',
+  road: '#2B2F2A',
+  roadOutline: '#0B0D0B',
+  highway: '#403D31',
   label: '#A9B0A4',
   route: '#FF7A4D',
 };
