@@ -80,7 +80,7 @@ export class StreetLayer extends GridLayer {
 
   protected override createTile(coords: Coords): HTMLElement {
     const canvas = document.createElement('canvas');
-    const resolution = Math.max(2, Math.ceil(window.devicePixelRatio));
+    const resolution = Math.ceil(window.devicePixelRatio);
     canvas.width = canvas.height = CANVAS_SIZE * resolution;
     canvas.style.width = canvas.style.height = `${CANVAS_SIZE}px`;
     const context = canvas.getContext('2d', { alpha: false });
