@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useDebouncedCallback } from 'use-debounce';
@@ -32,7 +32,7 @@ export function Composer({ role, initialDraft, onDraftChange, onSend }: Composer
   const styles = useChatStyles();
   const [draft, setDraft] = useState(initialDraft);
   const saveDraft = useDebouncedCallback(onDraftChange, DRAFT_SAVE_DELAY_MS);
-  const lastSentAt = useRef(0);
+  const startCooldown = useDebouncedCallback(() => undefined, DOUBLE_TAP_INTERVAL_MS);
   const text = draft.trim();
   const remainingCount = MAX_MESSAGE_LENGTH - text.length;
   const canSend = text !== '' && remainingCount >= 0;
@@ -45,7 +45,7 @@ export function Composer({ role, initialDraft, onDraftChange, onSend }: Composer
   }
 
   function sendDraft(): void {
-    lastSentAt.current = Date.now();
+    startCooldown();
     onSend({ text });
     changeDraft('');
     saveDraft.flush();
@@ -53,8 +53,8 @@ export function Composer({ role, initialDraft, onDraftChange, onSend }: Composer
 
   /** Ignores the second tap of a double tap. After a draft of several lines, a chip takes the position of Send. */
   function sendQuickReply(quickReplyKey: QuickReplyKey, label: string): void {
-    if (Math.abs(Date.now() - lastSentAt.current) < DOUBLE_TAP_INTERVAL_MS) return;
-    lastSentAt.current = Date.now();
+    if (startCooldown.isPending()) return;
+    startCooldown();
     onSend({ text: label, quickReplyKey });
   }
 

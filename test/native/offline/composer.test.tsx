@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { Composer } from '@/features/chat/Composer';
 import { renderUi } from '@/test/native/ui/renderUi';
@@ -14,7 +14,7 @@ it('sends one message for a double tap on Send or on a quick reply', async () =>
 
   pressButton('Send');
   pressButton('Stuck in traffic');
-  jest.setSystemTime(Date.now() + 1_000);
+  await act(() => jest.advanceTimersByTimeAsync(1_000));
   pressButton('OK');
   pressButton('OK');
 
