@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
-
 import { RIDE_PING_INTERVAL_MS } from '@/domain/ride/ping';
+import { takeRide } from '@/test/support/money';
 import { connectClient, createTestServer, DROP, getPointNearPickup, PICKUP } from '@/test/support/server';
+import { countRuleLookups } from '@/test/support/server/countRuleLookups';
 import { measureFirestoreUsage } from '@/test/support/server/measureFirestoreUsage';
 
 const RIDE_ID = 'ride';
@@ -37,6 +37,33 @@ it.each([
     expect(roundTripCount).toBeLessThanOrEqual(maxCount);
   },
 );
+
+it('offers to a distant driver in 2 round trips with the radius hint of estimateFares', async () => {
+  const { server, rider, driver } = await setUpParties(2900);
+  const { options } = await rider.call('estimateFares', { pickup: PICKUP, drop: DROP });
+  const { searchRadiusHintM } = options.find(({ vehicleType }) => vehicleType === 'auto')!;
+  const { roundTripCount } = await measureFirestoreUsage(() =>
+    rider.call('bookRide', { ...BOOKING, searchRadiusHintM }),
+  );
+  expect((await server.getPendingOffer(driver)).rideId).toBe(RIDE_ID);
+  expect(roundTripCount).toBe(2);
+});
+
+it('writes no document for both of two unrelated rides', async () => {
+  const server = createTestServer();
+  async function listWrittenPaths() {
+    const [rider, driver] = [await server.createRider({ balance: 100_000 }), await server.createDriver()];
+    const { writtenPaths } = await measureFirestoreUsage(async () => {
+      const { rideId } = await takeRide(server, rider, driver, 'wallet');
+      await rider.call('rateRide', { rideId, rating: 5 });
+      await driver.call('setDriverOnline', { online: false });
+    });
+    return writtenPaths;
+  }
+  const [firstPaths, secondPaths] = [await listWrittenPaths(), await listWrittenPaths()];
+  expect(firstPaths).not.toEqual([]);
+  expect(firstPaths.filter((path) => secondPaths.includes(path))).toEqual([]);
+});
 
 it('accepts, arrives and starts in one read request and one commit each', async () => {
   const { server, rider, driver } = await setUpParties();
@@ -94,9 +121,7 @@ it('bills a ride of 225 pings at most 2.3 times one write and one read for each 
 
   // The emulator reports neither rule lookups nor listener reads, so they are derived. Each server write
   // is counted as reaching one listener: a ride reaches two, but several other documents reach none.
-  const [pingRules] = /match \/pings\/.*?\n {4}}/s.exec(readFileSync('firestore.rules', 'utf8'))!;
-  const lookupCount = pingRules.match(/\b(get|exists)\(/g)!.length;
-  const clientOperationCount = pingCount * (2 + lookupCount) + serverUsage.writeCount;
+  const clientOperationCount = pingCount * (2 + countRuleLookups('pings')) + serverUsage.writeCount;
   const operationCount = clientOperationCount + serverUsage.readCount + serverUsage.writeCount;
   expect(operationCount / (2 * pingCount)).toBeLessThanOrEqual(2.3);
 });

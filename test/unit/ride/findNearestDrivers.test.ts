@@ -110,7 +110,7 @@ it('returns the same drivers as a full scan', async () => {
     vehicleType: fc.constant('auto' as const),
     excludedDriverIds: fc.subarray(['driver0', 'driver1']),
     maxCount: fc.constantFrom(1, 3),
-    isSparseArea: fc.boolean(),
+    initialRadiusM: fc.option(fc.integer({ min: 0, max: 3000 })),
   });
   await fc.assert(
     fc.asyncProperty(
@@ -148,12 +148,28 @@ it('reads fewer than 10 documents on average to find the nearest of 5,000 driver
   expect(totalReadCount / centers.length).toBeLessThan(10);
 });
 
+it.each([
+  ['the nearest preferred driver', ['driver1', 'driver2'], 1000],
+  ['the nearest driver if none is preferred', [], 100],
+])('returns %s', async (_name, preferredIds: string[], expectedDistanceM) => {
+  const drivers = [100, 1000, 2000].map((distanceM, index) =>
+    createDriver(index, movePoint(CITY_CENTER, distanceM, 0), { vehicleType: 'auto' }),
+  );
+  const { distancesM } = await runSearch(drivers, {
+    center: CITY_CENTER,
+    vehicleType: 'auto',
+    excludedDriverIds: [],
+    isPreferred: ({ driver }) => preferredIds.includes(driver.id),
+  });
+  expect(distancesM).toEqual([expect.closeTo(expectedDistanceM)]);
+});
+
 it('bills one read for each retry in an empty area', async () => {
   const search = {
     center: CITY_CENTER,
     vehicleType: 'auto' as const,
     excludedDriverIds: [],
-    isSparseArea: true,
+    initialRadiusM: 3000,
   };
   expect(await runSearch([], search)).toEqual({ distancesM: [], queryCount: 1, readCount: 1 });
 });

@@ -1,4 +1,5 @@
 import type { OperationInput } from '@/domain/api/operations';
+import { SEARCH_RADIUS_M } from '@/domain/ride/matching';
 import { getOfferRideId } from '@/domain/ride/offer';
 import { getPickup } from '@/domain/ride/ride';
 import type { ServerContext, UserContext } from '@/functions/src/context';
@@ -25,11 +26,12 @@ function runMatchingStep(context: ServerContext, rideId: string, declinedOfferId
 
     const [searchingRide, candidate] = await Promise.all([
       closePendingOffer(transaction, ride, isOfferOpen ? 'declined' : 'expired'),
-      findCandidate({
+      findCandidate(ride.riderId, {
         center: getPickup(ride),
         vehicleType: ride.vehicleType,
-        excludedDriverIds: [ride.riderId, ...ride.excludedDriverIds, ...ride.offeredDriverIds],
-        isSparseArea: ride.offerExpiresAt === null,
+        excludedDriverIds: [...ride.excludedDriverIds, ...ride.offeredDriverIds],
+        // Where a step has just found nobody, one query of the whole radius is cheapest.
+        initialRadiusM: ride.offerExpiresAt === null ? SEARCH_RADIUS_M : null,
       }),
     ]);
     continueSearch(context, transaction, searchingRide, candidate);

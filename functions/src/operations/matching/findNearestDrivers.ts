@@ -7,8 +7,8 @@ import type { Database } from '@/functions/src/db/database';
 import { queryIdleDrivers } from '@/functions/src/db/queries/rideQueries';
 import type { Candidate } from '@/functions/src/transactions/offers';
 
-/** Each radius costs at most one round trip. */
-const RING_RADII_M = [150, 700, 1_500, SEARCH_RADIUS_M];
+/** Each radius, and then SEARCH_RADIUS_M, costs at most one round trip. */
+const RING_RADII_M = [150, 700, 1_500];
 
 type SearchContext = Pick<ServerContext, 'clock' | 'durations'> & { db: Pick<Database, 'queryWithVersions'> };
 
@@ -17,22 +17,35 @@ export interface DriverSearch {
   vehicleType: VehicleType;
   excludedDriverIds: string[];
   maxCount?: number;
-  /** Reads the whole search radius in one query, which is cheaper where a search has just found nobody. */
-  isSparseArea?: boolean;
+  /** The radius of the first query. It changes the cost of a search, never its result. */
+  initialRadiusM?: number | null;
+  /** Another driver is returned only if none is preferred. It is evaluated again after each query. */
+  isPreferred?: (candidate: Candidate) => boolean;
 }
 
 /** Returns the nearest drivers who can receive an offer, nearest first, as a scan of all drivers would. */
 export async function findNearestDrivers(
   { clock, db, durations }: SearchContext,
-  { center, vehicleType, excludedDriverIds, maxCount = 1, isSparseArea = false }: DriverSearch,
+  {
+    center,
+    vehicleType,
+    excludedDriverIds,
+    maxCount = 1,
+    initialRadiusM,
+    isPreferred = () => true,
+  }: DriverSearch,
 ): Promise<Candidate[]> {
   const candidates: Candidate[] = [];
   let searchedRadiusM: number | undefined;
-  for (const ringRadiusM of isSparseArea ? [SEARCH_RADIUS_M] : RING_RADII_M) {
+  for (;;) {
+    const nearest = candidates.filter(isPreferred).slice(0, maxCount);
     // Once maxCount drivers are known, only the cells closer than the last of them can change the result.
-    const requiredRadiusM = candidates[maxCount - 1]?.distanceM ?? Infinity;
-    if (searchedRadiusM !== undefined && requiredRadiusM <= searchedRadiusM) break;
-    const radiusM = Math.min(ringRadiusM, requiredRadiusM);
+    const requiredRadiusM = nearest[maxCount - 1]?.distanceM ?? SEARCH_RADIUS_M;
+    if (searchedRadiusM !== undefined && requiredRadiusM <= searchedRadiusM) {
+      return nearest.length > 0 ? nearest : candidates.slice(0, maxCount);
+    }
+    const ringRadiusM = RING_RADII_M.find((radius) => radius > (searchedRadiusM ?? 0)) ?? SEARCH_RADIUS_M;
+    const radiusM = Math.min(Math.max(ringRadiusM, initialRadiusM ?? 0), requiredRadiusM);
     const ranges = listGeoCellRanges(center, radiusM, searchedRadiusM);
     searchedRadiusM = radiusM;
     if (ranges.length === 0) continue;
@@ -48,5 +61,4 @@ export async function findNearestDrivers(
     }
     candidates.sort((first, second) => first.distanceM - second.distanceM);
   }
-  return candidates.slice(0, maxCount);
 }

@@ -117,7 +117,12 @@ export async function bookRide(context: UserContext, input: Input): Promise<void
   await runMatchingTransaction(context, async (transaction, findCandidate) => {
     const [ride, candidate] = await Promise.all([
       writeBooking(context, transaction, input, route, excludedDriverIds),
-      findCandidate({ center: pickup, vehicleType, excludedDriverIds: [context.uid, ...excludedDriverIds] }),
+      findCandidate(context.uid, {
+        center: pickup,
+        vehicleType,
+        excludedDriverIds,
+        initialRadiusM: input.searchRadiusHintM,
+      }),
     ]);
     if (ride) continueSearch(context, transaction, ride, candidate);
   });
