@@ -3,6 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 
 import type { Point } from '@/domain/geo/point';
 import { findTripError } from '@/domain/ride/tripLimits';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { bookingApi } from '@/store/api/bookingApi';
 import type { FareEstimateState } from '@/types/booking';
 
@@ -10,10 +11,11 @@ const REFRESH_INTERVAL_MS = 30_000;
 
 export function useFareEstimate(pickup: Point, drop: Point): FareEstimateState {
   const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   const tripError = findTripError(pickup, drop);
   const { currentData, isError, isFetching, refetch } = bookingApi.useEstimateFaresQuery(
     tripError ? skipToken : { pickup, drop },
-    { pollingInterval: isFocused ? REFRESH_INTERVAL_MS : 0, refetchOnReconnect: true },
+    { pollingInterval: isFocused && isForeground ? REFRESH_INTERVAL_MS : 0, refetchOnReconnect: true },
   );
   return { estimate: currentData, tripError, hasFailed: isError, isFetching, refetch: () => void refetch() };
 }

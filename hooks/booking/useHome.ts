@@ -11,6 +11,7 @@ import { usePickup } from '@/hooks/booking/usePickup';
 import { useRiderLocation, type RiderLocation } from '@/hooks/booking/useRiderLocation';
 import { useRecentPlaces } from '@/hooks/places/useRecentPlaces';
 import { useSavedPlaces } from '@/hooks/places/useSavedPlaces';
+import { useIsForeground } from '@/hooks/useIsForeground';
 import { useUser } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
 import { bookingApi } from '@/store/api/bookingApi';
@@ -40,6 +41,7 @@ export function useHome(): Home {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
   const blocker = useBookingBlocker();
   const location = useRiderLocation();
   const pickup = usePickup(location.point);
@@ -49,7 +51,10 @@ export function useHome(): Home {
   const unpaidRideId = useUser()?.unpaidRideIds.at(-1);
   const nearby = bookingApi.useGetNearbyDriversQuery(
     pickup && !blocker ? roundPoint(pickup, NEARBY_QUERY_DECIMAL_COUNT) : skipToken,
-    { pollingInterval: isFocused ? IDLE_PING_INTERVAL_MS : 0, refetchOnMountOrArgChange: true },
+    {
+      pollingInterval: isFocused && isForeground ? IDLE_PING_INTERVAL_MS : 0,
+      refetchOnMountOrArgChange: true,
+    },
   );
 
   return {

@@ -5,6 +5,7 @@ import {
   samplePositions,
   TICK_INTERVAL_MS,
 } from '@/domain/driver/positionSampling';
+import { DEFAULT_DURATIONS } from '@/domain/durations';
 import { isInIndia, type Position } from '@/domain/geo/point';
 import { IDLE_PING_INTERVAL_MS, RIDE_PING_INTERVAL_MS } from '@/domain/ride/ping';
 import { ALERT_POSITION_INTERVAL_MS } from '@/domain/safety/sosAlert';
@@ -30,10 +31,17 @@ const JOB_INTERVALS_MS: Record<PeriodicJob, number> = {
   stoppedAlert: IDLE_PING_INTERVAL_MS,
 };
 
-function runJobIfDue(job: PeriodicJob, runJob: () => Promise<void>): AppThunk<Promise<void>> {
+/** On a ride, pings carry the position. This upload only keeps the driver from being stale when the ride ends. */
+const RIDE_POSITION_UPLOAD_INTERVAL_MS = DEFAULT_DURATIONS.staleDriverTimeoutMs / 2;
+
+function runJobIfDue(
+  job: PeriodicJob,
+  runJob: () => Promise<void>,
+  intervalMs = JOB_INTERVALS_MS[job],
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const now = getServerTime(getState());
-    if (!isIntervalDue(getState().tracking.jobStartTimes[job] ?? null, now, JOB_INTERVALS_MS[job])) return;
+    if (!isIntervalDue(getState().tracking.jobStartTimes[job] ?? null, now, intervalMs)) return;
     dispatch(jobStarted({ job, now }));
     await runJob();
   };
@@ -93,7 +101,11 @@ export function recordPositions({ positions, isBackground }: TrackingTick): AppT
     const jobs: AppThunk<Promise<unknown>>[] = [uploadSosIfDue(), flushOutbox()];
     if (latest) {
       jobs.push(
-        runJobIfDue('positionUpload', () => backend.updateDriverPosition(uid, latest, selectDeviceId(state))),
+        runJobIfDue(
+          'positionUpload',
+          () => backend.updateDriverPosition(uid, latest, selectDeviceId(state)),
+          selectPingedRide(state) ? RIDE_POSITION_UPLOAD_INTERVAL_MS : undefined,
+        ),
         runJobIfDue('stoppedAlert', () => tracking.postponeStoppedAlert()),
       );
     }

@@ -90,6 +90,18 @@ describe('the location task, with nothing rendered and no timer firing', () => {
     ]);
   });
 
+  it('pauses the idle position upload on a ride, and resumes it on the first tick after the ride', async () => {
+    const { backend, mergeDocument, notifyListeners } = await launchHeadless(createDriverBackend('onRide'));
+    await runTicks(30);
+    expect(backend.updateDriverPosition).toHaveBeenCalledTimes(1);
+
+    mergeDocument('rides', RIDE_ID, { status: 'cancelled', endedAt: Date.now() });
+    notifyListeners();
+    await runTicks(1);
+
+    expect(backend.updateDriverPosition).toHaveBeenCalledTimes(2);
+  });
+
   it("measures the clock offset again when the phone's clock is changed", async () => {
     const startTime = Date.now();
     const { backend } = await launchHeadless(createDriverBackend('onRide'));
