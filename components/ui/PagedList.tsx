@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 
-import { Banner } from './Banner';
-import { Button } from './Button';
 import { Divider } from './Divider';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { ErrorState } from './ErrorState';
+import { PageFooter } from './PageFooter';
 import { SkeletonList } from './SkeletonList';
 import { createThemedStyles } from './theme';
 
@@ -61,19 +60,7 @@ export function PagedList<Item>({
 
   function renderFooter(): ReactElement | null {
     if (items.length === 0) return null;
-    if (isLoadingMore) return <SkeletonList rowCount={1} />;
-    if (isError) {
-      return (
-        <Banner
-          tone="warning"
-          message={errorMessage ?? t('common.loadMoreError')}
-          action={{ label: t('common.retry'), onPress: onRetry }}
-        />
-      );
-    }
-    return loadNextPage ? (
-      <Button variant="text" label={t('common.loadMore')} onPress={loadNextPage} />
-    ) : null;
+    return <PageFooter {...{ isLoadingMore, isError, errorMessage, onRetry }} onLoadMore={loadNextPage} />;
   }
 
   return (

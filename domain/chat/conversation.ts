@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Role } from '@/domain/account/user';
-import type { Message, NewMessage } from '@/domain/chat/message';
+import { MESSAGE_PAGE_SIZE, type Message, type NewMessage } from '@/domain/chat/message';
 import type { Ride } from '@/domain/ride/ride';
 
 /** How long chat stays open after the ride ends. firestore.rules holds the same limit. */
@@ -51,6 +51,13 @@ export function summarizeConversation(ride: Ride, ownId: string): ConversationSu
 
 export function getChatCloseTime({ endedAt }: ConversationSummary): number {
   return (endedAt ?? Infinity) + CHAT_CLOSE_DELAY_MS;
+}
+
+/** Keeps the known messages that are older than `latestPage`, unless a gap can lie between the two. */
+export function mergeLatestMessages(knownMessages: Message[], latestPage: Message[]): Message[] {
+  const overlapIndex = knownMessages.findIndex(({ id }) => id === latestPage.at(-1)?.id);
+  const hasOlderMessages = latestPage.length === MESSAGE_PAGE_SIZE && overlapIndex >= 0;
+  return hasOlderMessages ? [...latestPage, ...knownMessages.slice(overlapIndex + 1)] : latestPage;
 }
 
 export function listUnreadMessages({ messages, ownId, readAt }: Conversation): Message[] {

@@ -2,8 +2,7 @@ import type { Role } from '@/domain/account/user';
 
 /** In UTF-16 code units. firestore.rules holds the same limit. */
 export const MAX_MESSAGE_LENGTH = 500;
-/** The app shows this many of a ride's latest messages. */
-export const MAX_VISIBLE_MESSAGE_COUNT = 500;
+export const MESSAGE_PAGE_SIZE = 50;
 
 /** Keyed by the sender's role. `chat.quickReplies` in locales/ holds the text. */
 export const QUICK_REPLY_KEYS = {

@@ -4,6 +4,7 @@ import { FlatList, ScrollView } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { PageFooter, type PageFooterProps } from '@/components/ui/PageFooter';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { ChatItem } from '@/domain/chat/conversation';
@@ -18,6 +19,7 @@ interface MessageListProps {
   isLoading: boolean;
   isError: boolean;
   isOffline: boolean;
+  olderMessages: PageFooterProps;
   onReload: () => void;
   onRetry: (id: string) => void;
 }
@@ -26,6 +28,7 @@ export function MessageList({
   items,
   isLoading,
   isError,
+  olderMessages,
   onReload,
   ...bubbleProps
 }: MessageListProps): ReactElement {
@@ -69,6 +72,9 @@ export function MessageList({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <MessageBubble {...item} {...bubbleProps} />}
+      onEndReached={() => olderMessages.onLoadMore?.()}
+      onEndReachedThreshold={0.5}
+      ListFooterComponent={<PageFooter {...olderMessages} />}
       initialNumToRender={15}
       windowSize={7}
       // A new message must not move the list while the user reads older ones.

@@ -4,6 +4,7 @@ import { useCallback, useMemo } from 'react';
 
 import { listChatItems, type ChatItem, type Conversation } from '@/domain/chat/conversation';
 import type { NewMessage } from '@/domain/chat/message';
+import { useOlderMessages, type OlderMessages } from '@/hooks/chat/useOlderMessages';
 import { useIsConnected } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
 import { messagingApi } from '@/store/api/messagingApi';
@@ -19,6 +20,7 @@ interface ChatModel {
     isLoading: boolean;
     isError: boolean;
     isOffline: boolean;
+    olderMessages: OlderMessages;
     onReload: () => void;
     onRetry: (id: string) => void;
   };
@@ -56,6 +58,7 @@ export function useChat({ rideId, ownId, messages, outgoing }: Conversation): Ch
       isLoading: messages === null && isConnected,
       isError,
       isOffline: !isConnected,
+      olderMessages: useOlderMessages(messages),
       onReload: () => void dispatch(resyncListeners()),
       onRetry: useCallback((id) => dispatch(resendMessage(rideId, id)), [dispatch, rideId]),
     },

@@ -20,6 +20,13 @@ export const messagingApi = baseApi.injectEndpoints({
         (rideId, messages) => messagesReceived({ rideId, messages }),
       ),
     ),
+    getOlderMessages: build.query<Message[], Message>({
+      query:
+        ({ rideId, id, sentAt }) =>
+        (backend) =>
+          backend.fetchQuery(queryMessages(rideId, { id, value: sentAt })),
+      keepUnusedDataFor: 0,
+    }),
     watchNotifications: build.query(
       defineListener<AppNotification[]>(
         (backend, uid, observer) => backend.watchQuery(queryNotifications(uid), observer),

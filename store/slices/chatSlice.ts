@@ -2,6 +2,7 @@ import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolki
 
 import {
   listUnreadMessages,
+  mergeLatestMessages,
   type Conversation,
   type ConversationSummary,
   type DeliveryStatus,
@@ -23,6 +24,12 @@ function setDeliveryStatus(state: ChatState, { kind, payload }: OutboxItem, stat
   if (kind !== 'message') return;
   const outgoing = state[payload.rideId]?.outgoing.find(({ message }) => message.id === payload.id);
   if (outgoing) outgoing.status = status;
+}
+
+function setMessages(conversation: Conversation, messages: Message[]): void {
+  const storedIds = new Set(messages.map(({ id }) => id));
+  conversation.messages = messages;
+  conversation.outgoing = conversation.outgoing.filter(({ message }) => !storedIds.has(message.id));
 }
 
 /** The open conversations: that of the current ride, and those of rides that ended in the last hour. */
@@ -53,10 +60,13 @@ export const chatSlice = createSlice({
     },
     messagesReceived(state, { payload }: PayloadAction<{ rideId: string; messages: Message[] }>) {
       const conversation = state[payload.rideId];
-      if (!conversation) return;
-      const storedIds = new Set(payload.messages.map(({ id }) => id));
-      conversation.messages = payload.messages;
-      conversation.outgoing = conversation.outgoing.filter(({ message }) => !storedIds.has(message.id));
+      if (conversation)
+        setMessages(conversation, mergeLatestMessages(conversation.messages ?? [], payload.messages));
+    },
+    olderMessagesReceived(state, { payload }: PayloadAction<{ startAfter: Message; messages: Message[] }>) {
+      const conversation = state[payload.startAfter.rideId];
+      if (conversation?.messages?.at(-1)?.id !== payload.startAfter.id) return;
+      setMessages(conversation, [...conversation.messages, ...payload.messages]);
     },
   },
   extraReducers: (builder) =>
@@ -82,6 +92,12 @@ export const chatSlice = createSlice({
   },
 });
 
-export const { conversationUpdated, conversationClosed, conversationRead, draftChanged, messagesReceived } =
-  chatSlice.actions;
+export const {
+  conversationUpdated,
+  conversationClosed,
+  conversationRead,
+  draftChanged,
+  messagesReceived,
+  olderMessagesReceived,
+} = chatSlice.actions;
 export const { selectConversation, selectConversations, selectUnreadMessageCount } = chatSlice.selectors;

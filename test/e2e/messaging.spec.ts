@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { FAKE_PROXY_PHONE } from '@/dev/functions/fakeGateways';
-import { MAX_MESSAGE_LENGTH, MAX_VISIBLE_MESSAGE_COUNT } from '@/domain/chat/message';
+import { MAX_MESSAGE_LENGTH, MESSAGE_PAGE_SIZE } from '@/domain/chat/message';
 import { PAGE_SIZE } from '@/domain/data/query';
 import { createNotification } from '@/functions/src/transactions/createNotification';
 import { captureScreen, expect, getSystemRequests, setOffline, test } from '@/test/support/e2e';
@@ -96,10 +96,11 @@ test('the rider and the driver chat and call without seeing a phone number', asy
     await expect.poll(() => server.listDocuments('messages', { text: 'See you soon' })).toHaveLength(1);
   });
 
-  await test.step('a long chat renders only the messages near the viewport', async () => {
+  await test.step('a long chat renders only the messages near the viewport, and loads older ones', async () => {
+    const messageCount = 2.5 * MESSAGE_PAGE_SIZE;
     const batch = server.firestore.batch();
     const startTime = Date.now();
-    for (let index = 1; index <= MAX_VISIBLE_MESSAGE_COUNT; index += 1) {
+    for (let index = 1; index <= messageCount; index += 1) {
       const message = {
         rideId,
         senderId: driver.uid,
@@ -109,10 +110,16 @@ test('the rider and the driver chat and call without seeing a phone number', asy
       batch.create(server.firestore.collection('messages').doc(), message);
     }
     await batch.commit();
-    await expect(
-      riderPage.getByTestId('message-list').getByText(`Message ${MAX_VISIBLE_MESSAGE_COUNT}`),
-    ).toBeInViewport();
-    expect((await listMessageTexts(riderPage)).length).toBeLessThan(100);
+    await expect(riderPage.getByTestId('message-list').getByText(`Message ${messageCount}`)).toBeInViewport();
+    expect((await listMessageTexts(riderPage)).length).toBeLessThanOrEqual(MESSAGE_PAGE_SIZE);
+
+    const list = riderPage.getByTestId('message-list');
+    await expect(async () => {
+      await list.evaluate((element) => void (element.scrollTop = element.scrollHeight));
+      await expect(list.getByText('See you soon')).toBeAttached({ timeout: 500 });
+    }).toPass({ intervals: [100] });
+    await expect(getButton(riderPage, 'Show more')).toHaveCount(0);
+    await list.evaluate((element) => void (element.scrollTop = 0));
   });
 
   await test.step('the chat stays open for 1 h after the ride', async () => {

@@ -1,13 +1,14 @@
-import { MAX_VISIBLE_MESSAGE_COUNT } from '@/domain/chat/message';
-import { defineQuery, PAGE_SIZE, type QuerySpec } from '@/domain/data/query';
+import { MESSAGE_PAGE_SIZE } from '@/domain/chat/message';
+import { defineQuery, PAGE_SIZE, type PageCursor, type QuerySpec } from '@/domain/data/query';
 
 export const UNREAD_BATCH_SIZE = 400;
 
-export function queryMessages(rideId: string): QuerySpec<'messages'> {
+export function queryMessages(rideId: string, startAfter?: PageCursor): QuerySpec<'messages'> {
   return defineQuery('messages', {
     where: [['rideId', '==', rideId]],
     orderBy: ['sentAt', 'desc'],
-    limit: MAX_VISIBLE_MESSAGE_COUNT,
+    startAfter,
+    limit: MESSAGE_PAGE_SIZE,
   });
 }
 
