@@ -7,8 +7,10 @@ import type { Database } from '@/functions/src/db/database';
 import { queryIdleDrivers } from '@/functions/src/db/queries/rideQueries';
 import type { Candidate } from '@/functions/src/transactions/offers';
 
+/** A ring around a larger hole needs more than the 100 filters that Firestore allows in a query. */
+const MAX_INNER_RADIUS_M = 1_500;
 /** Each radius, and then SEARCH_RADIUS_M, costs at most one round trip. */
-const RING_RADII_M = [150, 700, 1_500];
+const RING_RADII_M = [150, 700, MAX_INNER_RADIUS_M];
 
 type SearchContext = Pick<ServerContext, 'clock' | 'durations'> & { db: Pick<Database, 'queryWithVersions'> };
 
@@ -35,7 +37,7 @@ export async function findNearestDrivers(
     isPreferred = () => true,
   }: DriverSearch,
 ): Promise<Candidate[]> {
-  const candidates: Candidate[] = [];
+  let candidates: Candidate[] = [];
   let searchedRadiusM: number | undefined;
   for (;;) {
     const nearest = candidates.filter(isPreferred).slice(0, maxCount);
@@ -46,7 +48,9 @@ export async function findNearestDrivers(
     }
     const ringRadiusM = RING_RADII_M.find((radius) => radius > (searchedRadiusM ?? 0)) ?? SEARCH_RADIUS_M;
     const radiusM = Math.min(Math.max(ringRadiusM, initialRadiusM ?? 0), requiredRadiusM);
-    const ranges = listGeoCellRanges(center, radiusM, searchedRadiusM);
+    const readsWholeDisc = (searchedRadiusM ?? 0) > MAX_INNER_RADIUS_M;
+    if (readsWholeDisc) candidates = [];
+    const ranges = listGeoCellRanges(center, radiusM, readsWholeDisc ? undefined : searchedRadiusM);
     searchedRadiusM = radiusM;
     if (ranges.length === 0) continue;
 
