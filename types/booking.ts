@@ -22,13 +22,14 @@ export interface BookingRefusal {
 
 export type PlaceSuggestions =
   | { status: 'loading' }
-  | { status: 'failed'; retry: () => void }
+  | { status: 'failed'; rateLimitError?: ApiError; retry: () => void }
   | ({ status: 'loaded' } & PlaceSearchResult);
 
 export interface FareEstimateState {
   estimate: FareEstimate | undefined;
   tripError: TripErrorCode | null;
   hasFailed: boolean;
+  rateLimitError?: ApiError;
   isFetching: boolean;
   refetch: () => void;
 }

@@ -12,6 +12,7 @@ import { VEHICLE_TYPES, type VehicleType } from '@/domain/account/vehicle';
 import { formatRupees } from '@/domain/money/rupees';
 import { clampEtaS } from '@/domain/ride/tripProgress';
 import { useStyles } from '@/features/booking/fareSelect.styles';
+import { translateError } from '@/locales/translateError';
 import type { FareEstimateState } from '@/types/booking';
 
 const CARD_HEIGHT = 63;
@@ -30,7 +31,7 @@ export function FareOptions({ fares, selectedType, onChoose, onChangeDrop }: Far
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_ROWS;
-  const { estimate, tripError, hasFailed, isFetching, refetch } = fares;
+  const { estimate, tripError, hasFailed, rateLimitError, isFetching, refetch } = fares;
 
   if (tripError) {
     return (
@@ -45,7 +46,7 @@ export function FareOptions({ fares, selectedType, onChoose, onChangeDrop }: Far
     return (
       <Banner
         tone="danger"
-        message={t('booking.fares.loadError')}
+        message={rateLimitError ? translateError(t, rateLimitError) : t('booking.fares.loadError')}
         action={{ label: t('common.retry'), onPress: refetch, isLoading: isFetching }}
       />
     );

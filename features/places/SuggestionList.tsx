@@ -7,6 +7,7 @@ import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
 import type { DescribedPlace } from '@/domain/places/userPlaces';
 import { PlaceRows } from '@/features/places/PlaceRows';
+import { translateError } from '@/locales/translateError';
 import type { PlaceSuggestions } from '@/types/booking';
 
 interface SuggestionListProps {
@@ -19,7 +20,15 @@ export function SuggestionList({ suggestions, ...rowProps }: SuggestionListProps
   const { t } = useTranslation();
   if (suggestions.status === 'loading') return <SkeletonList />;
   if (suggestions.status === 'failed') {
-    return <ErrorState isCompact title={t('places.search.errorTitle')} onRetry={suggestions.retry} />;
+    const message = suggestions.rateLimitError && translateError(t, suggestions.rateLimitError);
+    return (
+      <ErrorState
+        isCompact
+        title={t('places.search.errorTitle')}
+        message={message}
+        onRetry={suggestions.retry}
+      />
+    );
   }
   if (suggestions.places.length === 0) {
     return (

@@ -4,6 +4,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { Point } from '@/domain/geo/point';
 import { findTripError } from '@/domain/ride/tripLimits';
 import { useIsForeground } from '@/hooks/useIsForeground';
+import { getRateLimitError } from '@/store/api/baseApi';
 import { bookingApi } from '@/store/api/bookingApi';
 import type { FareEstimateState } from '@/types/booking';
 
@@ -13,9 +14,16 @@ export function useFareEstimate(pickup: Point, drop: Point): FareEstimateState {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const tripError = findTripError(pickup, drop);
-  const { currentData, isError, isFetching, refetch } = bookingApi.useEstimateFaresQuery(
+  const { currentData, error, isError, isFetching, refetch } = bookingApi.useEstimateFaresQuery(
     tripError ? skipToken : { pickup, drop },
     { pollingInterval: isFocused && isForeground ? REFRESH_INTERVAL_MS : 0, refetchOnReconnect: true },
   );
-  return { estimate: currentData, tripError, hasFailed: isError, isFetching, refetch: () => void refetch() };
+  return {
+    estimate: currentData,
+    tripError,
+    hasFailed: isError,
+    rateLimitError: getRateLimitError(error),
+    isFetching,
+    refetch: () => void refetch(),
+  };
 }

@@ -3,6 +3,7 @@ import { useDebounce } from 'use-debounce';
 
 import { roundPoint, type Point } from '@/domain/geo/point';
 import { normalizeLine } from '@/domain/normalizeText';
+import { getRateLimitError } from '@/store/api/baseApi';
 import { placesApi } from '@/store/api/placesApi';
 import type { PlaceSuggestions } from '@/types/booking';
 
@@ -16,7 +17,7 @@ export function usePlaceSuggestions(text: string, biasPoint: Point | null): Plac
   const query = normalizeLine(text);
   const [debouncedQuery] = useDebounce(query, SEARCH_DEBOUNCE_MS);
   const isSkipped = Math.min(query.length, debouncedQuery.length) < MIN_QUERY_LENGTH;
-  const { data, isError, isFetching, refetch } = placesApi.useSearchPlacesQuery(
+  const { data, error, isError, isFetching, refetch } = placesApi.useSearchPlacesQuery(
     isSkipped
       ? skipToken
       : { query: debouncedQuery, biasPoint: biasPoint && roundPoint(biasPoint, BIAS_DECIMAL_COUNT) },
@@ -25,7 +26,8 @@ export function usePlaceSuggestions(text: string, biasPoint: Point | null): Plac
   if (query.length < MIN_QUERY_LENGTH) return null;
 
   const isLoading = query !== debouncedQuery || isFetching;
-  if (isError && !isLoading) return { status: 'failed', retry: () => void refetch() };
+  if (isError && !isLoading)
+    return { status: 'failed', rateLimitError: getRateLimitError(error), retry: () => void refetch() };
   // The previous places stay on screen while the rider extends or shortens the same text.
   const isRelated = data && (query.startsWith(data.query) || data.query.startsWith(query));
   return isRelated && (!isLoading || data.places.length > 0)

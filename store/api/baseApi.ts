@@ -49,3 +49,8 @@ export function createCommandTags(...operations: OperationName[]): { type: 'Comm
 export function getApiError(error: ApiError | SerializedError): ApiError {
   return 'params' in error ? error : { code: 'unexpected', params: {} };
 }
+
+/** Returns `error` if it is `rate_limited`, whose text says when to try again. */
+export function getRateLimitError(error: ApiError | SerializedError | undefined): ApiError | undefined {
+  return error?.code === 'rate_limited' ? getApiError(error) : undefined;
+}
