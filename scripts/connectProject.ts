@@ -10,5 +10,7 @@ export function connectProject(): { projectId: string; firestore: Firestore } {
     process.env.GCLOUD_PROJECT ||
     (process.env.FIRESTORE_EMULATOR_HOST && EMULATOR_PROJECT_ID);
   if (!projectId) throw new Error('GOOGLE_CLOUD_PROJECT or GCLOUD_PROJECT must name the Firebase project');
+  // The emulator needs no credentials, and the search for them would query the Compute Engine metadata server.
+  if (process.env.FIRESTORE_EMULATOR_HOST) process.env.METADATA_SERVER_DETECTION = 'none';
   return { projectId, firestore: getFirestore(initializeApp({ projectId })) };
 }
