@@ -31,6 +31,8 @@ export const booleanSchema = boolean().strict().required();
 export const epochMsSchema = number().strict().min(0).max(Date.UTC(2200, 0)).required();
 export const paiseSchema = createIntegerSchema(0, 1_000_000_000);
 export const emptyInputSchema = object({}).exact();
+export const optionalIdSchema = idSchema.nullable().optional();
+
 export const rideIdInputSchema = object({ rideId: idSchema }).exact();
 
 export const MAX_LABEL_LENGTH = 200;

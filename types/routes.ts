@@ -66,7 +66,7 @@ export type RootStackParamList = {
   PlacePin: { target: PlaceTarget; center: Point | null };
   PlaceSearch: { target: PlaceTarget };
   Receipt: { rideId: string };
-  ReportProblem: { rideId: string };
+  ReportProblem: { rideId: string | null };
   Reports: undefined;
   RideDetail: { rideId: string };
   SavedPlaces: undefined;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { LiveDriverMap, LiveUnconfirmedCashCard } from '@/app/driver/liveViews';
 import { LoadingScreen } from '@/app/LoadingScreen';
 import { NotificationBell } from '@/app/notifications/NotificationBell';
+import { ContactSupportButton } from '@/app/support/ContactSupportButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { MapScreen } from '@/components/ui/MapScreen';
@@ -50,14 +51,18 @@ export function DriveScreen(): ReactElement {
         />
       }
       footer={
-        (availability === 'offline' || availability === 'otherPhone') && (
-          <Button
-            size="large"
-            icon="power"
-            label={t(availability === 'offline' ? 'driver.goOnline' : 'driver.useThisPhone')}
-            isLoading={isPending}
-            onPress={() => setOnline(true)}
-          />
+        availability === 'suspended' ? (
+          <ContactSupportButton />
+        ) : (
+          (availability === 'offline' || availability === 'otherPhone') && (
+            <Button
+              size="large"
+              icon="power"
+              label={t(availability === 'offline' ? 'driver.goOnline' : 'driver.useThisPhone')}
+              isLoading={isPending}
+              onPress={() => setOnline(true)}
+            />
+          )
         )
       }
     >

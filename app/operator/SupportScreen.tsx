@@ -37,10 +37,7 @@ export function SupportScreen({ navigation }: OperatorScreenProps<'Support'>): R
           />
         }
         renderItem={({ item }) => (
-          <TicketItem
-            ticket={item}
-            onOpenRide={() => navigation.navigate('RideRecord', { rideId: item.rideId })}
-          />
+          <TicketItem ticket={item} onOpenRide={(rideId) => navigation.navigate('RideRecord', { rideId })} />
         )}
         emptyState={{
           illustration: 'chat',

@@ -10,14 +10,16 @@ export function TicketItem({
   onOpenRide,
 }: {
   ticket: TicketRecord;
-  onOpenRide?: () => void;
+  onOpenRide?: (rideId: string) => void;
 }): ReactElement {
+  const { rideId } = ticket;
+
   return (
     <TicketReview
       ticket={ticket}
       dialog={useAnswerDialog(ticket.id)}
       onCall={useDialer()}
-      onOpenRide={onOpenRide}
+      onOpenRide={rideId && onOpenRide ? () => onOpenRide(rideId) : undefined}
     />
   );
 }

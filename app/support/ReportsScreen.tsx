@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContactSupportButton } from '@/app/support/ContactSupportButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { TicketCard } from '@/features/support/TicketCard';
@@ -14,7 +15,12 @@ export function ReportsScreen(): ReactElement {
   const role = useUser()?.role ?? 'rider';
 
   return (
-    <Screen title={t('support.title')} onBack={navigation.goBack} isScrollable={false}>
+    <Screen
+      title={t('support.title')}
+      onBack={navigation.goBack}
+      isScrollable={false}
+      footer={<ContactSupportButton />}
+    >
       <PagedList
         {...useOwnTickets()}
         separator="gap"

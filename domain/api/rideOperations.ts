@@ -13,6 +13,7 @@ import {
   createEnumSchema,
   createIntegerSchema,
   idSchema,
+  optionalIdSchema,
   MAX_LABEL_LENGTH,
   optionalPointSchema,
   paiseSchema,
@@ -42,7 +43,6 @@ export interface FareEstimate extends RouteEstimate {
 // The ids of offers, pings and tasks add a suffix to rideId.
 const MAX_RIDE_ID_LENGTH = 64;
 
-const optionalIdSchema = idSchema.nullable().optional();
 const offerIdInputSchema = object({ offerId: idSchema }).exact();
 const stopSchema = pointSchema.shape({ label: textSchema.max(MAX_LABEL_LENGTH).nullable() }).required();
 

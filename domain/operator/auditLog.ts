@@ -2,6 +2,7 @@ import type { FareRule } from '@/domain/money/types';
 
 /** `operatorAudit.actions` in locales/ holds the text. */
 export type AuditAction =
+  | 'accountTicketAnswered'
   | 'alertClosed'
   | 'chatOpened'
   | 'disputeChargedToWallet'

@@ -5,7 +5,14 @@ import { createEnumSchema, textSchema } from '@/domain/validation';
 
 const MAX_TICKET_TEXT_LENGTH = 1000;
 
-export const TICKET_CATEGORIES = ['fare', 'payment', 'behaviour', 'safety', 'lostItem', 'other'] as const;
+const RIDE_CATEGORIES = ['fare', 'payment', 'behaviour', 'safety', 'lostItem', 'other'] as const;
+const TICKET_CATEGORIES = ['account', ...RIDE_CATEGORIES] as const;
+export type TicketCategory = (typeof TICKET_CATEGORIES)[number];
+
+export function listTicketCategories(rideId: string | null): readonly TicketCategory[] {
+  return rideId ? RIDE_CATEGORIES : ['account', 'payment', 'other'];
+}
+
 export const TICKET_STATUSES = ['open', 'answered'] as const;
 export type TicketStatus = (typeof TICKET_STATUSES)[number];
 
@@ -19,15 +26,16 @@ export const ticketContentSchema = object({
 });
 export type TicketContent = InferType<typeof ticketContentSchema>;
 
-/** A problem that one party of a ride has reported. The other party never sees it. */
+/** A problem that a user has reported. The other party of its ride never sees it. */
 export interface SupportTicket extends TicketContent {
   id: string;
   userId: string;
-  /** The author's role in the ride. */
+  /** The author's role in the ride, or the account's role without a ride. */
   role: Role;
-  rideId: string;
-  pickupLocality: string;
-  dropLocality: string;
+  /** Null, like both localities, for a problem with the account, such as a suspension or a top-up. */
+  rideId: string | null;
+  pickupLocality: string | null;
+  dropLocality: string | null;
   status: TicketStatus;
   answer: string | null;
   createdAt: number;

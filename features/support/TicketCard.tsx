@@ -34,9 +34,11 @@ export function TicketCard({
           </Text>
           <StatusBadge tone={answer ? 'success' : 'warning'} label={t(`support.statuses.${status}`)} />
         </View>
-        <Text variant="caption" tone="muted">
-          {t('earnings.route', { pickupLocality, dropLocality })}
-        </Text>
+        {pickupLocality && dropLocality ? (
+          <Text variant="caption" tone="muted">
+            {t('earnings.route', { pickupLocality, dropLocality })}
+          </Text>
+        ) : null}
         <Text variant="caption" tone="muted">
           {formatDateTime(t, ticket.createdAt)}
         </Text>

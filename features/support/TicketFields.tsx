@@ -5,9 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { FormChoice } from '@/components/ui/FormChoice';
 import { FormField } from '@/components/ui/FormField';
-import { TICKET_CATEGORIES, type TicketContent } from '@/domain/support/ticket';
+import type { TicketCategory, TicketContent } from '@/domain/support/ticket';
 
-export function TicketFields({ control }: { control: Control<TicketContent> }): ReactElement {
+interface TicketFieldsProps {
+  control: Control<TicketContent>;
+  categories: readonly TicketCategory[];
+}
+
+export function TicketFields({ control, categories }: TicketFieldsProps): ReactElement {
   const { t } = useTranslation();
   const isSafetyReport = useWatch({ control, name: 'category' }) === 'safety';
 
@@ -18,7 +23,7 @@ export function TicketFields({ control }: { control: Control<TicketContent> }): 
         name="category"
         layout="chips"
         label={t('support.category')}
-        options={TICKET_CATEGORIES.map((category) => ({
+        options={categories.map((category) => ({
           value: category,
           label: t(`support.categories.${category}`),
         }))}

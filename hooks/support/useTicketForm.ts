@@ -13,7 +13,7 @@ import type { EditorModel } from '@/types/form';
 
 const resolver = yupResolver(ticketContentSchema);
 
-export function useTicketForm(rideId: string): EditorModel<TicketContent> {
+export function useTicketForm(rideId: string | null): EditorModel<TicketContent> {
   const { t } = useTranslation();
   const createTicket = useCommand('createSupportTicket');
   const [ticketId] = useState(randomUUID);

@@ -5,6 +5,7 @@ export const operatorAudit = {
   commandLine: 'Command line',
   fieldChange: '{{field}} {{previous, rupees}} → {{next, rupees}}',
   actions: {
+    accountTicketAnswered: 'Answered a report from {{name}}',
     alertClosed: 'Closed the SOS alert of {{name}}',
     chatOpened: 'Opened the chat of {{name}}’s ride',
     disputeChargedToWallet: 'Settled a dispute: {{amount, rupees}} from {{name}}’s wallet',

@@ -1,8 +1,10 @@
 export const support = {
   report: 'Report a problem',
   reportHint: 'Fare, payment, safety or a lost item',
+  contact: 'Contact support',
   category: 'What is it about?',
   categories: {
+    account: 'My account',
     fare: 'Fare or fee',
     payment: 'Payment',
     behaviour: 'Behaviour',
@@ -22,8 +24,8 @@ export const support = {
   menuHint: 'Problems you reported, and our answers',
   emptyTitle: 'No reports',
   emptyMessages: {
-    rider: 'To report a problem, open that ride under Rides.',
-    driver: 'To report a problem, tap the flag beside that trip under Earnings.',
+    rider: 'For a problem with a ride, open it under Rides.',
+    driver: 'For a problem with a trip, tap the flag beside it under Earnings.',
   },
   statuses: { open: 'Waiting', answered: 'Answered' },
   answerTitle: 'Answer from Tipahi',

@@ -136,3 +136,23 @@ it('takes a ticket from either party of a ride, and answers it once', async () =
   ]);
   expect(await listAuditActions(server)).toEqual(['ticketAnswered']);
 });
+
+it('takes and answers a ticket from a suspended driver who has no ride', async () => {
+  const server = createTestServer();
+  const [operator, driver] = [
+    await server.createOperator(),
+    await server.createDriver({ status: 'suspended' }),
+  ];
+  const input = { ticketId: 'ticket', category: 'account', message: 'Licence renewed' } as const;
+  await driver.call('createSupportTicket', input);
+  await driver.call('createSupportTicket', { ...input, rideId: null });
+
+  await operator.call('answerSupportTicket', { ticketId: 'ticket', answer: 'Bring it in' });
+
+  expect(await server.listDocuments('supportTickets')).toMatchObject([
+    { role: 'driver', rideId: null, answer: 'Bring it in' },
+  ]);
+  expect(await server.listDocuments('auditLog')).toMatchObject([
+    { action: 'accountTicketAnswered', userId: driver.uid, rideId: null },
+  ]);
+});

@@ -33,8 +33,7 @@ export function answerSupportTicket(
     if (ticket.answer)
       throw new OperationError('request_conflict', `ticket ${ticketId} has a different answer`);
     const { userId, rideId } = ticket;
-    await transaction.prefetch(['rides', rideId], ['users', userId]);
-    const ride = await requireDocument(transaction, 'rides', rideId);
+    const ride = rideId ? await requireDocument(transaction, 'rides', rideId) : null;
     transaction.update('supportTickets', ticketId, {
       status: 'answered',
       answer,
@@ -42,8 +41,8 @@ export function answerSupportTicket(
     });
     await notifyExistingUser(context, transaction, { userId, messageKey: 'ticketAnswered', rideId });
     createAuditEntry(context, transaction, {
-      action: 'ticketAnswered',
-      ...getRideAuditFields(ride),
+      action: ride ? 'ticketAnswered' : 'accountTicketAnswered',
+      ...(ride ? getRideAuditFields(ride) : { userId }),
       note: answer,
     });
   });

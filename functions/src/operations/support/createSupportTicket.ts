@@ -4,20 +4,19 @@ import type { UserContext } from '@/functions/src/context';
 import { consumeRateLimit, getRateLimitKey } from '@/functions/src/transactions/rateLimits';
 import { requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
 
-export function createSupportTicket(
+export async function createSupportTicket(
   context: UserContext,
-  { ticketId, rideId, category, message }: OperationInput<'createSupportTicket'>,
+  { ticketId, rideId = null, category, message }: OperationInput<'createSupportTicket'>,
 ): Promise<void> {
   const { uid } = context;
+  const ride = rideId ? await requireRide(context.db, rideId, uid) : null;
   return context.db.runTransaction(async (transaction) => {
     await transaction.prefetch(
       ['users', uid],
-      ['rides', rideId],
       ['supportTickets', ticketId],
       getRateLimitKey('ticketsPerUser', uid),
     );
-    await requireUser(transaction, uid);
-    const { riderId, pickupLocality, dropLocality } = await requireRide(transaction, rideId, uid);
+    const user = await requireUser(transaction, uid);
     const ticket = await transaction.get('supportTickets', ticketId);
     if (ticket) {
       if (ticket.userId !== uid || ticket.rideId !== rideId) {
@@ -31,10 +30,10 @@ export function createSupportTicket(
     transaction.set('supportTickets', {
       id: ticketId,
       userId: uid,
-      role: riderId === uid ? 'rider' : 'driver',
+      role: ride?.riderId === uid ? 'rider' : user.role,
       rideId,
-      pickupLocality,
-      dropLocality,
+      pickupLocality: ride?.pickupLocality ?? null,
+      dropLocality: ride?.dropLocality ?? null,
       category,
       message,
       status: 'open',
