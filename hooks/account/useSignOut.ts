@@ -23,7 +23,13 @@ export function useSignOut(): SignOutModel {
   const canSignOut = step === 'confirmed' && !hasQueuedRideCommand;
 
   useEffect(() => {
-    if (canSignOut) void dispatch(goOfflineBeforeSignOut()).then(() => backend.signOut());
+    if (!canSignOut) return undefined;
+    // The request can take 30 s to time out, and the dialog can be cancelled until then.
+    let isCancelled = false;
+    void dispatch(goOfflineBeforeSignOut()).then(() => (isCancelled ? undefined : backend.signOut()));
+    return () => {
+      isCancelled = true;
+    };
   }, [canSignOut, dispatch, backend]);
 
   return {

@@ -4,6 +4,8 @@ import { useTransition } from 'react';
 import { useCommand } from '@/hooks/useCommand';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { convertToApiError } from '@/services/backend/errors';
+import { showErrorToast } from '@/services/toast';
 import { requestLocationAccess } from '@/store/driver/availability';
 import { selectIsOnlineHere } from '@/store/selectors/driver';
 import { selectDeviceId } from '@/store/slices/deviceSlice';
@@ -40,15 +42,20 @@ export function useOnlineToggle(): OnlineToggle {
 
   async function answerDisclosure(isAccepted: boolean): Promise<void> {
     dispatch(locationDisclosureAnswered());
-    if (isAccepted) await tracking.requestBackgroundPermission();
+    if (isAccepted) await Promise.allSettled([tracking.requestBackgroundPermission()]);
     await sendStatus(true);
     if (navigation.isFocused()) navigation.goBack();
+  }
+
+  /** React throws the rejection of a transition to the error boundary, so it is caught here. */
+  function startAction(action: () => Promise<void>): void {
+    startTransition(() => action().catch((error) => showErrorToast(convertToApiError(error))));
   }
 
   return {
     isOnline: useAppSelector(selectIsOnlineHere),
     isPending,
-    setOnline: (online) => startTransition(() => (online ? goOnline() : sendStatus(false))),
-    answerDisclosure: (isAccepted) => startTransition(() => answerDisclosure(isAccepted)),
+    setOnline: (online) => startAction(() => (online ? goOnline() : sendStatus(false))),
+    answerDisclosure: (isAccepted) => startAction(() => answerDisclosure(isAccepted)),
   };
 }

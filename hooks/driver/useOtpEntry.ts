@@ -17,13 +17,15 @@ export function useOtpEntry(ride: Ride): OtpEntry {
   const { system } = useServices();
   const { run } = useCommand('startRide');
   const [code, setCode] = useState('');
-  const [error, setError] = useState<ApiError>();
+  const [attempt, setAttempt] = useState<{ otp: string; error?: ApiError }>();
+  const error = attempt?.error;
 
   async function submitOtp(otp: string): Promise<void> {
-    setError(undefined);
+    setAttempt({ otp });
     dispatch(otpSubmitted());
     const outcome = await run({ rideId: ride.id, otp }, { handledCodes: 'all' });
-    setError(outcome.error);
+    // A response can arrive after the driver has edited the code.
+    setAttempt((latest) => (latest?.otp === otp ? { otp, error: outcome.error } : latest));
     system.playHaptic(outcome.error ? 'error' : 'success');
   }
 
@@ -41,7 +43,7 @@ export function useOtpEntry(ride: Ride): OtpEntry {
     errorMessage: error && !ride.otpVerified ? translateError(t, error) : undefined,
     onChangeCode(nextCode) {
       setCode(nextCode);
-      setError(undefined);
+      setAttempt(undefined);
     },
     onSubmit: (otp) => void submitOtp(otp),
   };

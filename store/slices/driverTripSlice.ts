@@ -51,7 +51,8 @@ export const driverTripSlice = createSlice({
           state.samples.push(...payload.map(({ lat, lng, at, accuracyM }) => ({ lat, lng, at, accuracyM })));
         }
       })
-      .addCase(outboxEntryRefused, (state, { payload: { kind } }) => {
+      .addCase(outboxEntryRefused, (state, { payload: { kind, payload } }) => {
+        if (kind === 'pings' || payload.rideId !== state.rideId) return state;
         if (kind === 'endRide') return { ...state, end: null, isDismissed: false };
         return kind === 'confirmCashPayment' ? { ...state, isCashCollected: false } : state;
       }),

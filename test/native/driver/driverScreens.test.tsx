@@ -4,6 +4,7 @@ import { FunctionsError } from 'firebase/functions';
 import { AppState, Platform } from 'react-native';
 
 import { TICK_TIMEOUT_MS } from '@/domain/driver/availability';
+import { i18n } from '@/locales';
 import {
   createDriverBackend,
   createPermission,
@@ -148,4 +149,52 @@ it('shows at once whether to collect cash', async () => {
   mergeDocument('rides', RIDE_ID, { paymentMethod: 'cash' });
   act(notifyListeners);
   expect(screen.getByText('Collect cash')).toBeOnTheScreen();
+});
+
+it('stays on Drive with a toast when the permission request fails', async () => {
+  await renderApp('offline');
+  mockLocation.requestForegroundPermissionsAsync.mockRejectedValue(new Error('no activity'));
+  await pressButton('Go online');
+
+  expect(screen.getByTestId('toast')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Go online' })).toBeEnabled();
+});
+
+it('stays signed in when sign-out is cancelled while the driver is being set offline', async () => {
+  const { backend } = await renderApp('online');
+  if (Platform.OS === 'android') await pressButton(i18n.t('driver.battery.dismiss'));
+  fireEvent.press(screen.getByText('Account'));
+  await advanceTime();
+  backend.callOperation.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 5_000, {})));
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+  await pressButton('Cancel');
+  await advanceTime(5_000);
+  expect(backend.signOut).not.toHaveBeenCalled();
+
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+  await advanceTime(5_000);
+  expect(backend.signOut).toHaveBeenCalledTimes(1);
+});
+
+it('ignores the failure of an OTP that the driver has since edited', async () => {
+  const { backend, mergeDocument, notifyListeners } = await renderApp('onRide');
+  mergeDocument('rides', RIDE_ID, { status: 'arrived', otpFailureCount: 0 });
+  act(notifyListeners);
+  const error = new FunctionsError('unavailable');
+  backend.callOperation.mockImplementation(
+    () => new Promise((_resolve, reject) => setTimeout(reject, 50, error)),
+  );
+  const input = screen.getByLabelText(i18n.t('driverTrip.otp.label'));
+
+  fireEvent.changeText(input, '0427');
+  fireEvent.changeText(input, '042');
+  await advanceTime();
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
+
+  fireEvent.changeText(input, '0428');
+  await advanceTime();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });

@@ -40,6 +40,7 @@ export function createFakeBackend(uid: string | null) {
     markNotificationsRead: jest.fn().mockResolvedValue(undefined),
     createMessage: jest.fn().mockResolvedValue(undefined),
     createPings: jest.fn().mockResolvedValue(undefined),
+    signOut: jest.fn().mockResolvedValue(undefined),
     updateDriverPosition: jest.fn().mockResolvedValue(undefined),
     updateUser: jest.fn().mockResolvedValue(undefined),
   } satisfies Partial<BackendClient>;
