@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/ui/Screen';
 import type { DriverRecord } from '@/domain/operator/records';
 import { DriverActions } from '@/features/operator/DriverActions';
-import { DriverDetails } from '@/features/operator/DriverViews';
+import { DriverRecordView } from '@/features/operator/DriverRecordView';
 import { QueryResult } from '@/features/operator/QueryResult';
 import { useDriverPhoto } from '@/hooks/account/useDriverPhoto';
 import { useDialer } from '@/hooks/operator/useDialer';
@@ -31,7 +31,7 @@ export function DriverRecordScreen({ route, navigation }: OperatorScreenProps<'D
     >
       <QueryResult {...query}>
         {(driver) => (
-          <DriverDetails
+          <DriverRecordView
             driver={driver}
             photoUri={photoUri}
             onCall={dialNumber}

@@ -5,7 +5,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { DRIVER_STATUSES, type DriverStatus } from '@/domain/driver/driverProfile';
 import type { DriverRecord } from '@/domain/operator/records';
-import { DriverCard } from '@/features/operator/DriverViews';
+import { DriverSummaryCard } from '@/features/operator/DriverSummaryCard';
 import { ListFilter } from '@/features/operator/ListFilter';
 import { RefreshButton } from '@/features/operator/RefreshButton';
 import { useDriverPhoto } from '@/hooks/account/useDriverPhoto';
@@ -14,7 +14,7 @@ import { useOperatorPages } from '@/hooks/operator/useOperatorQuery';
 import type { OperatorScreenProps } from '@/types/routes';
 
 function DriverItem({ driver, onPress }: { driver: DriverRecord; onPress: () => void }): ReactElement {
-  return <DriverCard driver={driver} photoUri={useDriverPhoto(driver.photoId)} onPress={onPress} />;
+  return <DriverSummaryCard driver={driver} photoUri={useDriverPhoto(driver.photoId)} onPress={onPress} />;
 }
 
 export function DriversScreen({ navigation }: OperatorScreenProps<'Drivers'>): ReactElement {

@@ -8,7 +8,8 @@ import { TopStripHost } from '@/components/ui/TopStripHost';
 import { reasonSchema } from '@/domain/operator/inputSchemas';
 import type { SosAlert } from '@/domain/safety/sosAlert';
 import { AlertCard } from '@/features/safety/AlertCard';
-import { useAlertActions, useOpenAlerts } from '@/hooks/safety/useOpenAlerts';
+import { useAlertActions } from '@/hooks/safety/useAlertActions';
+import { useOpenAlerts } from '@/hooks/safety/useOpenAlerts';
 
 interface OpenAlertsProps {
   onOpenRide: (rideId: string) => void;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { LivePositionAge } from '@/app/safety/liveViews';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import { HoldButton } from '@/components/ui/HoldButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { listSmsStatuses } from '@/domain/safety/sosAlert';
+import { ActiveAlertView } from '@/features/safety/ActiveAlertView';
 import { SosRecipients } from '@/features/safety/SosRecipients';
 import { SosStatus } from '@/features/safety/SosStatus';
 import { useEmergencyContacts } from '@/hooks/safety/useEmergencyContacts';
@@ -75,51 +75,29 @@ export function SosScreen({ navigation, route }: RootScreenProps<'Sos'>): ReactE
         </>
       )}
       {isUnconfirmed && (
-        <SosRecipients
-          contacts={(contacts ?? []).map((contact) => ({ ...contact, smsStatus: 'unconfirmed' }))}
-          operatorSmsStatus="unconfirmed"
-        />
-      )}
-      {isUnconfirmed && (
-        <Text variant="small" tone="muted">
-          {t('safety.sos.composeNote')}
-        </Text>
-      )}
-      {isUnconfirmed && phase !== 'sending' && (
-        <Button variant="text" label={t('safety.sos.cancel')} onPress={sos.cancelRequest} />
+        <>
+          <SosRecipients
+            contacts={(contacts ?? []).map((contact) => ({ ...contact, smsStatus: 'unconfirmed' }))}
+            operatorSmsStatus="unconfirmed"
+          />
+          <Text variant="small" tone="muted">
+            {t('safety.sos.composeNote')}
+          </Text>
+          {phase !== 'sending' && (
+            <Button variant="text" label={t('safety.sos.cancel')} onPress={sos.cancelRequest} />
+          )}
+        </>
       )}
       {alert && (
         <>
           <LivePositionAge position={alert.position} emptyText={t('safety.sos.positionMissing')} />
-          <SosRecipients contacts={alert.contacts} operatorSmsStatus={alert.operatorSmsStatus} />
-          {hasFailedSms && (
-            <Button
-              variant="outline"
-              icon="refresh"
-              label={t('safety.sos.resend')}
-              isLoading={sos.isResending}
-              onPress={() => sos.resendMessages(alert)}
-            />
-          )}
-          <Text variant="small" tone="muted">
-            {t('safety.sos.sentNote')}
-          </Text>
-          <Button
-            variant="outline"
-            label={t('safety.sos.end')}
-            onPress={() => sos.setIsEndDialogOpen(true)}
-          />
-          <Dialog
-            isVisible={sos.isEndDialogOpen}
-            title={t('safety.sos.endTitle')}
-            message={t('safety.sos.endMessage')}
-            confirmAction={{
-              label: t('safety.sos.confirmEnd'),
-              isLoading: sos.isEnding,
-              onPress: () => void sos.endAlert(alert),
-            }}
-            cancelLabel={t('safety.sos.keep')}
-            onClose={() => sos.setIsEndDialogOpen(false)}
+          <ActiveAlertView
+            {...sos}
+            alert={alert}
+            hasFailedSms={hasFailedSms}
+            onResend={() => sos.resendMessages(alert)}
+            onEndDialogChange={sos.setIsEndDialogOpen}
+            onEnd={() => void sos.endAlert(alert)}
           />
         </>
       )}

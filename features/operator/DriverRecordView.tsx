@@ -9,63 +9,27 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { NumberPlate } from '@/components/ui/NumberPlate';
 import { Section } from '@/components/ui/Section';
-import { StatusBadge } from '@/components/ui/StatusBadge';
 import { Text } from '@/components/ui/Text';
 import { VehicleArtwork } from '@/components/ui/VehicleArtwork';
 import { formatRupees } from '@/domain/money/rupees';
 import type { DriverRecord } from '@/domain/operator/records';
 import { ContactRow, formatContactName } from '@/features/operator/ContactRow';
+import { DriverBadges } from '@/features/operator/DriverBadges';
 import { formatDate } from '@/locales/formatDate';
 
-const STATUS_TONES = { pending: 'warning', approved: 'success', suspended: 'danger' } as const;
-
-interface DriverCardProps {
-  driver: DriverRecord;
-  photoUri: string | null;
-  onPress: () => void;
-}
-
-interface DriverDetailsProps {
+interface DriverRecordViewProps {
   driver: DriverRecord & { owedAmount: number };
   photoUri: string | null;
   onCall: (phone: string) => void;
   onOpenRide: (rideId: string) => void;
 }
 
-function DriverBadges({ driver: { status, online } }: { driver: DriverRecord }): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <View style={layoutStyles.wrapRow}>
-      <StatusBadge tone={STATUS_TONES[status]} label={t(`operatorDrivers.statuses.${status}`)} />
-      {online && <StatusBadge tone="info" label={t('operatorDrivers.online')} />}
-    </View>
-  );
-}
-
-export function DriverCard({ driver, photoUri, onPress }: DriverCardProps): ReactElement {
-  const { t } = useTranslation();
-  const name = formatContactName(t, driver.user);
-
-  return (
-    <Card onPress={onPress} testID="operator-driver-card">
-      <View style={layoutStyles.row}>
-        <Avatar name={name} photoUri={photoUri} size={56} />
-        <View style={layoutStyles.fillColumn}>
-          <Text variant="bodyStrong">{name}</Text>
-          <View style={layoutStyles.wrapRow}>
-            <NumberPlate regNumber={driver.regNumber} size="small" />
-          </View>
-        </View>
-      </View>
-      <DetailRow label={t(`common.vehicleTypes.${driver.vehicleType}`)} value={driver.makeModel} />
-      <DetailRow label={t('operatorDrivers.licence')} value={driver.licenceNo} />
-      <DriverBadges driver={driver} />
-    </Card>
-  );
-}
-
-export function DriverDetails({ driver, photoUri, onCall, onOpenRide }: DriverDetailsProps): ReactElement {
+export function DriverRecordView({
+  driver,
+  photoUri,
+  onCall,
+  onOpenRide,
+}: DriverRecordViewProps): ReactElement {
   const { t } = useTranslation();
   const { activeRideId, ratingAvg, ratingCount, statusReason } = driver;
 
