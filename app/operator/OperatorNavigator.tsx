@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
 
 import { AllRidesScreen } from '@/app/operator/AllRidesScreen';
 import { AuditLogScreen } from '@/app/operator/AuditLogScreen';
@@ -15,9 +16,13 @@ import { SupportScreen } from '@/app/operator/SupportScreen';
 import { TodayScreen } from '@/app/operator/TodayScreen';
 import { OpenAlertsStripHost } from '@/app/safety/OpenAlerts';
 import { ConsoleLayout } from '@/features/operator/ConsoleLayout';
+import { i18n } from '@/locales';
 import type { OperatorStackParamList } from '@/types/routes';
 
 const Stack = createNativeStackNavigator<OperatorStackParamList>();
+
+/** The console's own text is English only, so the text that it shares with other screens is English too. */
+const englishI18n = i18n.cloneInstance({ lng: 'en' });
 
 /** The stack holds Overview, then a section, then that section's detail screens. */
 export function OperatorNavigator(): ReactElement {
@@ -25,23 +30,25 @@ export function OperatorNavigator(): ReactElement {
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
       layout={({ state, navigation, children }) => (
-        <OpenAlertsStripHost
-          isHidden={state.routes[state.index]?.name === 'Overview'}
-          onPress={() => navigation.navigate('Overview', undefined, { pop: true })}
-        >
-          <ConsoleLayout
-            selectedSection={state.routes[1]?.name ?? 'Overview'}
-            onSelect={(name) => {
-              const routes = [
-                { name: 'Overview', key: state.routes[0]?.key },
-                ...(name === 'Overview' ? [] : [{ name }]),
-              ];
-              navigation.reset({ index: routes.length - 1, routes });
-            }}
+        <I18nextProvider i18n={englishI18n}>
+          <OpenAlertsStripHost
+            isHidden={state.routes[state.index]?.name === 'Overview'}
+            onPress={() => navigation.navigate('Overview', undefined, { pop: true })}
           >
-            {children}
-          </ConsoleLayout>
-        </OpenAlertsStripHost>
+            <ConsoleLayout
+              selectedSection={state.routes[1]?.name ?? 'Overview'}
+              onSelect={(name) => {
+                const routes = [
+                  { name: 'Overview', key: state.routes[0]?.key },
+                  ...(name === 'Overview' ? [] : [{ name }]),
+                ];
+                navigation.reset({ index: routes.length - 1, routes });
+              }}
+            >
+              {children}
+            </ConsoleLayout>
+          </OpenAlertsStripHost>
+        </I18nextProvider>
       )}
     >
       <Stack.Screen name="Overview" component={OverviewScreen} />

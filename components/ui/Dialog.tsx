@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useId, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,20 +34,24 @@ interface DialogPanelProps {
 }
 
 /**
- * A modal bottom sheet. It renders in the DialogHost, so `children` cannot read a screen's contexts, and
- * their props arrive one render late: bind text inputs with FormField, which holds its own subscription.
+ * A modal bottom sheet. It renders in the DialogHost, so `children` read none of a screen's contexts except its
+ * language, and their props arrive one render late: bind text inputs with FormField, which holds its own
+ * subscription.
  */
 export function Dialog({
   isVisible,
   ...panelProps
 }: DialogPanelProps & { isVisible: boolean }): ReactElement | null {
   const dialogId = useId();
+  const { i18n } = useTranslation();
   if (!isVisible) return null;
 
-  // PortalHost renders its nodes as an array, so the panel needs a key.
+  // PortalHost renders its nodes as an array, so the outer element needs a key.
   return (
     <Portal>
-      <DialogPanel key={dialogId} {...panelProps} />
+      <I18nextProvider key={dialogId} i18n={i18n}>
+        <DialogPanel {...panelProps} />
+      </I18nextProvider>
     </Portal>
   );
 }
