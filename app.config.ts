@@ -5,7 +5,13 @@ import enInfoPlist from './locales/en/infoPlist.json';
 import hiInfoPlist from './locales/hi/infoPlist.json';
 import knInfoPlist from './locales/kn/infoPlist.json';
 
-const COMMON_SETTINGS = ['APPLICATION_ID', 'FIREBASE_API_KEY', 'FIREBASE_PROJECT_ID', 'FIREBASE_APP_ID'];
+const COMMON_SETTINGS = [
+  'APPLICATION_ID',
+  'FIREBASE_API_KEY',
+  'FIREBASE_PROJECT_ID',
+  'FIREBASE_APP_ID',
+  'PRIVACY_POLICY_URL',
+];
 const REQUIRED_SETTINGS = {
   android: [...COMMON_SETTINGS, 'GOOGLE_MAPS_ANDROID_API_KEY'],
   ios: [...COMMON_SETTINGS, 'GOOGLE_MAPS_IOS_API_KEY'],
@@ -119,6 +125,7 @@ export default function createAppConfig({ config: baseConfig }: ConfigContext): 
         projectId: env.FIREBASE_PROJECT_ID,
         appId: env.FIREBASE_APP_ID,
       },
+      privacyPolicyUrl: env.PRIVACY_POLICY_URL || undefined,
       sentryDsn: env.SENTRY_DSN || undefined,
       eas: { projectId: env.EAS_PROJECT_ID || undefined },
     },

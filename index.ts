@@ -2,6 +2,6 @@ import { registerApp } from '@/app/registerApp';
 import { getAppEnvironment } from '@/config/environment';
 import { createDeviceConnection, createProductionServices } from '@/services/productionServices';
 
-const { firebase, sentryDsn } = getAppEnvironment();
+const { firebase, ...settings } = getAppEnvironment();
 
-registerApp(createProductionServices(createDeviceConnection(firebase), sentryDsn));
+registerApp(createProductionServices(createDeviceConnection(firebase), settings));

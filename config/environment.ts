@@ -7,6 +7,7 @@ const appEnvironmentSchema = object({
     projectId: string().required('FIREBASE_PROJECT_ID was not set when the app was built'),
     appId: string().required('FIREBASE_APP_ID was not set when the app was built'),
   }),
+  privacyPolicyUrl: string().nullable().default(null),
   sentryDsn: string().nullable().default(null),
 });
 

@@ -24,6 +24,8 @@ export interface AppServices {
   offerAlert: OfferAlertService;
   photoPicker: PhotoPickerService;
   power: PowerService;
+  /** Null only in a development entry: a release build requires the setting. */
+  privacyPolicyUrl: string | null;
   push: PushService;
   system: SystemService;
   tracking: TrackingService;

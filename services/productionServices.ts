@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { FirebaseOptions } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import type { AppEnvironment } from '@/config/environment';
 import type { AppServices } from '@/services/appServices';
 import { createBackendClient } from '@/services/backend/client';
 import { createFirebaseConnection, type FirebaseConnection } from '@/services/backend/connection';
@@ -23,7 +24,7 @@ export function createDeviceConnection(options: FirebaseOptions): FirebaseConnec
 
 export function createProductionServices(
   connection: FirebaseConnection,
-  sentryDsn: string | null = null,
+  { privacyPolicyUrl = null, sentryDsn = null }: Partial<Omit<AppEnvironment, 'firebase'>> = {},
 ): AppServices {
   return {
     backend: createBackendClient(connection),
@@ -35,6 +36,7 @@ export function createProductionServices(
     offerAlert: deviceOfferAlert,
     photoPicker: devicePhotoPicker,
     power: devicePower,
+    privacyPolicyUrl,
     push: createDevicePush(),
     system: deviceSystem,
     tracking: deviceTracking,

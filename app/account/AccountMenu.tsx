@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MenuSection } from '@/components/ui/MenuSection';
 import type { User } from '@/domain/account/user';
+import { usePrivacyPolicy } from '@/hooks/account/usePrivacyPolicy';
 import { useDriverProfile } from '@/hooks/driver/useDriverState';
 
 interface AccountMenuProps {
@@ -16,6 +17,7 @@ export function AccountMenu({ user, onEditPhoto, onSignOut }: AccountMenuProps):
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { makeModel, payoutUpiId } = useDriverProfile() ?? {};
+  const openPrivacyPolicy = usePrivacyPolicy();
 
   return (
     <>
@@ -101,6 +103,15 @@ export function AccountMenu({ user, onEditPhoto, onSignOut }: AccountMenuProps):
       <MenuSection
         title={t('account.dataSection')}
         rows={[
+          ...(openPrivacyPolicy
+            ? [
+                {
+                  icon: 'document-text-outline' as const,
+                  title: t('account.privacyPolicy'),
+                  onPress: openPrivacyPolicy,
+                },
+              ]
+            : []),
           { icon: 'log-out-outline', title: t('account.signOut'), onPress: onSignOut },
           {
             icon: 'trash-outline',

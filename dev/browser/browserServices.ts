@@ -35,6 +35,7 @@ export function createBrowserServices(backend: BackendClient, location: Location
     offerAlert: createBrowserOfferAlert(),
     photoPicker: devicePhotoPicker,
     power: browserPower,
+    privacyPolicyUrl: null,
     push: createBrowserPush(),
     system: browserSystem,
     tracking: createForegroundTracking(location),

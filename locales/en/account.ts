@@ -8,6 +8,8 @@ export const account = {
   settingsSection: 'Settings',
   language: 'Language',
   dataSection: 'Your account',
+  privacyPolicy: 'Privacy policy',
+  privacyPolicyFailed: 'Could not open your browser.',
   driverStatuses: { pending: 'Waiting for approval', approved: 'Approved driver', suspended: 'Suspended' },
   vehicle: 'Vehicle and licence',
   vehicleNotice: 'After a change you go offline until we have checked the new details.',

@@ -8,6 +8,8 @@ export const account = {
   settingsSection: 'सेटिंग',
   language: 'भाषा',
   dataSection: 'आपका अकाउंट',
+  privacyPolicy: 'प्राइवेसी पॉलिसी',
+  privacyPolicyFailed: 'ब्राउज़र नहीं खुल सका।',
   driverStatuses: { pending: 'मंज़ूरी बाकी है', approved: 'मंज़ूरी मिल गई', suspended: 'सस्पेंड' },
   vehicle: 'गाड़ी और लाइसेंस',
   vehicleNotice: 'बदलाव के बाद, नई जानकारी चेक होने तक आप ऑफ़लाइन रहेंगे।',

@@ -8,6 +8,8 @@ export const account = {
   settingsSection: 'ಸೆಟ್ಟಿಂಗ್ಸ್',
   language: 'ಭಾಷೆ',
   dataSection: 'ನಿಮ್ಮ ಅಕೌಂಟ್',
+  privacyPolicy: 'ಪ್ರೈವಸಿ ಪಾಲಿಸಿ',
+  privacyPolicyFailed: 'ಬ್ರೌಸರ್ ತೆರೆಯಲು ಆಗಲಿಲ್ಲ.',
   driverStatuses: { pending: 'ಒಪ್ಪಿಗೆ ಬಾಕಿ ಇದೆ', approved: 'ಒಪ್ಪಿಗೆ ಸಿಕ್ಕಿದೆ', suspended: 'ಸಸ್ಪೆಂಡ್ ಆಗಿದೆ' },
   vehicle: 'ಗಾಡಿ ಮತ್ತು ಲೈಸೆನ್ಸ್',
   vehicleNotice: 'ಬದಲಿಸಿದ ಮೇಲೆ, ಹೊಸ ವಿವರ ಚೆಕ್ ಆಗುವವರೆಗೆ ನೀವು ಆಫ್‌ಲೈನ್ ಇರುತ್ತೀರಿ.',

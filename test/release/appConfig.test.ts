@@ -71,6 +71,7 @@ describe('native configuration', () => {
       projectId: 'demo-release',
       appId: 'test-app-id',
     });
+    expect(config.extra.privacyPolicyUrl).toBe(RELEASE_SETTINGS.PRIVACY_POLICY_URL);
     expect(JSON.stringify(android.manifest)).toContain(RELEASE_SETTINGS.GOOGLE_MAPS_ANDROID_API_KEY);
     expect(ios.infoPlist.GMSApiKey).toBe(RELEASE_SETTINGS.GOOGLE_MAPS_IOS_API_KEY);
   });

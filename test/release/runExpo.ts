@@ -6,6 +6,7 @@ export const RELEASE_SETTINGS = {
   FIREBASE_API_KEY: 'test-api-key',
   FIREBASE_PROJECT_ID: 'demo-release',
   FIREBASE_APP_ID: 'test-app-id',
+  PRIVACY_POLICY_URL: 'https://tipahi.example/privacy',
   GOOGLE_MAPS_ANDROID_API_KEY: 'test-android-maps-key',
   GOOGLE_MAPS_IOS_API_KEY: 'test-ios-maps-key',
 };
