@@ -49,7 +49,7 @@ export function notifyRideParty(
 
 /** Changes a completed ride's payment state, and keeps cashDeadlineAt and the ledger entry consistent with it. */
 export async function updateRidePayment(
-  { durations }: ServerContext,
+  { clock, durations }: ServerContext,
   transaction: Transaction,
   previousRide: BilledRide,
   changes: Partial<RidePayment>,
@@ -57,9 +57,12 @@ export async function updateRidePayment(
   const ride = { ...previousRide, ...changes };
   const status = getCollectionStatus(ride);
   const hasCashDeadline = status === 'awaiting_cash' && ride.bookedPaymentMethod === 'cash';
+  // A driver cannot answer "Not paid" under another method, so a switch back to cash restarts the timeout.
+  const cashStartTime = previousRide.paymentMethod === 'cash' ? ride.completedAt : clock.now();
+  const cashDeadlineAt = previousRide.cashDeadlineAt ?? cashStartTime + durations.cashConfirmationTimeoutMs;
   transaction.update('rides', ride.id, {
     ...changes,
-    cashDeadlineAt: hasCashDeadline ? ride.completedAt + durations.cashConfirmationTimeoutMs : null,
+    cashDeadlineAt: hasCashDeadline ? cashDeadlineAt : null,
   });
 
   const cashAmount = status === 'settled' && ride.paymentMethod === 'cash' ? ride.amountDue : 0;

@@ -160,6 +160,19 @@ describe('a ₹120 cash ride', () => {
     },
   );
 
+  it('gives the driver 24 h to answer after the rider switches to UPI and back', async () => {
+    const { server, rider, driver } = await createScenario();
+    const { rideId } = await takeRide(server, rider, driver, 'cash');
+    await rider.call('payRide', { rideId, paymentMethod: 'upi' });
+    server.clock.advance(millisecondsInDay);
+    await rider.call('payRide', { rideId, paymentMethod: 'cash' });
+    server.clock.advance(millisecondsInDay - 1);
+    await server.runSweepJobs();
+
+    await driver.call('disputeCashPayment', { rideId });
+    expect(await server.getDocument('rides', rideId)).toMatchObject({ paymentStatus: 'unpaid' });
+  });
+
   it('allows a booking during a dispute, which ends when the rider pays online', async () => {
     const { server, rider, driver } = await createScenario();
     const { rideId } = await takeRide(server, rider, driver, 'cash');

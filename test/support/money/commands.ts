@@ -32,7 +32,7 @@ function isOpen(order: ModelOrder, server: TestServer) {
 function isCashOverdue(ride: ModelRide, server: TestServer) {
   const isAwaitingCash =
     !ride.isPaid && !ride.isDisputed && ride.method === 'cash' && ride.bookedMethod === 'cash';
-  return isAwaitingCash && server.clock.now() - ride.completedAt >= millisecondsInDay;
+  return isAwaitingCash && server.clock.now() - ride.cashChosenAt >= millisecondsInDay;
 }
 
 /** Returns null if the booking must be, and is, refused. */
@@ -119,7 +119,7 @@ const completeRide = defineCommand('completeRide', bookingArbitraries, async (mo
     isPaid: false,
     isDisputed: false,
     refundedAmount: 0,
-    completedAt: server.clock.now(),
+    cashChosenAt: server.clock.now(),
   };
   model.rides.push(ride);
   if (ride.method === 'wallet' && rider.balance >= getAmountDue(ride)) settleModelRide(model, ride, 'wallet');
@@ -154,6 +154,7 @@ const payRide = defineCommand(
       return expectRefusal(payment, 'insufficient_balance');
 
     const result = await payment;
+    if (ride.method !== 'cash' && method === 'cash') ride.cashChosenAt = server.clock.now();
     ride.method = method;
     if (method === 'wallet') settleModelRide(model, ride, method);
     if (method !== 'upi') return;

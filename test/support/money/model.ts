@@ -36,7 +36,7 @@ export interface ModelRide {
   isPaid: boolean;
   isDisputed: boolean;
   refundedAmount: number;
-  completedAt: number;
+  cashChosenAt: number;
 }
 
 export interface ModelOrder {
