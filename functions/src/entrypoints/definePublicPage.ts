@@ -2,6 +2,7 @@ import { onRequest, type HttpsFunction, type HttpsOptions } from 'firebase-funct
 
 import { LANGUAGES, type Language } from '@/domain/account/user';
 import type { ServerContext } from '@/functions/src/context';
+import { runWithLog } from '@/functions/src/log';
 import {
   PAGE_HEADERS,
   renderPage,
@@ -26,7 +27,14 @@ export function definePublicPage(
     const language = (request.acceptsLanguages(...LANGUAGES) || 'en') as Language;
     // A body can be absent, or text rather than fields.
     const params = Object(method === 'POST' ? request.body : request.query) as PageRequest['params'];
-    const page = await buildPage(getContext(), { method, path: request.path, params, language });
+    // The SDK would log an uncaught error without redaction, and a request holds a phone number or a token.
+    const page = await runWithLog({ operation: buildPage.name }, () =>
+      buildPage(getContext(), { method, params, language }),
+    ).catch(() => null);
+    if (!page) {
+      response.sendStatus(500);
+      return;
+    }
     if (page.refreshIntervalS) response.set('Refresh', String(page.refreshIntervalS));
     response
       .status(page.status ?? 200)

@@ -1,6 +1,7 @@
 import type { ServerContext } from '@/functions/src/context';
 import type { Task } from '@/functions/src/gateways/types';
-import { processDataDeletions } from '@/functions/src/operations/deletion/processDataDeletions';
+import { runDeletionJobs } from '@/functions/src/operations/deletion/runDeletionJobs';
+import { startDeletionJobs } from '@/functions/src/operations/deletion/startDeletionJobs';
 import { sweepStaleDrivers } from '@/functions/src/operations/drivers/sweepStaleDrivers';
 import { advanceMatching } from '@/functions/src/operations/matching/advanceMatching';
 import { expirePaymentOrders, settleOverdueCash } from '@/functions/src/operations/money/sweepPayments';
@@ -18,7 +19,7 @@ const TASK_HANDLERS: { [Name in Task['name']]: TaskHandler<Extract<Task, { name:
 };
 
 const SWEEP_JOBS: Job[] = [sweepOverdueRides, sweepStaleDrivers, expirePaymentOrders, settleOverdueCash];
-const HOURLY_JOBS: Job[] = [processDataDeletions];
+const HOURLY_JOBS: Job[] = [startDeletionJobs, runDeletionJobs];
 
 export function runTask(context: ServerContext, task: Task): Promise<void> {
   return (TASK_HANDLERS[task.name] as TaskHandler<Task>)(context, task);

@@ -7,7 +7,6 @@ import { i18n } from '@/locales';
 
 export interface PageRequest {
   method: 'GET' | 'POST';
-  path: string;
   /** The query string of a GET, or the form fields of a POST. */
   params: Record<string, unknown>;
   language: Language;

@@ -3,7 +3,7 @@ import { calculateCancelFee, hasApproachedPickup } from '@/domain/money/cancelFe
 import type { CancelFeeDue } from '@/domain/money/types';
 import type { Ride } from '@/domain/ride/ride';
 import type { ServerContext } from '@/functions/src/context';
-import { queryRidePings } from '@/functions/src/db/queries/moneyQueries';
+import { queryLatestRidePing } from '@/functions/src/db/queries/rideQueries';
 import type { Transaction } from '@/functions/src/db/transaction';
 
 async function addFeesDue(transaction: Transaction, userId: string, fees: CancelFeeDue[]): Promise<void> {
@@ -28,7 +28,7 @@ export async function chargeCancelFee(
     );
   }
   // Read outside the transaction, which would otherwise contend with the driver's next ping.
-  const [lastPing] = await context.db.query(queryRidePings(ride.id, 0, 1));
+  const [lastPing] = await context.db.query(queryLatestRidePing(ride.id));
   const driverPoint = lastPing ?? ride.acceptPoint;
   transaction.update('rides', ride.id, {
     cancelFee,

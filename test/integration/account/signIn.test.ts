@@ -116,7 +116,7 @@ describe('sign-in limits', () => {
 
 describe('the public deletion page', () => {
   const postForm = (params: Record<string, unknown>) =>
-    buildDeletionPage(server.context, { method: 'POST', path: '/', params, language: 'en' });
+    buildDeletionPage(server.context, { method: 'POST', params, language: 'en' });
 
   it('shares the sign-in limit for a number', async () => {
     for (let index = 0; index < RATE_LIMITS.codesPerPhoneHourly.maxCount; index += 1) await requestCode();

@@ -1,9 +1,10 @@
 import type { VehicleType } from '@/domain/account/vehicle';
-import { defineQuery, type PageCursor, type QuerySpec } from '@/domain/data/query';
+import { defineQuery, type QuerySpec } from '@/domain/data/query';
 import type { GeoCellRange } from '@/domain/geo/geoCell';
 import type { ServerQuerySpec } from '@/functions/src/db/buildQuery';
 
-const SWEEP_PAGE_SIZE = 50;
+/** About twice the pings of a trip that runs to its timeout. */
+const MAX_TRIP_PING_COUNT = 10_000;
 
 /** One query covers all of `ranges`, so an empty area is billed as one read. */
 export function queryIdleDrivers(
@@ -21,23 +22,18 @@ export function queryIdleDrivers(
   };
 }
 
-export function queryOverdueRides(now: number, startAfter: PageCursor | null): QuerySpec<'rides'> {
-  return defineQuery('rides', {
-    where: [['deadlineAt', '<=', now]],
-    orderBy: ['deadlineAt', 'asc'],
-    startAfter,
-    limit: SWEEP_PAGE_SIZE,
+/** Newest first. */
+export function queryRidePings(rideId: string, fromTime: number): QuerySpec<'pings'> {
+  return defineQuery('pings', {
+    where: [
+      ['rideId', '==', rideId],
+      ['at', '>=', fromTime],
+    ],
+    orderBy: ['at', 'desc'],
+    limit: MAX_TRIP_PING_COUNT,
   });
 }
 
-export function queryDriversDueForStaleCheck(
-  now: number,
-  startAfter: PageCursor | null,
-): QuerySpec<'driverProfiles'> {
-  return defineQuery('driverProfiles', {
-    where: [['staleCheckAt', '<=', now]],
-    orderBy: ['staleCheckAt', 'asc'],
-    startAfter,
-    limit: SWEEP_PAGE_SIZE,
-  });
+export function queryLatestRidePing(rideId: string): QuerySpec<'pings'> {
+  return { ...queryRidePings(rideId, 0), limit: 1 };
 }

@@ -2,15 +2,17 @@ import { getRegistrationId, isSameVehicle } from '@/domain/account/vehicle';
 import { OperationError } from '@/domain/api/errors';
 import type { OperationInput } from '@/domain/api/operations';
 import type { UserContext } from '@/functions/src/context';
+import { setDriverOffline } from '@/functions/src/operations/drivers/setDriverOffline';
 import { requireDriverProfile } from '@/functions/src/transactions/requireDocuments';
 import { reserveRegistration } from '@/functions/src/transactions/reserveRegistration';
 
 /** A change takes the driver offline and needs a new approval. It does not lift a suspension. */
 export function updateVehicle(
-  { db, uid }: UserContext,
+  context: UserContext,
   { vehicle }: OperationInput<'updateVehicle'>,
 ): Promise<void> {
-  return db.runTransaction(async (transaction) => {
+  const { uid } = context;
+  return context.db.runTransaction(async (transaction) => {
     const profile = await requireDriverProfile(transaction, uid);
     if (isSameVehicle(profile, vehicle)) return;
     if (profile.activeRideId || profile.activeOfferId) {
@@ -19,6 +21,7 @@ export function updateVehicle(
     transaction.delete('vehicleRegistrations', getRegistrationId(profile.regNumber));
     await reserveRegistration(transaction, uid, vehicle.regNumber);
     const review = profile.status === 'suspended' ? {} : ({ status: 'pending', statusReason: null } as const);
-    transaction.update('driverProfiles', uid, { ...vehicle, ...review, online: false });
+    transaction.update('driverProfiles', uid, { ...vehicle, ...review });
+    setDriverOffline(context, transaction, profile);
   });
 }

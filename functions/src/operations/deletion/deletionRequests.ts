@@ -1,16 +1,17 @@
 import type { ServerContext, UserContext } from '@/functions/src/context';
+import { setDriverOffline } from '@/functions/src/operations/drivers/setDriverOffline';
 import { requireUser } from '@/functions/src/transactions/requireDocuments';
 
 /** Accepts the request whatever the account's rides or dues, and returns the time of the first request. */
-export function queueDataDeletion({ clock, db }: ServerContext, uid: string): Promise<number> {
-  return db.runTransaction(async (transaction) => {
+export function queueDataDeletion(context: ServerContext, uid: string): Promise<number> {
+  return context.db.runTransaction(async (transaction) => {
     await transaction.prefetch(['users', uid], ['driverProfiles', uid]);
     const user = await requireUser(transaction, uid);
     if (user.deletionRequestedAt) return user.deletionRequestedAt;
-    const deletionRequestedAt = clock.now();
+    const deletionRequestedAt = context.clock.now();
     transaction.update('users', uid, { deletionRequestedAt });
-    if (await transaction.get('driverProfiles', uid))
-      transaction.update('driverProfiles', uid, { online: false });
+    const driver = await transaction.get('driverProfiles', uid);
+    if (driver) setDriverOffline(context, transaction, driver);
     return deletionRequestedAt;
   });
 }

@@ -2,9 +2,11 @@ import type { DeletionJob } from '@/domain/account/deletion';
 import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import { defineQuery, type FieldOf, type QuerySpec } from '@/domain/data/query';
 import type { Database } from '@/functions/src/db/database';
-import { DELETION_BATCH_SIZE } from '@/functions/src/db/queries/deletionQueries';
 
 // Every step changes what its own query matches, so running it again continues where it stopped.
+
+/** An `in` filter takes at most 30 values, and one batch of ride ids must fit in it. */
+export const DELETION_BATCH_SIZE = 30;
 
 export interface DeletionRun {
   db: Database;

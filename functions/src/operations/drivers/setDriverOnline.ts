@@ -2,7 +2,7 @@ import type { OperationInput } from '@/domain/api/operations';
 import { getGeoCell } from '@/domain/geo/geoCell';
 import type { UserContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
-import { releaseOffer } from '@/functions/src/operations/matching/advanceMatching';
+import { setDriverOffline } from '@/functions/src/operations/drivers/setDriverOffline';
 import { requireApprovedDriver } from '@/functions/src/transactions/requireApprovedDriver';
 import { requireDriverProfile } from '@/functions/src/transactions/requireDocuments';
 
@@ -33,11 +33,10 @@ async function applyOffline(
   transaction: Transaction,
   { deviceId }: Input,
 ): Promise<void> {
-  const { activeDeviceId, activeOfferId } = await requireDriverProfile(transaction, context.uid);
+  const driver = await requireDriverProfile(transaction, context.uid);
   // A phone that has been replaced must not take its replacement offline.
-  if (deviceId && activeDeviceId && deviceId !== activeDeviceId) return;
-  transaction.update('driverProfiles', context.uid, { online: false, staleCheckAt: null });
-  if (activeOfferId) transaction.runAfterCommit(() => releaseOffer(context, activeOfferId));
+  if (deviceId && driver.activeDeviceId && deviceId !== driver.activeDeviceId) return;
+  setDriverOffline(context, transaction, driver);
 }
 
 export function setDriverOnline(context: UserContext, input: Input): Promise<void> {

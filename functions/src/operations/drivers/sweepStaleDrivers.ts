@@ -1,6 +1,7 @@
 import type { ServerContext } from '@/functions/src/context';
 import { processPages } from '@/functions/src/db/processPages';
-import { queryDriversDueForStaleCheck } from '@/functions/src/db/queries/rideQueries';
+import { queryDriversDueForStaleCheck } from '@/functions/src/db/queries/sweepQueries';
+import { setDriverOffline } from '@/functions/src/operations/drivers/setDriverOffline';
 import { createNotification } from '@/functions/src/transactions/createNotification';
 
 function checkDriver(context: ServerContext, driverId: string): Promise<void> {
@@ -15,7 +16,7 @@ function checkDriver(context: ServerContext, driverId: string): Promise<void> {
       transaction.update('driverProfiles', driverId, { staleCheckAt });
       return;
     }
-    transaction.update('driverProfiles', driverId, { online: false, staleCheckAt: null });
+    setDriverOffline(context, transaction, driver);
     if (driver.online)
       createNotification(context, transaction, { userId: driverId, messageKey: 'driverSetOffline' });
   });
@@ -24,9 +25,5 @@ function checkDriver(context: ServerContext, driverId: string): Promise<void> {
 /** Sets offline each driver who has sent no position for staleDriverTimeoutMs. */
 export function sweepStaleDrivers(context: ServerContext): Promise<void> {
   const now = context.clock.now();
-  return processPages(
-    context.db,
-    (startAfter) => queryDriversDueForStaleCheck(now, startAfter),
-    ({ id }) => checkDriver(context, id),
-  );
+  return processPages(context.db, queryDriversDueForStaleCheck(now), ({ id }) => checkDriver(context, id));
 }

@@ -4,7 +4,7 @@ import { calculateBill } from '@/domain/money/fares';
 import { meterRide, type MeteredRide } from '@/domain/money/meterRide';
 import type { Ride } from '@/domain/ride/ride';
 import type { ServerContext, UserContext } from '@/functions/src/context';
-import { queryRidePings } from '@/functions/src/db/queries/moneyQueries';
+import { queryRidePings } from '@/functions/src/db/queries/rideQueries';
 import type { DocumentKey, Transaction } from '@/functions/src/db/transaction';
 import { applyRideTransition } from '@/functions/src/transactions/applyRideTransition';
 import { getWalletBalance } from '@/functions/src/transactions/postWalletTransaction';

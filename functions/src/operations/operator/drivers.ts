@@ -7,7 +7,7 @@ import type { DriverRecord } from '@/domain/operator/records';
 import type { UserContext } from '@/functions/src/context';
 import type { Database } from '@/functions/src/db/database';
 import { queryDriversByStatus } from '@/functions/src/db/queries/operatorQueries';
-import { releaseOffer } from '@/functions/src/operations/matching/advanceMatching';
+import { setDriverOffline } from '@/functions/src/operations/drivers/setDriverOffline';
 import { findUserId, loadContacts, type ContactLookup } from '@/functions/src/operations/operator/lookups';
 import { createAuditEntry } from '@/functions/src/transactions/auditLog';
 import { createNotification } from '@/functions/src/transactions/createNotification';
@@ -89,11 +89,7 @@ export function setDriverStatus(
     if (driver.status === status && driver.statusReason === statusReason) return;
 
     transaction.update('driverProfiles', driverId, { status, statusReason });
-    if (status !== 'approved') {
-      const { activeOfferId } = driver;
-      transaction.update('driverProfiles', driverId, { online: false, staleCheckAt: null });
-      if (activeOfferId) transaction.runAfterCommit(() => releaseOffer(context, activeOfferId));
-    }
+    if (status !== 'approved') setDriverOffline(context, transaction, driver);
     createNotification(context, transaction, { userId: driverId, messageKey: STATUS_EVENTS[status] });
     createAuditEntry(context, transaction, { action: STATUS_EVENTS[status], userId: driverId, note });
   });

@@ -1,7 +1,7 @@
 import type { Language } from '@/domain/account/user';
 import { isSharingExpired } from '@/domain/safety/shareLink';
 import type { ServerContext } from '@/functions/src/context';
-import { queryRidePings } from '@/functions/src/db/queries/moneyQueries';
+import { queryLatestRidePing } from '@/functions/src/db/queries/rideQueries';
 import { queryAlertByToken, queryShareLinkByToken } from '@/functions/src/db/queries/safetyQueries';
 import { isShareToken } from '@/functions/src/operations/safety/shareTokens';
 import type { PageRequest, PublicPage } from '@/functions/src/pages/renderPage';
@@ -18,7 +18,7 @@ import { i18n } from '@/locales';
 async function readTrip({ clock, db }: ServerContext, rideId: string): Promise<TripView | null> {
   const [ride, [ping = null]] = await Promise.all([
     db.get('rides', rideId),
-    db.query(queryRidePings(rideId, 0, 1)),
+    db.query(queryLatestRidePing(rideId)),
   ]);
   return ride && { ride, ping, now: clock.now() };
 }

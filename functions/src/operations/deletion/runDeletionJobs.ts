@@ -2,6 +2,8 @@ import type { DeletionJob } from '@/domain/account/deletion';
 import type { CollectionName } from '@/domain/data/collections';
 import type { ServerContext } from '@/functions/src/context';
 import { ignoreMissingAuthUser } from '@/functions/src/db/authUsers';
+import { processPages } from '@/functions/src/db/processPages';
+import { queryDeletionJobs } from '@/functions/src/db/queries/sweepQueries';
 import {
   deleteMatching,
   type DeletionRun,
@@ -27,7 +29,7 @@ export function listDeletionSteps(): { collection: CollectionName; step: Deletio
 }
 
 /** Removes the user from Firebase Auth and every collection. It is safe to run again after a failure. */
-export async function runDeletionJob({ auth, db }: ServerContext, job: DeletionJob): Promise<void> {
+async function runDeletionJob({ auth, db }: ServerContext, job: DeletionJob): Promise<void> {
   const steps = listDeletionSteps();
   const run: DeletionRun = {
     db,
@@ -47,4 +49,8 @@ export async function runDeletionJob({ auth, db }: ServerContext, job: DeletionJ
     }
   }
   await db.runTransaction((transaction) => transaction.delete('deletionJobs', job.id));
+}
+
+export function runDeletionJobs(context: ServerContext): Promise<void> {
+  return processPages(context.db, queryDeletionJobs(), (job) => runDeletionJob(context, job));
 }
