@@ -20,8 +20,9 @@ const sendRequest: BaseQueryFn<BackendRequest, unknown, ApiError> = async (reque
   const { backend } = extra as AppServices;
   try {
     if (typeof request === 'function') return { data: (await request(backend)) ?? null };
+    const sentAt = Date.now();
     const { serverTime, ...data } = await backend.callOperation(request.operation, request.input);
-    dispatch(clockOffsetMeasured(serverTime - Date.now()));
+    dispatch(clockOffsetMeasured({ serverTime, sentAt, receivedAt: Date.now() }));
     return { data };
   } catch (error) {
     return { error: convertToApiError(error) };

@@ -13,6 +13,13 @@ interface DeviceState {
   systemLanguage: Language;
 }
 
+/** `sentAt` and `receivedAt` are on the device's clock. */
+interface ClockSample {
+  serverTime: number;
+  sentAt: number;
+  receivedAt: number;
+}
+
 const initialState: DeviceState = {
   deviceId: `device-${nanoid()}`,
   clockOffsetMs: 0,
@@ -25,8 +32,11 @@ export const deviceSlice = createSlice({
   name: 'device',
   initialState,
   reducers: {
-    clockOffsetMeasured(state, { payload }: PayloadAction<number>) {
-      if (Math.abs(payload - state.clockOffsetMs) > CLOCK_OFFSET_TOLERANCE_MS) state.clockOffsetMs = payload;
+    /** Keeps an offset that puts `serverTime` within the request, since a suspended app reads its response late. */
+    clockOffsetMeasured(state, { payload: { serverTime, sentAt, receivedAt } }: PayloadAction<ClockSample>) {
+      const respondedAt = serverTime - state.clockOffsetMs;
+      const minErrorMs = Math.max(sentAt - respondedAt, respondedAt - receivedAt);
+      if (minErrorMs > CLOCK_OFFSET_TOLERANCE_MS) state.clockOffsetMs = serverTime - receivedAt;
     },
     languageChosen(state, { payload }: PayloadAction<Language>) {
       state.language = payload;
