@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { Text } from '@/components/ui/Text';
@@ -26,16 +27,15 @@ export function SavedPlacesScreen(): ReactElement {
       <Text tone="muted">
         {t(savedPlaces && !startAdding ? 'places.manage.full' : 'places.manage.intro')}
       </Text>
-      {savedPlaces ? (
+      {savedPlaces && (
         <SavedPlaceList
           places={savedPlaces}
           onChooseLocation={editor.chooseLocation}
           onRename={editor.startRenaming}
           onRemove={editor.startRemoving}
         />
-      ) : (
-        <SkeletonList />
       )}
+      {!savedPlaces && (editor.canLoad ? <SkeletonList /> : <ErrorState onRetry={editor.retryLoading} />)}
       {keyToName && (
         <TextPromptDialog
           isVisible

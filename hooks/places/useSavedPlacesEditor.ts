@@ -2,9 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { findEmptyCustomSlot, type SavedPlace, type SavedPlaceKey } from '@/domain/places/userPlaces';
+import type { ListenerStatus } from '@/hooks/connection/useListenerStatus';
 import { useSavedPlaces } from '@/hooks/places/useSavedPlaces';
 
-interface SavedPlacesEditor {
+interface SavedPlacesEditor extends ListenerStatus {
   savedPlaces: SavedPlace[] | undefined;
   isSaving: boolean;
   /** The slot whose name dialog is open. */
@@ -23,7 +24,7 @@ interface SavedPlacesEditor {
 
 export function useSavedPlacesEditor(): SavedPlacesEditor {
   const navigation = useNavigation();
-  const { savedPlaces, isSaving, savePlace, removePlace } = useSavedPlaces();
+  const { savedPlaces, canLoad, retryLoading, isSaving, savePlace, removePlace } = useSavedPlaces();
   const [keyToName, setKeyToName] = useState<SavedPlaceKey | null>(null);
   const [placeToRemove, setPlaceToRemove] = useState<SavedPlace | null>(null);
   const emptySlot = savedPlaces && findEmptyCustomSlot(savedPlaces);
@@ -52,6 +53,8 @@ export function useSavedPlacesEditor(): SavedPlacesEditor {
 
   return {
     savedPlaces,
+    canLoad,
+    retryLoading,
     isSaving,
     keyToName,
     placeToRemove,
