@@ -6,7 +6,7 @@ import type { DescribedPlace, SavedPlaceKey } from '@/domain/places/userPlaces';
 import type { TripErrorCode } from '@/domain/ride/tripLimits';
 
 /** Why the pickup cannot be detected. */
-export type LocationProblem = 'denied' | 'blocked' | 'approximate' | 'unavailable' | 'outsideIndia';
+export type PickupDetectionFault = 'denied' | 'blocked' | 'approximate' | 'unavailable' | 'outsideIndia';
 
 /** Why booking is disabled. */
 export type BookingBlocker = 'offline' | 'deletionPending';

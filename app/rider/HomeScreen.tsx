@@ -29,7 +29,7 @@ export function HomeScreen(): ReactElement {
         <PickupField
           isFloating
           pickupLabel={pickup?.label}
-          canDetect={!location.problem}
+          canDetect={!location.fault}
           onPress={() => home.openSearch('pickup')}
         />
       }
@@ -42,8 +42,8 @@ export function HomeScreen(): ReactElement {
       }
     >
       <HomeNotices blocker={blocker} onOpenUnpaidRide={home.openUnpaidRide} />
-      {location.problem && !pickup && (
-        <LocationBanner problem={location.problem} onRequestAccess={location.requestAccess} />
+      {location.fault && !pickup && (
+        <LocationBanner fault={location.fault} onRequestAccess={location.requestAccess} />
       )}
       <PlaceShortcuts
         savedPlaces={home.savedPlaces}

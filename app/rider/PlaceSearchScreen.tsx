@@ -21,7 +21,7 @@ export function PlaceSearchScreen({ route }: RootScreenProps<'PlaceSearch'>): Re
         target === 'drop' && (
           <PickupField
             pickupLabel={search.pickup?.label}
-            canDetect={!location.problem}
+            canDetect={!location.fault}
             onPress={search.editPickup}
           />
         )
@@ -41,8 +41,8 @@ export function PlaceSearchScreen({ route }: RootScreenProps<'PlaceSearch'>): Re
         isDisabled={isSaving}
         onChoose={choosePlace}
       />
-      {isPickup && !suggestions && location.problem && (
-        <LocationBanner problem={location.problem} onRequestAccess={location.requestAccess} />
+      {isPickup && !suggestions && location.fault && (
+        <LocationBanner fault={location.fault} onRequestAccess={location.requestAccess} />
       )}
     </PlaceSearchLayout>
   );

@@ -2,26 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import type { LocationProblem } from '@/types/booking';
+import type { PickupDetectionFault } from '@/types/booking';
 
 interface LocationBannerProps {
-  problem: LocationProblem;
+  fault: PickupDetectionFault;
   onRequestAccess: () => void;
 }
 
-export function LocationBanner({ problem, onRequestAccess }: LocationBannerProps): ReactElement {
+export function LocationBanner({ fault, onRequestAccess }: LocationBannerProps): ReactElement {
   const { t } = useTranslation();
-  const isPermissionMissing = problem === 'denied' || problem === 'blocked';
+  const isPermissionMissing = fault === 'denied' || fault === 'blocked';
 
   return (
     <Banner
       tone="warning"
       icon="location"
-      message={t(`booking.location.${isPermissionMissing ? 'permissionNeeded' : problem}`)}
+      message={t(`booking.location.${isPermissionMissing ? 'permissionNeeded' : fault}`)}
       action={
-        isPermissionMissing || problem === 'approximate'
+        isPermissionMissing || fault === 'approximate'
           ? {
-              label: t(problem === 'denied' ? 'booking.location.allow' : 'booking.location.openSettings'),
+              label: t(fault === 'denied' ? 'booking.location.allow' : 'booking.location.openSettings'),
               onPress: onRequestAccess,
             }
           : undefined

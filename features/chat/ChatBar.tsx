@@ -5,9 +5,10 @@ import { Pressable, View } from 'react-native';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { interactionStyles } from '@/components/ui/interactionStyles';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { Text } from '@/components/ui/Text';
 import { listUnreadMessages, type Conversation } from '@/domain/chat/conversation';
-import { useChatStyles } from '@/features/chat/chat.styles';
+import { useStyles } from '@/features/chat/chat.styles';
 import { translateChatMessage } from '@/locales/translateChatMessage';
 
 interface ChatBarProps {
@@ -20,13 +21,13 @@ interface ChatBarProps {
 /** Opens the chat, and previews its newest unread message. */
 export function ChatBar({ conversation, action, onPress }: ChatBarProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useChatStyles();
+  const styles = useStyles();
   const unreadMessages = conversation ? listUnreadMessages(conversation) : [];
   const [newestUnread] = unreadMessages;
   const label = t('chat.chatWithDriver');
 
   return (
-    <View style={styles.contactRow}>
+    <View style={layoutStyles.compactRow}>
       <Pressable
         role="button"
         aria-label={
@@ -40,7 +41,7 @@ export function ChatBar({ conversation, action, onPress }: ChatBarProps): ReactE
         ]}
       >
         <Icon name="chatbubble" size={20} tone={newestUnread ? 'accent' : 'neutral'} />
-        <Text variant="label" numberOfLines={1} style={styles.fill}>
+        <Text variant="label" numberOfLines={1} style={layoutStyles.fill}>
           {newestUnread ? translateChatMessage(t, newestUnread) : label}
         </Text>
         {newestUnread && <CountBadge count={unreadMessages.length} />}

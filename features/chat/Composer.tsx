@@ -5,6 +5,7 @@ import { useDebouncedCallback } from 'use-debounce';
 
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { TextField } from '@/components/ui/TextField';
 import type { Role } from '@/domain/account/user';
 import {
@@ -13,7 +14,7 @@ import {
   type NewMessage,
   type QuickReplyKey,
 } from '@/domain/chat/message';
-import { useChatStyles } from '@/features/chat/chat.styles';
+import { useStyles } from '@/features/chat/chat.styles';
 
 const DRAFT_SAVE_DELAY_MS = 400;
 /** The counter appears when this many characters are left. */
@@ -29,7 +30,7 @@ interface ComposerProps {
 
 export function Composer({ role, initialDraft, onDraftChange, onSend }: ComposerProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useChatStyles();
+  const styles = useStyles();
   const [draft, setDraft] = useState(initialDraft);
   const saveDraft = useDebouncedCallback(onDraftChange, DRAFT_SAVE_DELAY_MS);
   const startCooldown = useDebouncedCallback(() => undefined, DOUBLE_TAP_INTERVAL_MS);
@@ -92,7 +93,7 @@ export function Composer({ role, initialDraft, onDraftChange, onSend }: Composer
               ? t('chat.tooLong', { maxLength: MAX_MESSAGE_LENGTH, excessCount: -remainingCount })
               : undefined
           }
-          style={styles.fill}
+          style={layoutStyles.fill}
         />
         <IconButton
           icon="send"

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { ChatItem } from '@/domain/chat/conversation';
-import { useChatStyles } from '@/features/chat/chat.styles';
+import { useStyles } from '@/features/chat/chat.styles';
 import { formatTime } from '@/locales/formatDate';
 import { translateChatMessage } from '@/locales/translateChatMessage';
 
@@ -24,7 +24,7 @@ export const MessageBubble = memo(function MessageBubble({
   ...item
 }: MessageBubbleProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useChatStyles();
+  const styles = useStyles();
   const { id, isOwn, status, sentAt } = item;
   const text = translateChatMessage(t, item);
   const isOnAccent = isOwn && status === 'sent';

@@ -8,7 +8,7 @@ import { PageFooter, type PageFooterProps } from '@/components/ui/PageFooter';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { ChatItem } from '@/domain/chat/conversation';
-import { useChatStyles } from '@/features/chat/chat.styles';
+import { useStyles } from '@/features/chat/chat.styles';
 import { MessageBubble } from '@/features/chat/MessageBubble';
 import { translateChatMessage } from '@/locales/translateChatMessage';
 
@@ -33,7 +33,7 @@ export function MessageList({
   ...bubbleProps
 }: MessageListProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useChatStyles();
+  const styles = useStyles();
   const listRef = useRef<FlatList<ChatItem>>(null);
   const [newest] = items;
   const newestOwnId = newest?.isOwn ? newest.id : null;

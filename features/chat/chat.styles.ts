@@ -1,7 +1,6 @@
 import { createThemedStyles } from '@/components/ui/theme';
 
-export const useChatStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
-  fill: { flex: 1 },
+export const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
   listContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   placeholder: { flexGrow: 1, paddingHorizontal: spacing.lg },
   ownRow: { alignItems: 'flex-end' },
@@ -29,7 +28,6 @@ export const useChatStyles = createThemedStyles(({ colors, spacing, radii, sizes
   quickRepliesContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   inputRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   sendButton: { marginTop: spacing.xs },
-  contactRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   chatBar: {
     flex: 1,
     minHeight: sizes.touchTarget,

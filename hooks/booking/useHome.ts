@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import type { NearbyDriver } from '@/domain/api/rideOperations';
@@ -11,7 +11,7 @@ import { usePickup } from '@/hooks/booking/usePickup';
 import { useRiderLocation, type RiderLocation } from '@/hooks/booking/useRiderLocation';
 import { useRecentPlaces } from '@/hooks/places/useRecentPlaces';
 import { useSavedPlaces } from '@/hooks/places/useSavedPlaces';
-import { useIsForeground } from '@/hooks/useIsForeground';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useUser } from '@/hooks/useSession';
 import { useAppDispatch } from '@/hooks/useStore';
 import { bookingApi } from '@/store/api/bookingApi';
@@ -40,8 +40,7 @@ interface Home {
 export function useHome(): Home {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isVisible = useIsScreenVisible();
   const blocker = useBookingBlocker();
   const location = useRiderLocation();
   const pickup = usePickup(location.point);
@@ -51,10 +50,7 @@ export function useHome(): Home {
   const unpaidRideId = useUser()?.unpaidRideIds.at(-1);
   const nearby = bookingApi.useGetNearbyDriversQuery(
     pickup && !blocker ? roundPoint(pickup, NEARBY_QUERY_DECIMAL_COUNT) : skipToken,
-    {
-      pollingInterval: isFocused && isForeground ? IDLE_PING_INTERVAL_MS : 0,
-      refetchOnMountOrArgChange: true,
-    },
+    { pollingInterval: isVisible ? IDLE_PING_INTERVAL_MS : 0, refetchOnMountOrArgChange: true },
   );
 
   return {

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { isInIndia, type Point } from '@/domain/geo/point';
-import { useIsForeground } from '@/hooks/useIsForeground';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import { useServices } from '@/hooks/useServices';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import {
@@ -12,14 +11,14 @@ import {
   watchStarted,
   watchStopped,
 } from '@/store/slices/riderLocationSlice';
-import type { LocationProblem } from '@/types/booking';
+import type { PickupDetectionFault } from '@/types/booking';
 
 const FIRST_POSITION_TIMEOUT_MS = 10_000;
 
 export interface RiderLocation {
   /** Null while unknown or outside the service area. */
   point: Point | null;
-  problem: LocationProblem | null;
+  fault: PickupDetectionFault | null;
   requestAccess: () => void;
 }
 
@@ -28,8 +27,7 @@ export function useRiderLocation(): RiderLocation {
   const dispatch = useAppDispatch();
   const { location, system } = useServices();
   const { permission, point, isApproximate, isUnavailable } = useAppSelector((state) => state.riderLocation);
-  const isForeground = useIsForeground();
-  const isVisible = useIsFocused() && isForeground;
+  const isVisible = useIsScreenVisible();
 
   // Runs again on return from the system settings, where the permission can change.
   useEffect(() => {
@@ -60,7 +58,7 @@ export function useRiderLocation(): RiderLocation {
     };
   }, [dispatch, isVisible, location, permission]);
 
-  function getProblem(): LocationProblem | null {
+  function getFault(): PickupDetectionFault | null {
     if (permission === 'denied' || permission === 'blocked') return permission;
     if (point) return isInIndia(point) ? null : 'outsideIndia';
     if (isApproximate) return 'approximate';
@@ -68,10 +66,10 @@ export function useRiderLocation(): RiderLocation {
   }
 
   async function requestAccess(): Promise<void> {
-    if (permission === 'blocked' || getProblem() === 'approximate') await system.openSettings();
+    if (permission === 'blocked' || getFault() === 'approximate') await system.openSettings();
     else dispatch(permissionChecked(await location.requestPermission()));
   }
 
-  const problem = getProblem();
-  return { point: problem ? null : point, problem, requestAccess: () => void requestAccess() };
+  const fault = getFault();
+  return { point: fault ? null : point, fault, requestAccess: () => void requestAccess() };
 }

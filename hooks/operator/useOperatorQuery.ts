@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { SerializedError } from '@reduxjs/toolkit';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ApiError } from '@/domain/api/errors';
 import type { OperationInput, OperationName, OperationResult } from '@/domain/api/operations';
 import type { Page } from '@/domain/data/query';
-import { useIsForeground } from '@/hooks/useIsForeground';
+import { useIsScreenVisible } from '@/hooks/useIsScreenVisible';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { translateError } from '@/locales/translateError';
 import { getApiError } from '@/store/api/baseApi';
@@ -34,10 +33,9 @@ function useSubscriptionOptions({ isPolled }: QueryOptions): {
   pollingInterval: number;
   refetchOnReconnect: true;
 } {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isVisible = useIsScreenVisible();
   return {
-    pollingInterval: isPolled && isFocused && isForeground ? POLLING_INTERVAL_MS : 0,
+    pollingInterval: isPolled && isVisible ? POLLING_INTERVAL_MS : 0,
     refetchOnReconnect: true,
   };
 }

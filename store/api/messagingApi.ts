@@ -7,7 +7,7 @@ import {
   UNREAD_BATCH_SIZE,
 } from '@/services/backend/queries/messagingQueries';
 import { baseApi } from '@/store/api/baseApi';
-import { defineListener } from '@/store/api/defineListener';
+import { defineQueryListener } from '@/store/api/defineListener';
 import { messagesReceived } from '@/store/slices/chatSlice';
 
 const NOTIFICATION_TAGS = [{ type: 'Pages', id: 'notifications' }] as const;
@@ -15,10 +15,7 @@ const NOTIFICATION_TAGS = [{ type: 'Pages', id: 'notifications' }] as const;
 export const messagingApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
     watchMessages: build.query(
-      defineListener<Message[]>(
-        (backend, rideId, observer) => backend.watchQuery(queryMessages(rideId), observer),
-        (rideId, messages) => messagesReceived({ rideId, messages }),
-      ),
+      defineQueryListener(queryMessages, (rideId, messages) => messagesReceived({ rideId, messages })),
     ),
     getOlderMessages: build.query<Message[], Message>({
       query:
@@ -27,12 +24,7 @@ export const messagingApi = baseApi.injectEndpoints({
           backend.fetchQuery(queryMessages(rideId, { id, value: sentAt })),
       keepUnusedDataFor: 0,
     }),
-    watchNotifications: build.query(
-      defineListener<AppNotification[]>(
-        (backend, uid, observer) => backend.watchQuery(queryNotifications(uid), observer),
-        'notifications',
-      ),
-    ),
+    watchNotifications: build.query(defineQueryListener(queryNotifications, 'notifications')),
     markNotificationRead: build.mutation<null, string>({
       query: (id) => (backend) => backend.markNotificationsRead([id]),
       invalidatesTags: (_result, error) => (error ? [] : NOTIFICATION_TAGS),

@@ -23,6 +23,7 @@ function mockWithProfiler<Props extends { children?: unknown }>(
 }
 
 jest.mock('@/components/ui/Text', () => ({
+  ...jest.requireActual('@/components/ui/Text'),
   Text: mockWithProfiler(jest.requireActual('@/components/ui/Text').Text),
 }));
 jest.mock('@/components/ui/MapScreen', () => ({
