@@ -1,14 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { planRoute, type RoutePoint } from '@/dev/simulator/route';
+import { CITY_CENTER, planRoute, type RoutePoint } from '@/dev/simulator/route';
 import { calculateDistanceM } from '@/domain/geo/point';
 import { getDrop, getPickup, type Ride } from '@/domain/ride/ride';
 import type { BackendClient } from '@/services/backend/client';
 import type { LocationService } from '@/services/device/location';
 import type { Unsubscribe } from '@/services/subscription';
 
-/** MG Road, Bengaluru. */
-const START_POINT: RoutePoint = { lat: 12.9756, lng: 77.6068, heading: 0 };
 const STEP_INTERVAL_MS = 1_000;
 const STEP_LENGTH_M = 22;
 const ROUTE_LEG_COUNT = 4;
@@ -54,7 +52,7 @@ function planRemainingRoute(from: RoutePoint, ride: Ride | null): RoutePoint[] {
 /** Returns a GPS that stands in Bengaluru, and drives a signed-in driver to the pickup and then to the drop. */
 export function createSimulatedLocation(backend: BackendClient): LocationService {
   const listeners = new Set<() => void>();
-  let point = START_POINT;
+  let point: RoutePoint = { ...CITY_CENTER, heading: 0 };
   let route: RoutePoint[] = [];
 
   // A reload in the middle of a trip continues from the same point.

@@ -1,8 +1,8 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { connectEmulators, DEV_FIREBASE_OPTIONS } from '@/dev/app/emulatorConnection';
+import { createForegroundTracking } from '@/dev/app/foregroundTracking';
 import { browserFileSharing } from '@/dev/browser/browserFileSharing';
-import { createForegroundTracking } from '@/dev/foregroundTracking';
 import type { Ports } from '@/dev/ports';
 import type { AppServices } from '@/services/appServices';
 import { createBackendClient, type BackendClient } from '@/services/backend/client';

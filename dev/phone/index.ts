@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 
 import { registerApp } from '@/app/registerApp';
 import { connectEmulators, DEV_FIREBASE_OPTIONS } from '@/dev/app/emulatorConnection';
+import { createForegroundTracking } from '@/dev/app/foregroundTracking';
 import { createSimulatedLocation } from '@/dev/app/simulatedLocation';
-import { createForegroundTracking } from '@/dev/foregroundTracking';
 import { derivePorts } from '@/dev/ports';
 import { createDeviceConnection, createProductionServices } from '@/services/productionServices';
 

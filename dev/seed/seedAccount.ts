@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import type { SeedAccount } from '@/dev/seed/testLogins';
 import type { CheckoutResult } from '@/domain/api/moneyOperations';
-import { ignoreMissingAuthUser } from '@/functions/src/db/authUsers';
+import { getOrCreateUid } from '@/functions/src/db/authUsers';
 import type { BackendClient } from '@/services/backend/client';
 
 export interface SignedInAccount extends SeedAccount {
@@ -28,9 +28,7 @@ export async function seedAccount(
   account: SeedAccount,
 ): Promise<SignedInAccount> {
   const { phone, name, vehicle, isOperator, walletBalance } = account;
-  const { uid } =
-    (await ignoreMissingAuthUser(auth.getUserByPhoneNumber(phone))) ??
-    (await auth.createUser({ phoneNumber: phone }));
+  const uid = await getOrCreateUid(auth, phone);
   await client.signIn(await auth.createCustomToken(uid));
   await client.callOperation('createProfile', { name, role: vehicle ? 'driver' : 'rider', vehicle });
   if (vehicle) await firestore.doc(`driverProfiles/${uid}`).update({ status: 'approved' });

@@ -8,12 +8,11 @@ import { seedAccount, type SignedInAccount } from '@/dev/seed/seedAccount';
 import { TEST_LOGINS, type SeedAccount } from '@/dev/seed/testLogins';
 import { SIMULATED_DRIVERS, SIMULATED_RIDERS } from '@/dev/simulator/accounts';
 import { City } from '@/dev/simulator/city';
+import { CITY_CENTER } from '@/dev/simulator/route';
 import { SimulatedDriver } from '@/dev/simulator/simulatedDriver';
 import { SimulatedRider } from '@/dev/simulator/simulatedRider';
 import { createBackendClient } from '@/services/backend/client';
 import { createFirebaseConnection } from '@/services/backend/connection';
-
-const CITY_CENTER = { lat: 12.9756, lng: 77.6068 };
 
 /** Seeds one account at a time, since each concurrent request makes the Functions emulator start a worker. */
 async function seedAccounts(accounts: SeedAccount[]): Promise<SignedInAccount[]> {

@@ -1,7 +1,13 @@
-import { calculateDistanceM, EARTH_RADIUS_M, type Point, type Position } from '@/domain/geo/point';
+import {
+  calculateDistanceM,
+  METRES_PER_DEGREE,
+  RADIANS_PER_DEGREE,
+  type Point,
+  type Position,
+} from '@/domain/geo/point';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
-const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+/** MG Road, Bengaluru. */
+export const CITY_CENTER = { lat: 12.9756, lng: 77.6068 };
 /** The side of the straight line towards which each equal part of a route heads. */
 const LEG_SIDES = [1, -1, -1, 1];
 

@@ -10,13 +10,16 @@ export interface PlaceSearchResult {
   credits: string[];
 }
 
+export interface PointDescription {
+  /** "Near …", with the closest well-known place. */
+  label: string;
+  localityLabel: string;
+}
+
 export const placeOperations = {
   searchPlaces: defineOperation(
     'signedIn',
     object({ query: textSchema.max(MAX_LABEL_LENGTH).required(), biasPoint: optionalPointSchema }).exact(),
   ).withResult<PlaceSearchResult>(),
-  reverseGeocodePoint: defineOperation('signedIn', pointSchema).withResult<{
-    label: string;
-    localityLabel: string;
-  }>(),
+  reverseGeocodePoint: defineOperation('signedIn', pointSchema).withResult<PointDescription>(),
 };

@@ -2,9 +2,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { DocumentOf } from '@/domain/data/collections';
 import { calculateBill, calculateFareCap } from '@/domain/money/fares';
-import { findMoneyViolations, MONEY_COLLECTIONS } from '@/domain/money/findMoneyViolations';
+import { findMoneyViolations, MONEY_COLLECTIONS } from '@/domain/audit/findMoneyViolations';
 import { isBilledRide } from '@/domain/money/ridePayment';
-import { getOfferId } from '@/domain/ride/offer';
+import { getPendingOfferId } from '@/domain/ride/offer';
 import { MAX_OTP_FAILURE_COUNT, type Ride } from '@/domain/ride/ride';
 import { canTransition, isActiveStatus, type RideStatus } from '@/domain/ride/stateMachine';
 
@@ -63,7 +63,7 @@ function* checkPendingOffers({ rides, offers, driverProfiles }: AuditRecords): I
   const pendingOffers = indexById(offers.filter(({ response }) => response === 'pending'));
   for (const { id, rideId, driverId } of pendingOffers.values()) {
     const ride = ridesById.get(rideId);
-    if (ride?.status !== 'requested' || id !== getOfferId(rideId, ride.offeredDriverIds.length))
+    if (ride?.status !== 'requested' || id !== getPendingOfferId(ride))
       yield `offer ${id} is pending, but its ride does not await it`;
     if (driversById.get(driverId)?.activeOfferId !== id)
       yield `offer ${id} is not its driver's activeOfferId`;

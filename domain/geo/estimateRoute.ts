@@ -1,10 +1,9 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import { array, number, object, type InferType } from 'yup';
 
 import { calculateDistanceM, type Point } from '@/domain/geo/point';
+import { getIndiaTimeParts } from '@/domain/indiaTime';
 
-const IST_OFFSET_MS = 5.5 * millisecondsInHour;
-const WEEKEND_DAYS = [0, 6];
+const SATURDAY_INDEX = 5;
 
 const roadFactorSchema = number().min(1).max(3);
 const speedKmhSchema = number().min(3).max(120);
@@ -45,11 +44,9 @@ export function estimateRoadDistanceM(straightDistanceM: number, settings = DEFA
 }
 
 function getCitySpeedKmh(departureAt: number, settings: RouteSettings): number {
-  const indiaTime = new Date(departureAt + IST_OFFSET_MS);
-  const speedsKmh = WEEKEND_DAYS.includes(indiaTime.getUTCDay())
-    ? settings.weekendSpeedKmhByHour
-    : settings.speedKmhByHour;
-  const speedKmh = speedsKmh[indiaTime.getUTCHours()];
+  const { weekdayIndex, hour } = getIndiaTimeParts(departureAt);
+  const speedsKmh = weekdayIndex >= SATURDAY_INDEX ? settings.weekendSpeedKmhByHour : settings.speedKmhByHour;
+  const speedKmh = speedsKmh[hour];
   if (speedKmh === undefined)
     throw new RangeError(`departureAt must be a valid time, received ${departureAt}`);
   return speedKmh;

@@ -1,8 +1,8 @@
-import { calculateDistanceM, EARTH_RADIUS_M, type Point } from '@/domain/geo/point';
+import { calculateDistanceM, METRES_PER_DEGREE, type Point } from '@/domain/geo/point';
 
 const CELLS_PER_DEGREE = 200;
 const INDEX_LENGTH = 5;
-const CELL_HEIGHT_M = (EARTH_RADIUS_M * Math.PI) / 180 / CELLS_PER_DEGREE;
+const CELL_HEIGHT_M = METRES_PER_DEGREE / CELLS_PER_DEGREE;
 // Covers rounding at a cell border, and the curvature that clamping to a cell's bounds ignores.
 const DISTANCE_TOLERANCE_M = 1;
 

@@ -20,7 +20,9 @@ export interface Position extends PositionSample {
 
 export const INDIA_BOUNDS = { minLat: 6.5, maxLat: 37.5, minLng: 68, maxLng: 97.5 } as const;
 export const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Along a meridian. */
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export function isInIndia({ lat, lng }: Point): boolean {
   const { minLat, maxLat, minLng, maxLng } = INDIA_BOUNDS;

@@ -88,13 +88,13 @@ function isManoeuvre({ smoothed, raw }: Cluster): boolean {
 
 /** Moves the fixes of a stop to their median position, except those that approach or leave it. */
 function collapseStop({ smoothed, raw }: Cluster): Fix[] {
-  const centre = { x: calculateMedian(raw.map(({ x }) => x)), y: calculateMedian(raw.map(({ y }) => y)) };
-  const offsetsM = raw.map((fix) => getSeparationM(centre, fix));
+  const center = { x: calculateMedian(raw.map(({ x }) => x)), y: calculateMedian(raw.map(({ y }) => y)) };
+  const offsetsM = raw.map((fix) => getSeparationM(center, fix));
   const maxDriftM = DRIFT_PER_MEDIAN_OFFSET * calculateMedian(offsetsM);
   const arrivalIndex = offsetsM.findIndex((offsetM) => offsetM <= maxDriftM);
   const departureIndex = offsetsM.findLastIndex((offsetM) => offsetM <= maxDriftM);
   return smoothed.map((fix, index) =>
-    index < arrivalIndex || index > departureIndex ? fix : { ...fix, ...centre },
+    index < arrivalIndex || index > departureIndex ? fix : { ...fix, ...center },
   );
 }
 

@@ -1,7 +1,6 @@
-import { EARTH_RADIUS_M, type Point, type PositionSample } from '@/domain/geo/point';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE, type Point, type PositionSample } from '@/domain/geo/point';
 import { calculateMedian } from '@/domain/statistics';
 
-const METRES_PER_DEGREE = (EARTH_RADIUS_M * Math.PI) / 180;
 const MAX_ACCURACY_M = 100;
 export const NOMINAL_INTERVAL_S = 4;
 const MIN_REAL_INTERVAL_S = 0.9;
@@ -34,7 +33,7 @@ export interface Projection {
 
 /** Returns an equirectangular projection, accurate to 0.5% within 50 km of `origin` in India. */
 export function createProjection(origin: Point): Projection {
-  const metresPerLngDegree = METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180);
+  const metresPerLngDegree = METRES_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
   return {
     toVector: ({ lat, lng }) => ({
       x: (lng - origin.lng) * metresPerLngDegree,

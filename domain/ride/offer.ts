@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { PaymentMethod } from '@/domain/money/types';
+import type { Ride } from '@/domain/ride/ride';
 
 export const OFFER_RETENTION_MS = 7 * millisecondsInDay;
 
@@ -28,4 +29,8 @@ export function getOfferId(rideId: string, sequenceNumber: number): string {
 
 export function getOfferRideId(offerId: string): string {
   return offerId.replace(/_\d+$/, '');
+}
+
+export function getPendingOfferId(ride: Ride): string | null {
+  return ride.offerExpiresAt ? getOfferId(ride.id, ride.offeredDriverIds.length) : null;
 }

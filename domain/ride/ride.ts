@@ -97,6 +97,11 @@ export function getDrop(ride: Ride): Place {
   return { lat: ride.dropLat, lng: ride.dropLng, label: ride.dropLabel };
 }
 
+/** `userId` must be one of the ride's two parties. */
+export function getPartyRole({ riderId }: Ride, userId: string): Role {
+  return riderId === userId ? 'rider' : 'driver';
+}
+
 export function isOtpLocked(ride: Ride): boolean {
   return ride.otpFailureCount >= MAX_OTP_FAILURE_COUNT;
 }

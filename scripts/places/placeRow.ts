@@ -1,3 +1,5 @@
+import { normalizeLine } from '@/domain/normalizeText';
+
 /** A CSV row or the properties of a GeoJSON feature, keyed by normalised column name. */
 export type PlaceRow = Partial<Record<string, string>>;
 
@@ -19,12 +21,7 @@ export function normalizeColumnName(columnName: string): string {
 }
 
 export function cleanText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
-    .trim()
-    .replace(/^" ?([^"]*?) ?"$/, '$1');
+  return normalizeLine(text.normalize('NFC')).replace(/^" ?([^"]*?) ?"$/, '$1');
 }
 
 /** Returns the first non-empty value among the aliases of `column`. */

@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { FAKE_PROXY_PHONE } from '@/dev/functions/fakeGateways';
 import { MAX_MESSAGE_LENGTH, MESSAGE_PAGE_SIZE } from '@/domain/chat/message';
 import { PAGE_SIZE } from '@/domain/data/query';
-import { createNotification } from '@/functions/src/transactions/createNotification';
+import { createNotification } from '@/functions/src/transactions/notifications';
 import { captureScreen, expect, getSystemRequests, setOffline, test } from '@/test/support/e2e';
 import { getButton } from '@/test/support/e2e/driverSteps';
 import {

@@ -1,8 +1,8 @@
-import { OperationError } from '@/domain/api/errors';
 import type { Ride } from '@/domain/ride/ride';
 import { canTransition, isActiveStatus, type RideStatus } from '@/domain/ride/stateMachine';
 import type { ServerContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
+import { createStatusError } from '@/functions/src/transactions/requireDocuments';
 
 const ACCOUNT_COLLECTIONS = ['users', 'driverProfiles'] as const;
 
@@ -46,12 +46,6 @@ async function releaseParties(transaction: Transaction, { id, riderId, driverId 
   }
 }
 
-export function createStatusError({ id, status }: Ride, nextStatus: RideStatus): OperationError {
-  return new OperationError('invalid_ride_status', `ride ${id} cannot go from ${status} to ${nextStatus}`, {
-    status,
-  });
-}
-
 /**
  * The only writer of a stored ride's status. Sets the times and deadline of `status`, which `fields` can
  * override, and keeps each party's `activeRideId` true. Returns the updated ride.
@@ -63,7 +57,7 @@ export async function applyRideTransition(
   status: RideStatus,
   fields: Partial<Ride> = {},
 ): Promise<Ride> {
-  if (!canTransition(ride.status, status)) throw createStatusError(ride, status);
+  if (!canTransition(ride.status, status)) throw createStatusError(ride, `status ${status}`);
   const changes = { ...getTimeFields(context, status), ...fields, status };
   const updatedRide = { ...ride, ...changes };
   transaction.update('rides', ride.id, changes);

@@ -1,7 +1,7 @@
 import type { DriverProfile } from '@/domain/driver/driverProfile';
 import type { Point } from '@/domain/geo/point';
 import { getNextStepTime } from '@/domain/ride/matching';
-import { getOfferId, OFFER_RETENTION_MS, type Offer } from '@/domain/ride/offer';
+import { getOfferId, getPendingOfferId, OFFER_RETENTION_MS, type Offer } from '@/domain/ride/offer';
 import type { Ride } from '@/domain/ride/ride';
 import type { ServerContext } from '@/functions/src/context';
 import type { DocumentVersion, Transaction } from '@/functions/src/db/transaction';
@@ -75,10 +75,6 @@ export function continueSearch(
 ): void {
   const updatedRide = candidate ? createOffer(context, transaction, ride, candidate) : ride;
   scheduleMatchingStep(context, transaction, updatedRide);
-}
-
-export function getPendingOfferId(ride: Ride): string | null {
-  return ride.offerExpiresAt ? getOfferId(ride.id, ride.offeredDriverIds.length) : null;
 }
 
 /** Records `response` on the ride's pending offer, if it has one, and releases that driver. */

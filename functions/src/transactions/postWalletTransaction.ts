@@ -8,7 +8,7 @@ import type { Transaction } from '@/functions/src/db/transaction';
 type WalletPosting = Pick<WalletTxn, 'id' | 'userId' | 'type' | 'amount' | 'status'> &
   Partial<Pick<WalletTxn, 'orderId' | 'gatewayOrderId' | 'rideId'>>;
 
-export async function getWalletBalance(transaction: Transaction, userId: string): Promise<number> {
+export async function readWalletBalance(transaction: Transaction, userId: string): Promise<number> {
   return (await transaction.get('wallets', userId))?.balance ?? 0;
 }
 
@@ -17,7 +17,7 @@ export async function requireWalletBalance(
   userId: string,
   amount: number,
 ): Promise<number> {
-  const balance = await getWalletBalance(transaction, userId);
+  const balance = await readWalletBalance(transaction, userId);
   if (balance < amount) {
     throw new OperationError('insufficient_balance', `balance ${balance} is below amount ${amount}`, {
       balance,

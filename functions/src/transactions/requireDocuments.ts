@@ -2,11 +2,13 @@ import type { Role, User } from '@/domain/account/user';
 import { OperationError } from '@/domain/api/errors';
 import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
+import { isBilledRide, type BilledRide } from '@/domain/money/ridePayment';
 import type { Ride } from '@/domain/ride/ride';
 import type { Database } from '@/functions/src/db/database';
+import type { Transaction } from '@/functions/src/db/transaction';
 
 /** A Database or a Transaction. */
-type DocumentReader = Pick<Database, 'get'>;
+export type DocumentReader = Pick<Database, 'get'>;
 
 /** Also refuses a deleted account, whose ID token can stay valid for an hour. */
 export async function requireUser(reader: DocumentReader, uid: string): Promise<User> {
@@ -40,10 +42,39 @@ export async function requireRide(
   return ride;
 }
 
+export function createStatusError({ id, status }: Ride, refusedAction: string): OperationError {
+  const message = `ride ${id} is ${status}, which does not allow ${refusedAction}`;
+  return new OperationError('invalid_ride_status', message, { status });
+}
+
+export function requireBilledRide(ride: Ride | null): BilledRide {
+  if (ride && isBilledRide(ride)) return ride;
+  throw new OperationError(
+    'invalid_ride_status',
+    `expected a completed ride, received status ${ride?.status}`,
+  );
+}
+
 export async function requireDriverProfile(reader: DocumentReader, uid: string): Promise<DriverProfile> {
   const profile = await reader.get('driverProfiles', uid);
   if (!profile) throw new OperationError('forbidden', 'the caller has no driverProfiles document');
   return profile;
+}
+
+/** Returns the documents of a driver who is allowed to take rides. */
+export async function requireApprovedDriver(
+  transaction: Transaction,
+  uid: string,
+): Promise<{ user: User; driver: DriverProfile }> {
+  await transaction.prefetch(['users', uid], ['driverProfiles', uid]);
+  const user = await requireActiveUser(transaction, uid);
+  const driver = await requireDriverProfile(transaction, uid);
+  if (driver.status !== 'approved') {
+    throw new OperationError('driver_not_approved', `the caller's status is ${driver.status}`, {
+      status: driver.status,
+    });
+  }
+  return { user, driver };
 }
 
 /** Checks no ownership, so it suits only operator operations. */

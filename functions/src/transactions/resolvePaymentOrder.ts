@@ -3,13 +3,10 @@ import type { PaymentOrder, WalletTxn } from '@/domain/money/types';
 import type { NotificationKey } from '@/domain/notification/notification';
 import type { ServerContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
-import { notifyExistingUser } from '@/functions/src/transactions/notifyExistingUser';
+import { notifyExistingUser } from '@/functions/src/transactions/notifications';
 import { postWalletTransaction } from '@/functions/src/transactions/postWalletTransaction';
-import {
-  requireBilledRide,
-  settleRidePayment,
-  updateRidePayment,
-} from '@/functions/src/transactions/settleRidePayment';
+import { requireBilledRide } from '@/functions/src/transactions/requireDocuments';
+import { settleRidePayment, updateRidePayment } from '@/functions/src/transactions/settleRidePayment';
 
 /** Checks expiresAt too, so that a late sweep cannot change an outcome. */
 export function isOrderOpen(order: PaymentOrder, now: number): boolean {

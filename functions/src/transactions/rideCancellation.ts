@@ -5,7 +5,7 @@ import type { ServerContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
 import { applyRideTransition } from '@/functions/src/transactions/applyRideTransition';
 import { releaseCancelFees } from '@/functions/src/transactions/cancelFees';
-import { createNotification } from '@/functions/src/transactions/createNotification';
+import { createNotification } from '@/functions/src/transactions/notifications';
 import { closePendingOffer } from '@/functions/src/transactions/offers';
 
 type Canceller = NonNullable<Ride['cancelledBy']>;

@@ -1,12 +1,9 @@
-import type { Role } from '@/domain/account/user';
-import { OperationError } from '@/domain/api/errors';
-import { getCollectionStatus, isBilledRide, type BilledRide } from '@/domain/money/ridePayment';
+import { getCollectionStatus, type BilledRide } from '@/domain/money/ridePayment';
 import type { CancelFeeDue, PaymentMethod, RidePayment } from '@/domain/money/types';
-import type { NotificationKey } from '@/domain/notification/notification';
 import type { Ride } from '@/domain/ride/ride';
 import type { ServerContext } from '@/functions/src/context';
 import type { DocumentKey, Transaction } from '@/functions/src/db/transaction';
-import { notifyExistingUser } from '@/functions/src/transactions/notifyExistingUser';
+import { notifyExistingUser, notifyRideParty } from '@/functions/src/transactions/notifications';
 import { postLedgerEntry } from '@/functions/src/transactions/postLedgerEntry';
 import { postWalletTransaction } from '@/functions/src/transactions/postWalletTransaction';
 
@@ -22,29 +19,6 @@ export function listSettlementKeys({ id, riderId, driverId, paymentMethod }: Rid
     keys.push(['users', driverId], ['driverLedger', getRidePostingId(id)], ['driverBalances', driverId]);
   if (paymentMethod === 'wallet') keys.push(['wallets', riderId], ['walletTxns', getRidePostingId(id)]);
   return keys;
-}
-
-export function requireBilledRide(ride: Ride | null): BilledRide {
-  if (ride && isBilledRide(ride)) return ride;
-  throw new OperationError(
-    'invalid_ride_status',
-    `expected a completed ride, received status ${ride?.status}`,
-  );
-}
-
-export function notifyRideParty(
-  context: ServerContext,
-  transaction: Transaction,
-  ride: BilledRide,
-  role: Role,
-  messageKey: NotificationKey,
-): Promise<void> {
-  return notifyExistingUser(context, transaction, {
-    userId: ride[`${role}Id`],
-    messageKey,
-    messageParams: { amount: ride.amountDue },
-    rideId: ride.id,
-  });
 }
 
 /** Changes a completed ride's payment state, and keeps cashDeadlineAt and the ledger entry consistent with it. */

@@ -1,9 +1,9 @@
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import type { Point } from '@/domain/geo/point';
+import { getPendingOfferId } from '@/domain/ride/offer';
 import type { Ride } from '@/domain/ride/ride';
 import { canTransition } from '@/domain/ride/stateMachine';
 import { runTask } from '@/functions/src/operations/backgroundJobs';
-import { getPendingOfferId } from '@/functions/src/transactions/offers';
 import { createTestServer, getPointNearPickup, type TestServer } from '@/test/support/server';
 
 import { createFaultCounts, createFaultSource } from './faults';

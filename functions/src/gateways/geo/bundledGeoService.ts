@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { PointDescription } from '@/domain/api/placeOperations';
 import { estimateRoute, routeSettingsSchema, type RouteSettings } from '@/domain/geo/estimateRoute';
 import { isInIndia, type Point } from '@/domain/geo/point';
 
@@ -11,7 +12,7 @@ import {
   findLocalityName,
   getLocalityLabel,
 } from './describePoint';
-import type { GeoService, PointDescription } from './geoService';
+import type { GeoService } from './geoService';
 import { loadAreas, loadPlaces } from './placeFiles';
 import { buildPlaceIndex } from './search/placeIndex';
 import { searchPlaceIndex } from './search/searchPlaceIndex';

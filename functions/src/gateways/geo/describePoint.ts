@@ -1,7 +1,7 @@
+import type { PointDescription } from '@/domain/api/placeOperations';
 import type { Point } from '@/domain/geo/point';
 import { NEAR_LABEL_PREFIX } from '@/domain/places/placeLabels';
 
-import type { PointDescription } from './geoService';
 import { isAreaKind, PLACE_KINDS, type PlaceKind } from './placeKinds';
 import type { PlaceRecord } from './placeList';
 import { ProximityIndex } from './proximityIndex';

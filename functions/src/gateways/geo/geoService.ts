@@ -1,17 +1,6 @@
+import type { PlaceSearchResult, PointDescription } from '@/domain/api/placeOperations';
 import type { RouteEstimate } from '@/domain/geo/estimateRoute';
-import type { Place, Point } from '@/domain/geo/point';
-
-export interface PlaceSearchResult {
-  places: (Place & { localityLabel: string })[];
-  /** Attribution lines of the loaded data, which the Search screen shows. */
-  credits: string[];
-}
-
-export interface PointDescription {
-  /** "Near …", with the closest well-known place. */
-  label: string;
-  localityLabel: string;
-}
+import type { Point } from '@/domain/geo/point';
 
 export interface GeoService {
   searchPlaces(query: string, biasPoint?: Point): Promise<PlaceSearchResult>;

@@ -4,7 +4,7 @@ import { isActiveStatus } from '@/domain/ride/stateMachine';
 import type { UserContext } from '@/functions/src/context';
 import { logFailure } from '@/functions/src/log';
 import { consumeRateLimit } from '@/functions/src/transactions/rateLimits';
-import { requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
+import { createStatusError, requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
 
 /** Works from acceptance until the ride ends. Only the gateway receives the two phone numbers. */
 export async function createCallSession(
@@ -12,12 +12,9 @@ export async function createCallSession(
   { rideId }: OperationInput<'createCallSession'>,
 ): Promise<OperationResult<'createCallSession'>> {
   const { callMasking, db, uid } = context;
-  const { status, riderId, driverId } = await requireRide(db, rideId, uid);
-  if (!driverId || !isActiveStatus(status)) {
-    throw new OperationError('invalid_ride_status', `ride ${rideId} allows no call in status ${status}`, {
-      status,
-    });
-  }
+  const ride = await requireRide(db, rideId, uid);
+  const { riderId, driverId } = ride;
+  if (!driverId || !isActiveStatus(ride.status)) throw createStatusError(ride, 'createCallSession');
   if (!callMasking) throw new OperationError('call_unavailable', 'no call masking gateway is configured');
 
   const [caller, callee] = await Promise.all([

@@ -3,8 +3,7 @@ import { getGeoCell } from '@/domain/geo/geoCell';
 import type { UserContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
 import { setDriverOffline } from '@/functions/src/operations/drivers/setDriverOffline';
-import { requireApprovedDriver } from '@/functions/src/transactions/requireApprovedDriver';
-import { requireDriverProfile } from '@/functions/src/transactions/requireDocuments';
+import { requireApprovedDriver, requireDriverProfile } from '@/functions/src/transactions/requireDocuments';
 
 type Input = OperationInput<'setDriverOnline'>;
 

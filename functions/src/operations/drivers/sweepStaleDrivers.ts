@@ -2,7 +2,7 @@ import type { ServerContext } from '@/functions/src/context';
 import { processPages } from '@/functions/src/db/processPages';
 import { queryDriversDueForStaleCheck } from '@/functions/src/db/queries/sweepQueries';
 import { setDriverOffline } from '@/functions/src/operations/drivers/setDriverOffline';
-import { createNotification } from '@/functions/src/transactions/createNotification';
+import { createNotification } from '@/functions/src/transactions/notifications';
 
 function checkDriver(context: ServerContext, driverId: string): Promise<void> {
   return context.db.runTransaction(async (transaction) => {

@@ -1,15 +1,10 @@
 import type { OperationInput } from '@/domain/api/operations';
 import { SEARCH_RADIUS_M } from '@/domain/ride/matching';
-import { getOfferRideId } from '@/domain/ride/offer';
+import { getOfferRideId, getPendingOfferId } from '@/domain/ride/offer';
 import { getPickup } from '@/domain/ride/ride';
 import type { ServerContext, UserContext } from '@/functions/src/context';
 import { runMatchingTransaction } from '@/functions/src/operations/matching/runMatchingTransaction';
-import {
-  closePendingOffer,
-  continueSearch,
-  getPendingOfferId,
-  scheduleMatchingStep,
-} from '@/functions/src/transactions/offers';
+import { closePendingOffer, continueSearch, scheduleMatchingStep } from '@/functions/src/transactions/offers';
 import { requireRide } from '@/functions/src/transactions/requireDocuments';
 import { expireOverdueRide } from '@/functions/src/transactions/rideCancellation';
 

@@ -3,14 +3,13 @@ import type { OperationInput } from '@/domain/api/operations';
 import { getDriverPoint } from '@/domain/ride/matching';
 import { getOfferRideId, type Offer } from '@/domain/ride/offer';
 import type { UserContext } from '@/functions/src/context';
-import type { Database } from '@/functions/src/db/database';
 import { advanceMatching, releaseOffer } from '@/functions/src/operations/matching/advanceMatching';
 import { applyRideTransition } from '@/functions/src/transactions/applyRideTransition';
-import { createNotification } from '@/functions/src/transactions/createNotification';
+import { createNotification } from '@/functions/src/transactions/notifications';
 import { closePendingOffer } from '@/functions/src/transactions/offers';
-import { requireApprovedDriver } from '@/functions/src/transactions/requireApprovedDriver';
+import { requireApprovedDriver, type DocumentReader } from '@/functions/src/transactions/requireDocuments';
 
-async function requireOffer(reader: Pick<Database, 'get'>, offerId: string, uid: string): Promise<Offer> {
+async function requireOffer(reader: DocumentReader, offerId: string, uid: string): Promise<Offer> {
   const offer = await reader.get('offers', offerId);
   if (offer?.driverId !== uid)
     throw new OperationError('not_found', `the caller has no offer with offerId ${offerId}`);

@@ -3,13 +3,9 @@ import type { OperationInput } from '@/domain/api/operations';
 import { isCashOverdue } from '@/domain/money/ridePayment';
 import type { Ride } from '@/domain/ride/ride';
 import type { UserContext } from '@/functions/src/context';
-import { requireRide } from '@/functions/src/transactions/requireDocuments';
-import {
-  notifyRideParty,
-  requireBilledRide,
-  settleRidePayment,
-  updateRidePayment,
-} from '@/functions/src/transactions/settleRidePayment';
+import { notifyRideParty } from '@/functions/src/transactions/notifications';
+import { requireBilledRide, requireRide } from '@/functions/src/transactions/requireDocuments';
+import { settleRidePayment, updateRidePayment } from '@/functions/src/transactions/settleRidePayment';
 
 function createAlreadyPaidError({ id, paymentMethod }: Ride): OperationError {
   return new OperationError('ride_already_paid', `ride ${id} is paid by ${paymentMethod}`);

@@ -7,12 +7,11 @@ import type { ServerContext, UserContext } from '@/functions/src/context';
 import { queryRidePings } from '@/functions/src/db/queries/rideQueries';
 import type { DocumentKey, Transaction } from '@/functions/src/db/transaction';
 import { applyRideTransition } from '@/functions/src/transactions/applyRideTransition';
-import { getWalletBalance } from '@/functions/src/transactions/postWalletTransaction';
-import { requireRide } from '@/functions/src/transactions/requireDocuments';
+import { notifyRideParty } from '@/functions/src/transactions/notifications';
+import { readWalletBalance } from '@/functions/src/transactions/postWalletTransaction';
+import { requireBilledRide, requireRide } from '@/functions/src/transactions/requireDocuments';
 import {
   listSettlementKeys,
-  notifyRideParty,
-  requireBilledRide,
   settleRidePayment,
   updateRidePayment,
 } from '@/functions/src/transactions/settleRidePayment';
@@ -63,7 +62,7 @@ export async function applyRideCompletion(
   await notifyRideParty(context, transaction, ride, 'rider', 'rideCompleted');
 
   if (ride.paymentMethod === 'wallet') {
-    if ((await getWalletBalance(transaction, riderId)) >= ride.amountDue) {
+    if ((await readWalletBalance(transaction, riderId)) >= ride.amountDue) {
       return settleRidePayment(context, transaction, ride, 'wallet');
     }
     await notifyRideParty(context, transaction, ride, 'rider', 'walletTooLow');

@@ -6,12 +6,11 @@ import type { ServerContext, UserContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
 import { openCheckout } from '@/functions/src/operations/money/openCheckout';
 import { createPaymentOrder } from '@/functions/src/transactions/createPaymentOrder';
-import { requireRide } from '@/functions/src/transactions/requireDocuments';
+import { notifyRideParty } from '@/functions/src/transactions/notifications';
+import { requireBilledRide, requireRide } from '@/functions/src/transactions/requireDocuments';
 import { isOrderOpen } from '@/functions/src/transactions/resolvePaymentOrder';
 import {
   listSettlementKeys,
-  notifyRideParty,
-  requireBilledRide,
   settleRidePayment,
   updateRidePayment,
 } from '@/functions/src/transactions/settleRidePayment';

@@ -2,8 +2,9 @@ import { isCashOverdue } from '@/domain/money/ridePayment';
 import type { ServerContext } from '@/functions/src/context';
 import { processPages } from '@/functions/src/db/processPages';
 import { queryExpiredPaymentOrders, queryOverdueCashRides } from '@/functions/src/db/queries/sweepQueries';
+import { requireBilledRide } from '@/functions/src/transactions/requireDocuments';
 import { failPaymentOrder } from '@/functions/src/transactions/resolvePaymentOrder';
-import { requireBilledRide, settleRidePayment } from '@/functions/src/transactions/settleRidePayment';
+import { settleRidePayment } from '@/functions/src/transactions/settleRidePayment';
 
 export function expirePaymentOrders(context: ServerContext): Promise<void> {
   const now = context.clock.now();

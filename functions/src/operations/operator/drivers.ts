@@ -8,9 +8,9 @@ import type { UserContext } from '@/functions/src/context';
 import type { Database } from '@/functions/src/db/database';
 import { queryDriversByStatus } from '@/functions/src/db/queries/operatorQueries';
 import { setDriverOffline } from '@/functions/src/operations/drivers/setDriverOffline';
-import { findUserId, loadContacts, type ContactLookup } from '@/functions/src/operations/operator/lookups';
+import { findUserId, readContacts, type ContactLookup } from '@/functions/src/operations/operator/lookups';
 import { createAuditEntry } from '@/functions/src/transactions/auditLog';
-import { createNotification } from '@/functions/src/transactions/createNotification';
+import { createNotification } from '@/functions/src/transactions/notifications';
 import { requireDocument } from '@/functions/src/transactions/requireDocuments';
 
 /** Each value is both an audit action and a notification key. */
@@ -53,7 +53,7 @@ export async function listDrivers(
   const page = await (search
     ? searchDrivers(db, search)
     : db.queryPage(queryDriversByStatus(status, cursor)));
-  const getContact = await loadContacts(
+  const getContact = await readContacts(
     db,
     page.items.map(({ id }) => id),
   );
@@ -66,7 +66,7 @@ export async function getDriverRecord(
 ): Promise<OperationResult<'getDriverRecord'>> {
   const [profile, getContact, balance] = await Promise.all([
     requireDocument(db, 'driverProfiles', driverId),
-    loadContacts(db, [driverId]),
+    readContacts(db, [driverId]),
     db.get('driverBalances', driverId),
   ]);
   return { ...createDriverRecord(profile, getContact), owedAmount: balance?.owedAmount ?? 0 };

@@ -4,12 +4,12 @@ import type { FareRule } from '@/domain/money/types';
 import { listChangedFareFields } from '@/domain/operator/fareRules';
 import type { FareRuleRecord } from '@/domain/operator/records';
 import type { UserContext } from '@/functions/src/context';
-import type { Database } from '@/functions/src/db/database';
 import { createAuditEntry } from '@/functions/src/transactions/auditLog';
 import { readFareRule } from '@/functions/src/transactions/readFareRule';
+import type { DocumentReader } from '@/functions/src/transactions/requireDocuments';
 
 async function readFareRuleRecord(
-  reader: Pick<Database, 'get'>,
+  reader: DocumentReader,
   vehicleType: FareRule['vehicleType'],
 ): Promise<FareRuleRecord> {
   const [rule, storedRule] = await Promise.all([

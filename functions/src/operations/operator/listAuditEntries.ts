@@ -4,7 +4,7 @@ import type { AuditEntry } from '@/domain/operator/auditLog';
 import type { AuditRecord } from '@/domain/operator/records';
 import type { UserContext } from '@/functions/src/context';
 import { queryAuditEntries } from '@/functions/src/db/queries/operatorQueries';
-import { loadContacts, type ContactLookup } from '@/functions/src/operations/operator/lookups';
+import { readContacts, type ContactLookup } from '@/functions/src/operations/operator/lookups';
 
 export function createAuditRecord(entry: AuditEntry, getContact: ContactLookup): AuditRecord {
   return { ...entry, operator: getContact(entry.operatorId), user: getContact(entry.userId) };
@@ -15,7 +15,7 @@ export async function listAuditEntries(
   { cursor }: OperationInput<'listAuditEntries'>,
 ): Promise<Page<AuditRecord>> {
   const page = await db.queryPage(queryAuditEntries(cursor));
-  const getContact = await loadContacts(
+  const getContact = await readContacts(
     db,
     page.items.flatMap(({ operatorId, userId }) => [operatorId, userId]),
   );

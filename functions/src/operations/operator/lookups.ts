@@ -10,7 +10,7 @@ import { queryUserByPhone } from '@/functions/src/db/queries/operatorQueries';
 export type ContactLookup = (userId: string | null) => UserContact | null;
 
 /** Reads the users in one round trip. */
-export async function loadContacts(db: Database, userIds: (string | null)[]): Promise<ContactLookup> {
+export async function readContacts(db: Database, userIds: (string | null)[]): Promise<ContactLookup> {
   const users = await db.getMany(
     'users',
     userIds.filter((userId) => userId !== null),

@@ -5,14 +5,14 @@ import type { Ride } from '@/domain/ride/ride';
 import type { UserContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
 import { createAuditEntryOnce, getRideAuditFields } from '@/functions/src/transactions/auditLog';
-import { notifyExistingUser } from '@/functions/src/transactions/notifyExistingUser';
-import { getWalletBalance, postWalletTransaction } from '@/functions/src/transactions/postWalletTransaction';
-import { requireDocument, requireExistingRider } from '@/functions/src/transactions/requireDocuments';
+import { notifyExistingUser, notifyRideParty } from '@/functions/src/transactions/notifications';
+import { readWalletBalance, postWalletTransaction } from '@/functions/src/transactions/postWalletTransaction';
 import {
-  notifyRideParty,
   requireBilledRide,
-  settleRidePayment,
-} from '@/functions/src/transactions/settleRidePayment';
+  requireDocument,
+  requireExistingRider,
+} from '@/functions/src/transactions/requireDocuments';
+import { settleRidePayment } from '@/functions/src/transactions/settleRidePayment';
 
 /** The only writer of refundedAmount. The operator bears the cost, so the driver's ledger does not change. */
 async function postRefund(
@@ -89,7 +89,7 @@ export function resolveDispute(
       return notifyRideParty(context, transaction, ride, 'driver', 'disputeClosedAsPaid');
     }
     if (outcome === 'disputePaidByOperator') await postRefund(context, transaction, ride, details);
-    const balance = await getWalletBalance(transaction, ride.riderId);
+    const balance = await readWalletBalance(transaction, ride.riderId);
     if (balance < amount) {
       throw new OperationError('rider_balance_too_low', `balance ${balance} is below amountDue ${amount}`, {
         balance,

@@ -1,7 +1,7 @@
 import type { OperationInput, OperationResult } from '@/domain/api/operations';
 import { createPage, type Page, type PageCursor } from '@/domain/data/query';
 import type { RideRecord } from '@/domain/operator/records';
-import type { Ride } from '@/domain/ride/ride';
+import { getPartyRole, type Ride } from '@/domain/ride/ride';
 import type { UserContext } from '@/functions/src/context';
 import type { Database } from '@/functions/src/db/database';
 import {
@@ -14,7 +14,7 @@ import {
   queryTicketsOfRide,
 } from '@/functions/src/db/queries/operatorQueries';
 import { createAuditRecord } from '@/functions/src/operations/operator/listAuditEntries';
-import { findUserId, loadContacts } from '@/functions/src/operations/operator/lookups';
+import { findUserId, readContacts } from '@/functions/src/operations/operator/lookups';
 import { createAuditEntryOnce, getRideAuditFields } from '@/functions/src/transactions/auditLog';
 import { requireDocument } from '@/functions/src/transactions/requireDocuments';
 
@@ -51,7 +51,7 @@ export async function getRideRecord(
     db.query(queryTicketsOfRide(rideId)),
     db.query(queryAuditEntriesOfRide(rideId)),
   ]);
-  const getContact = await loadContacts(db, [
+  const getContact = await readContacts(db, [
     ride.riderId,
     ride.driverId,
     ...offers.map(({ driverId }) => driverId),
@@ -76,7 +76,7 @@ export async function openRideChat(
   context: UserContext,
   { requestId, rideId, cursor }: OperationInput<'openRideChat'>,
 ): Promise<OperationResult<'openRideChat'>> {
-  const { riderId } = await context.db.runTransaction(async (transaction) => {
+  const auditedRide = await context.db.runTransaction(async (transaction) => {
     const ride = await requireDocument(transaction, 'rides', rideId);
     await createAuditEntryOnce(context, transaction, {
       id: requestId,
@@ -91,7 +91,7 @@ export async function openRideChat(
     ...page,
     items: page.items.map((message) => ({
       ...message,
-      senderRole: message.senderId === riderId ? 'rider' : 'driver',
+      senderRole: getPartyRole(auditedRide, message.senderId),
     })),
   };
 }

@@ -9,17 +9,17 @@ import type { Database } from '@/functions/src/db/database';
 import { hashDocumentId } from '@/functions/src/db/hashDocumentId';
 import { queryOwedBalances, queryOwedTotal } from '@/functions/src/db/queries/operatorQueries';
 import { formatSettlementCsv } from '@/functions/src/operations/operator/formatSettlementCsv';
-import { loadContacts } from '@/functions/src/operations/operator/lookups';
+import { readContacts } from '@/functions/src/operations/operator/lookups';
 import { createAuditEntry, createAuditEntryOnce } from '@/functions/src/transactions/auditLog';
-import { notifyExistingUser } from '@/functions/src/transactions/notifyExistingUser';
+import { notifyExistingUser } from '@/functions/src/transactions/notifications';
 import { postLedgerEntry } from '@/functions/src/transactions/postLedgerEntry';
 
 const MAX_EXPORT_ROW_COUNT = 5000;
 
-async function loadSettlementRecords(db: Database, balances: DriverBalance[]): Promise<SettlementRecord[]> {
+async function readSettlementRecords(db: Database, balances: DriverBalance[]): Promise<SettlementRecord[]> {
   const driverIds = balances.map(({ id }) => id);
   const [getContact, profiles] = await Promise.all([
-    loadContacts(db, driverIds),
+    readContacts(db, driverIds),
     db.getMany('driverProfiles', driverIds),
   ]);
   return balances.map(({ id, owedAmount }) => ({
@@ -42,7 +42,7 @@ export async function listSettlements(
   { cursor }: OperationInput<'listSettlements'>,
 ): Promise<Page<SettlementRecord>> {
   const page = await db.queryPage(queryOwedBalances(cursor));
-  return { ...page, items: await loadSettlementRecords(db, page.items) };
+  return { ...page, items: await readSettlementRecords(db, page.items) };
 }
 
 export function getSettlementTotal({ db }: UserContext): Promise<AmountTotal> {
@@ -53,7 +53,7 @@ export function getSettlementTotal({ db }: UserContext): Promise<AmountTotal> {
 export async function exportSettlements(context: UserContext): Promise<OperationResult<'exportSettlements'>> {
   const { db, clock } = context;
   const balances = await db.query({ ...queryOwedBalances(), limit: MAX_EXPORT_ROW_COUNT + 1 });
-  const records = await loadSettlementRecords(db, balances.slice(0, MAX_EXPORT_ROW_COUNT));
+  const records = await readSettlementRecords(db, balances.slice(0, MAX_EXPORT_ROW_COUNT));
   const amount = records.reduce((total, { owedAmount }) => total + owedAmount, 0);
   await db.runTransaction((transaction) =>
     createAuditEntry(context, transaction, { action: 'settlementExported', amount }),

@@ -21,11 +21,11 @@ import {
   queryRidesByActivity,
 } from '@/functions/src/db/queries/operatorQueries';
 
-async function loadByKey<Key extends string, Value>(
+async function readByKey<Key extends string, Value>(
   keys: readonly Key[],
-  loadValue: (key: Key) => Promise<Value>,
+  readValue: (key: Key) => Promise<Value>,
 ): Promise<Record<Key, Value>> {
-  const entries = await Promise.all(keys.map(async (key) => [key, await loadValue(key)] as const));
+  const entries = await Promise.all(keys.map(async (key) => [key, await readValue(key)] as const));
   return Object.fromEntries(entries) as Record<Key, Value>;
 }
 
@@ -61,11 +61,11 @@ export async function getDaySummary(
     db.count(queryDayAcceptances(dayStart)),
     db.count(queryDayRidesByStatus(dayStart, 'completed')),
     db.count(queryDayRidesByStatus(dayStart, 'no_driver')),
-    loadByKey([...ROLES, 'system'] as const, (canceller) =>
+    readByKey([...ROLES, 'system'] as const, (canceller) =>
       db.count(queryDayCancellations(dayStart, canceller)),
     ),
-    loadByKey(VEHICLE_TYPES, (vehicleType) => db.count(queryOnlineDrivers(vehicleType))),
-    loadByKey(PAYMENT_METHODS, (method) => db.sum(queryDayPayments(dayStart, method))),
+    readByKey(VEHICLE_TYPES, (vehicleType) => db.count(queryOnlineDrivers(vehicleType))),
+    readByKey(PAYMENT_METHODS, (method) => db.sum(queryDayPayments(dayStart, method))),
     db.sum(queryDayAuditAmounts(dayStart, ['rideRefunded', 'disputePaidByOperator'])),
     db.sum(queryDayAuditAmounts(dayStart, ['payoutRecorded'])),
   ]);

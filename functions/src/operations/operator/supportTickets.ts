@@ -4,9 +4,9 @@ import type { Page } from '@/domain/data/query';
 import type { TicketRecord } from '@/domain/operator/records';
 import type { UserContext } from '@/functions/src/context';
 import { queryAnsweredTickets, queryOpenTickets } from '@/functions/src/db/queries/operatorQueries';
-import { loadContacts } from '@/functions/src/operations/operator/lookups';
+import { readContacts } from '@/functions/src/operations/operator/lookups';
 import { createAuditEntry, getRideAuditFields } from '@/functions/src/transactions/auditLog';
-import { notifyExistingUser } from '@/functions/src/transactions/notifyExistingUser';
+import { notifyExistingUser } from '@/functions/src/transactions/notifications';
 import { requireDocument } from '@/functions/src/transactions/requireDocuments';
 
 export async function listSupportTickets(
@@ -16,7 +16,7 @@ export async function listSupportTickets(
   const page = await db.queryPage(
     status === 'open' ? queryOpenTickets(cursor) : queryAnsweredTickets(cursor),
   );
-  const getContact = await loadContacts(
+  const getContact = await readContacts(
     db,
     page.items.map(({ userId }) => userId),
   );

@@ -8,7 +8,7 @@ import type { Ride } from '@/domain/ride/ride';
 import type { UserContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
 import { createAuditEntry, getRideAuditFields } from '@/functions/src/transactions/auditLog';
-import { createNotification } from '@/functions/src/transactions/createNotification';
+import { createNotification } from '@/functions/src/transactions/notifications';
 import { requireDocument, requireExistingRider } from '@/functions/src/transactions/requireDocuments';
 import { updateRidePayment } from '@/functions/src/transactions/settleRidePayment';
 

@@ -1,6 +1,6 @@
 import type { OperationInput } from '@/domain/api/operations';
 import { parseCancelReason } from '@/domain/ride/cancelReasons';
-import { isOtpLocked } from '@/domain/ride/ride';
+import { getPartyRole, isOtpLocked } from '@/domain/ride/ride';
 import type { UserContext } from '@/functions/src/context';
 import { runRideCommand } from '@/functions/src/operations/rides/runRideCommand';
 import { chargeCancelFee } from '@/functions/src/transactions/cancelFees';
@@ -12,7 +12,7 @@ export function cancelRide(
 ): Promise<void> {
   return runRideCommand(context, { rideId }, async (transaction, ride) => {
     if (ride.status === 'cancelled' || ride.status === 'no_driver') return null;
-    const role = ride.riderId === context.uid ? 'rider' : 'driver';
+    const role = getPartyRole(ride, context.uid);
     const defaultReason = isOtpLocked(ride) ? 'otp_locked' : null;
     if (role === 'rider') await chargeCancelFee(context, transaction, ride, acceptedCancelFee ?? 0);
     await applyCancellation(

@@ -1,19 +1,16 @@
 import { OperationError } from '@/domain/api/errors';
 import type { OperationInput } from '@/domain/api/operations';
 import type { UserContext } from '@/functions/src/context';
-import { requireRide } from '@/functions/src/transactions/requireDocuments';
+import { createStatusError, requireRide } from '@/functions/src/transactions/requireDocuments';
 
 export function rateRide(
   { db, uid }: UserContext,
   { rideId, rating }: OperationInput<'rateRide'>,
 ): Promise<void> {
   return db.runTransaction(async (transaction) => {
-    const { status, driverId, rating: storedRating } = await requireRide(transaction, rideId, uid, 'rider');
-    if (status !== 'completed') {
-      throw new OperationError('invalid_ride_status', `ride ${rideId} is ${status}, not completed`, {
-        status,
-      });
-    }
+    const ride = await requireRide(transaction, rideId, uid, 'rider');
+    const { driverId, rating: storedRating } = ride;
+    if (ride.status !== 'completed') throw createStatusError(ride, 'rateRide');
     if (storedRating === rating) return;
     if (storedRating) throw new OperationError('already_rated', `ride ${rideId} has rating ${storedRating}`);
     transaction.update('rides', rideId, { rating });

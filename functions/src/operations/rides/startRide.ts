@@ -3,8 +3,9 @@ import type { OperationInput } from '@/domain/api/operations';
 import { isOtpLocked, MAX_OTP_FAILURE_COUNT } from '@/domain/ride/ride';
 import type { UserContext } from '@/functions/src/context';
 import { runRideCommand } from '@/functions/src/operations/rides/runRideCommand';
-import { applyRideTransition, createStatusError } from '@/functions/src/transactions/applyRideTransition';
-import { createNotification } from '@/functions/src/transactions/createNotification';
+import { applyRideTransition } from '@/functions/src/transactions/applyRideTransition';
+import { createNotification } from '@/functions/src/transactions/notifications';
+import { createStatusError } from '@/functions/src/transactions/requireDocuments';
 
 function createOtpError(rideId: string, otpFailureCount: number): OperationError {
   const remainingAttemptCount = Math.max(0, MAX_OTP_FAILURE_COUNT - otpFailureCount);
@@ -22,7 +23,7 @@ export function startRide(context: UserContext, { rideId, otp }: OperationInput<
     async (transaction, ride) => {
       const isOtpCorrect = (await transaction.get('rideOtps', rideId))?.otp === otp;
       if (ride.otpVerified && isOtpCorrect) return null;
-      if (ride.status !== 'arrived') return createStatusError(ride, 'started');
+      if (ride.status !== 'arrived') return createStatusError(ride, 'startRide');
       if (isOtpLocked(ride)) return createOtpError(rideId, ride.otpFailureCount);
       if (!isOtpCorrect) {
         const otpFailureCount = ride.otpFailureCount + 1;

@@ -1,5 +1,6 @@
 import { OperationError } from '@/domain/api/errors';
 import type { OperationInput, OperationResult } from '@/domain/api/operations';
+import { getPartyRole } from '@/domain/ride/ride';
 import type { SosAlert } from '@/domain/safety/sosAlert';
 import type { UserContext } from '@/functions/src/context';
 import { queryActiveAlerts, queryContactsToAlert } from '@/functions/src/db/queries/safetyQueries';
@@ -7,7 +8,7 @@ import { startSmsAttempt } from '@/functions/src/operations/safety/sendAlertSms'
 import { createShareToken, getShareUrl } from '@/functions/src/operations/safety/shareTokens';
 import { recordAlertPosition } from '@/functions/src/operations/safety/updateAlertPosition';
 import { consumeRateLimit, getRateLimitKey } from '@/functions/src/transactions/rateLimits';
-import { requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
+import { createStatusError, requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
 
 /**
  * Accepts a ride that has ended, since the other party can end it and a request can arrive late. Writes nothing
@@ -23,11 +24,7 @@ export async function raiseAlert(
     requireRide(db, rideId, uid),
     db.query(queryContactsToAlert(uid)),
   ]);
-  if (!ride.driverId) {
-    throw new OperationError('invalid_ride_status', `ride ${rideId} has no driverId`, {
-      status: ride.status,
-    });
-  }
+  if (!ride.driverId) throw createStatusError(ride, 'raiseAlert');
 
   function createAlert(): SosAlert {
     const token = createShareToken();
@@ -35,7 +32,7 @@ export async function raiseAlert(
       id: alertId,
       userId: uid,
       rideId,
-      role: ride.riderId === uid ? 'rider' : 'driver',
+      role: getPartyRole(ride, uid),
       name: user.name,
       phone: user.phone,
       language: user.language,

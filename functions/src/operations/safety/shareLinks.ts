@@ -1,26 +1,21 @@
-import { OperationError } from '@/domain/api/errors';
 import type { OperationInput, OperationResult } from '@/domain/api/operations';
 import { isActiveStatus } from '@/domain/ride/stateMachine';
 import { SHARE_LINK_RETENTION_MS } from '@/domain/safety/shareLink';
 import type { UserContext } from '@/functions/src/context';
 import { createShareToken, getShareUrl } from '@/functions/src/operations/safety/shareTokens';
 import { consumeRateLimit, getRateLimitKey } from '@/functions/src/transactions/rateLimits';
-import { requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
+import { createStatusError, requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
 
 export async function createShareLink(
   context: UserContext,
   { rideId }: OperationInput<'createShareLink'>,
 ): Promise<OperationResult<'createShareLink'>> {
   const { clock, db, uid } = context;
-  const [{ language }, { status }] = await Promise.all([
+  const [{ language }, ride] = await Promise.all([
     requireUser(db, uid),
     requireRide(db, rideId, uid, 'rider'),
   ]);
-  if (!isActiveStatus(status)) {
-    throw new OperationError('invalid_ride_status', `ride ${rideId} is ${status} and cannot be shared`, {
-      status,
-    });
-  }
+  if (!isActiveStatus(ride.status)) throw createStatusError(ride, 'createShareLink');
   return db.runTransaction(async (transaction) => {
     await transaction.prefetch(['shareLinks', rideId], getRateLimitKey('shareLinksPerUser', uid));
     const link = await transaction.get('shareLinks', rideId);

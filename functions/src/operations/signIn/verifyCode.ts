@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import type { OperationInput, OperationResult } from '@/domain/api/operations';
 import type { ServerContext } from '@/functions/src/context';
-import { ignoreMissingAuthUser } from '@/functions/src/db/authUsers';
+import { getOrCreateUid } from '@/functions/src/db/authUsers';
 import { consumeCode } from '@/functions/src/transactions/signInCodes';
 
 export async function verifyCode(
@@ -11,8 +9,5 @@ export async function verifyCode(
 ): Promise<OperationResult<'verifyCode'>> {
   const { auth } = context;
   await consumeCode(context, { phone, purpose: 'signInCode', code });
-  const { uid } =
-    (await ignoreMissingAuthUser(auth.getUserByPhoneNumber(phone))) ??
-    (await auth.createUser({ uid: randomUUID(), phoneNumber: phone }));
-  return { token: await auth.createCustomToken(uid) };
+  return { token: await auth.createCustomToken(await getOrCreateUid(auth, phone)) };
 }

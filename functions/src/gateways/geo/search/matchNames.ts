@@ -1,3 +1,5 @@
+import { calculateSum } from '@/domain/statistics';
+
 import { findSimilarWords } from './findSimilarWords';
 import type { MatchTable } from './matchTable';
 import { calculateWordWeight, getNumberedPhraseKey, type IndexedWord, type PlaceIndex } from './placeIndex';
@@ -81,7 +83,7 @@ function calculateTokenWeights(index: PlaceIndex, tokenSpans: readonly Span[]): 
     }
     return calculateWordWeight(index, spelling, frequency);
   });
-  const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
+  const totalWeight = calculateSum(weights);
   return weights.map((weight) => weight / totalWeight);
 }
 

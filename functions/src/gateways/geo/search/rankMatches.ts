@@ -130,15 +130,15 @@ function addAnchorScores(
   );
   for (const { match: anchor } of selectBestMatches(candidates, MAX_ANCHOR_COUNT, biasPoint)) {
     if (anchor.tokenMask === allTokensMask) continue;
-    const centre = anchor.name.place;
-    const radiusM = getAnchorRadiusM(centre);
+    const center = anchor.name.place;
+    const radiusM = getAnchorRadiusM(center);
     const anchorScore = anchor.score * CONTEXT_FACTOR;
     for (const nameId of table.matchedNameIds) {
       const { score, tokenMask, wordMask } = table.getMatch(nameId);
       if (tokenMask & anchor.tokenMask || wordMask === 0 || score + anchorScore < minScore) continue;
       const place = index.names[nameId]?.place;
-      if (!place || getLatitudeOffsetM(place, centre) > 2 * radiusM) continue;
-      const proximity = Math.min(1, 2 - calculateDistanceM(place, centre) / radiusM);
+      if (!place || getLatitudeOffsetM(place, center) > 2 * radiusM) continue;
+      const proximity = Math.min(1, 2 - calculateDistanceM(place, center) / radiusM);
       if (proximity > 0) table.addScore(nameId, anchorScore * proximity, anchor.tokenMask, 0);
     }
   }

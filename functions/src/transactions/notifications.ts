@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Role } from '@/domain/account/user';
+import type { BilledRide } from '@/domain/money/ridePayment';
 import { isAwaitingAcknowledgement } from '@/domain/notification/fallbackSms';
 import {
   NOTIFICATION_KINDS,
   NOTIFICATION_RETENTION_MS,
   type AppNotification,
+  type NotificationKey,
 } from '@/domain/notification/notification';
 import type { ServerContext } from '@/functions/src/context';
 import type { Transaction } from '@/functions/src/db/transaction';
@@ -44,4 +47,28 @@ export function createNotification(
       }),
     );
   }
+}
+
+/** Money can move after its owner's account is deleted, and then there is nobody to notify. */
+export async function notifyExistingUser(
+  context: ServerContext,
+  transaction: Transaction,
+  request: NotificationRequest,
+): Promise<void> {
+  if (await transaction.get('users', request.userId)) createNotification(context, transaction, request);
+}
+
+export function notifyRideParty(
+  context: ServerContext,
+  transaction: Transaction,
+  ride: BilledRide,
+  role: Role,
+  messageKey: NotificationKey,
+): Promise<void> {
+  return notifyExistingUser(context, transaction, {
+    userId: ride[`${role}Id`],
+    messageKey,
+    messageParams: { amount: ride.amountDue },
+    rideId: ride.id,
+  });
 }

@@ -2,6 +2,7 @@ import type { DocumentOf } from '@/domain/data/collections';
 import { isBilledRide } from '@/domain/money/ridePayment';
 import { sumAmounts } from '@/domain/money/rupees';
 import { getSignedAmount } from '@/domain/money/wallet';
+import { calculateSum } from '@/domain/statistics';
 
 export const MONEY_COLLECTIONS = [
   'driverBalances',
@@ -17,10 +18,6 @@ export const MONEY_COLLECTIONS = [
 export type MoneyRecords = { [Name in (typeof MONEY_COLLECTIONS)[number]]: DocumentOf<Name>[] };
 
 type Comparison = [subject: string, expected: number | boolean, actual: number | boolean];
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
 
 function sumByKey(entries: [key: string | null, value: number][]): Map<string | null, number> {
   const totals = new Map<string | null, number>();
@@ -141,12 +138,12 @@ function compareReceivedMoney(records: MoneyRecords): Comparison {
   );
   return [
     'money held for riders, drivers and the operator',
-    sumValues([
+    calculateSum([
       sumAmounts(paymentOrders.filter(({ status }) => status === 'success')),
       ...rides.map(({ refundedAmount }) => refundedAmount),
       ...payouts.map(({ owedAmount }) => owedAmount),
     ]),
-    sumValues([
+    calculateSum([
       ...wallets.map(({ balance }) => balance),
       ...driverBalances.map(({ owedAmount }) => owedAmount),
       ...operatorFeeRides.map(({ cancelFee }) => cancelFee),

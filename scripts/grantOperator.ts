@@ -20,7 +20,7 @@ async function main(): Promise<void> {
 
   const phone = phoneSchema.cast(phoneText);
   const db = new Database(firestore);
-  const name = await setOperatorRole({ db, clock: { now: Date.now } }, phone, !values.revoke);
+  const name = await setOperatorRole({ db, clock: Date }, phone, !values.revoke);
   console.log(
     `${normalizeLine(name)} (${phone}) is ${values.revoke ? 'not ' : ''}an operator of ${projectId}`,
   );
