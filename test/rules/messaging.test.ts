@@ -16,16 +16,12 @@ import {
 
 import { CHAT_CLOSE_DELAY_MS } from '@/domain/chat/conversation';
 import { MAX_MESSAGE_LENGTH, QUICK_REPLY_KEYS } from '@/domain/chat/message';
-import { setUpRulesTest } from '@/test/support/rules';
+import { assertOutcome, setUpRulesTest } from '@/test/support/rules';
 
 const { getFirestoreAs, seedDocuments } = setUpRulesTest();
 
 const RIDE = { riderId: 'rider', driverId: 'driver', status: 'accepted', endedAt: null };
 const MARGIN_MS = 5 * millisecondsInMinute;
-
-function assertOutcome(isAllowed: boolean, request: Promise<unknown>) {
-  return isAllowed ? assertSucceeds(request) : assertFails(request);
-}
 
 describe('messages', () => {
   function createMessage(uid: string | null, fields: object = {}) {

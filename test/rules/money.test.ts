@@ -1,4 +1,4 @@
-import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { assertFails } from '@firebase/rules-unit-testing';
 import {
   collection,
   deleteDoc,
@@ -11,7 +11,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { setUpRulesTest } from '@/test/support/rules';
+import { assertOutcome, setUpRulesTest } from '@/test/support/rules';
 
 const { getFirestoreAs, seedDocuments } = setUpRulesTest();
 
@@ -24,7 +24,7 @@ const DOCUMENTS = {
 };
 
 describe.each(['owner', 'stranger', 'operator', null])('as %s', (uid) => {
-  const assertOwnerOnly = uid === 'owner' ? assertSucceeds : assertFails;
+  const isOwner = uid === 'owner';
   beforeEach(() =>
     seedDocuments({ 'users/owner': {}, 'users/stranger': {}, 'users/operator': { isOperator: true } }),
   );
@@ -38,7 +38,7 @@ describe.each(['owner', 'stranger', 'operator', null])('as %s', (uid) => {
       await assertFails(updateDoc(reference, fields));
       await assertFails(deleteDoc(reference));
       await assertFails(getDocs(reference.parent));
-      await (path.startsWith('paymentOrders') ? assertFails : assertOwnerOnly)(getDoc(reference));
+      await assertOutcome(isOwner && !path.startsWith('paymentOrders'), getDoc(reference));
     },
   );
 
@@ -46,7 +46,10 @@ describe.each(['owner', 'stranger', 'operator', null])('as %s', (uid) => {
     ['walletTxns', 'userId'],
     ['driverLedger', 'driverId'],
   ])('only the owner can list %s by %s', async (name, field) => {
-    await assertOwnerOnly(getDocs(query(collection(getFirestoreAs(uid), name), where(field, '==', 'owner'))));
+    await assertOutcome(
+      isOwner,
+      getDocs(query(collection(getFirestoreAs(uid), name), where(field, '==', 'owner'))),
+    );
   });
 });
 

@@ -1,4 +1,4 @@
-import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { assertFails } from '@firebase/rules-unit-testing';
 import {
   collection,
   deleteDoc,
@@ -11,7 +11,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { setUpRulesTest } from '@/test/support/rules';
+import { assertOutcome, setUpRulesTest } from '@/test/support/rules';
 
 const { getFirestoreAs, seedDocuments } = setUpRulesTest();
 
@@ -31,7 +31,7 @@ beforeEach(() =>
 );
 
 describe.each(['owner', 'stranger', 'operator', null])('as %s', (uid) => {
-  const assertOwnerOnly = uid === 'owner' ? assertSucceeds : assertFails;
+  const isOwner = uid === 'owner';
 
   it.each(Object.entries(DOCUMENTS))('%s is never writable or listable', async (path, fields) => {
     const reference = doc(getFirestoreAs(uid), path);
@@ -45,8 +45,9 @@ describe.each(['owner', 'stranger', 'operator', null])('as %s', (uid) => {
   it('a ticket is readable only by its author, and the audit log by nobody', async () => {
     await seedDocuments(DOCUMENTS);
     const firestore = getFirestoreAs(uid);
-    await assertOwnerOnly(getDoc(doc(firestore, 'supportTickets/ticket')));
-    await assertOwnerOnly(
+    await assertOutcome(isOwner, getDoc(doc(firestore, 'supportTickets/ticket')));
+    await assertOutcome(
+      isOwner,
       getDocs(query(collection(firestore, 'supportTickets'), where('userId', '==', 'owner'))),
     );
     await assertFails(getDoc(doc(firestore, 'auditLog/entry')));

@@ -21,7 +21,7 @@ const PLACE = { userId: 'asha', label: 'MG Road', localityLabel: 'Bengaluru', la
 const HOME = { ...PLACE, slot: 'home', name: null };
 const RECENT = { ...PLACE, usedAt: new Date() };
 
-const write = (uid: string | null, path: string, fields: object) =>
+const setDocumentAs = (uid: string | null, path: string, fields: object) =>
   setDoc(doc(getFirestoreAs(uid), path), fields);
 
 beforeEach(() => seedDocuments({ 'users/asha': { name: 'Asha' }, 'users/ravi': { name: 'Ravi' } }));
@@ -35,17 +35,17 @@ describe.each([
     getDocs(query(collection(getFirestoreAs(uid), name), where('userId', '==', 'asha')));
 
   it('allows the owner to create, update, read and delete', async () => {
-    await assertSucceeds(write('asha', path, place));
-    await assertSucceeds(write('asha', path, { ...place, label: 'ಕ'.repeat(MAX_LABEL_LENGTH) }));
+    await assertSucceeds(setDocumentAs('asha', path, place));
+    await assertSucceeds(setDocumentAs('asha', path, { ...place, label: 'ಕ'.repeat(MAX_LABEL_LENGTH) }));
     await assertSucceeds(listPlaces('asha'));
     await assertSucceeds(deleteDoc(doc(getFirestoreAs('asha'), path)));
   });
 
   it.each(['ravi', null])('denies every operation to %s', async (uid) => {
-    await assertFails(write(uid, path, place));
+    await assertFails(setDocumentAs(uid, path, place));
     await seedDocuments({ [path]: place });
-    await assertFails(write(uid, path, place));
-    await assertFails(write(uid, path, { ...place, userId: uid }));
+    await assertFails(setDocumentAs(uid, path, place));
+    await assertFails(setDocumentAs(uid, path, { ...place, userId: uid }));
     await assertFails(getDoc(doc(getFirestoreAs(uid), path)));
     await assertFails(listPlaces(uid));
     await assertFails(deleteDoc(doc(getFirestoreAs(uid), path)));
@@ -53,14 +53,14 @@ describe.each([
 
   it('denies a transfer to another user', async () => {
     await seedDocuments({ [path]: place });
-    await assertFails(write('asha', path, { ...place, userId: 'ravi' }));
+    await assertFails(setDocumentAs('asha', path, { ...place, userId: 'ravi' }));
   });
 
   it('denies every write with the token of a deleted account', async () => {
     const [deletedPath, fields] = [`${name}/deleted_home`, { ...place, userId: 'deleted' }];
-    await assertFails(write('deleted', deletedPath, fields));
+    await assertFails(setDocumentAs('deleted', deletedPath, fields));
     await seedDocuments({ [deletedPath]: fields });
-    await assertFails(write('deleted', deletedPath, fields));
+    await assertFails(setDocumentAs('deleted', deletedPath, fields));
     await assertFails(deleteDoc(doc(getFirestoreAs('deleted'), deletedPath)));
   });
 
@@ -72,27 +72,29 @@ describe.each([
     ['lng as text', { lng: '77.6' }],
     ['an unknown field', { note: 'x' }],
   ])('denies %s', async (_description, overrides) => {
-    await assertFails(write('asha', path, { ...place, ...overrides }));
+    await assertFails(setDocumentAs('asha', path, { ...place, ...overrides }));
   });
 });
 
 it('requires usedAt of a recent place to be a timestamp', async () => {
-  await assertSucceeds(write('asha', 'recentPlaces/first', { ...RECENT, usedAt: serverTimestamp() }));
-  await assertFails(write('asha', 'recentPlaces/second', { ...RECENT, usedAt: 1 }));
+  await assertSucceeds(setDocumentAs('asha', 'recentPlaces/first', { ...RECENT, usedAt: serverTimestamp() }));
+  await assertFails(setDocumentAs('asha', 'recentPlaces/second', { ...RECENT, usedAt: 1 }));
 });
 
 it('allows exactly the slots of SAVED_PLACE_SLOTS, each under its own id', async () => {
   for (const slot of SAVED_PLACE_SLOTS) {
     const name = isPresetSlot(slot) ? null : 'a'.repeat(MAX_PLACE_NAME_LENGTH);
-    await assertSucceeds(write('asha', `savedPlaces/asha_${slot}`, { ...PLACE, slot, name }));
+    await assertSucceeds(setDocumentAs('asha', `savedPlaces/asha_${slot}`, { ...PLACE, slot, name }));
   }
-  await assertFails(write('asha', 'savedPlaces/asha_other9', { ...PLACE, slot: 'other9', name: 'Gym' }));
-  await assertFails(write('asha', 'savedPlaces/ravi_home', HOME));
+  await assertFails(
+    setDocumentAs('asha', 'savedPlaces/asha_other9', { ...PLACE, slot: 'other9', name: 'Gym' }),
+  );
+  await assertFails(setDocumentAs('asha', 'savedPlaces/ravi_home', HOME));
 });
 
 it.each([null, '', 'a'.repeat(MAX_PLACE_NAME_LENGTH + 1)])(
   'denies the name %j for a custom slot',
   async (name) => {
-    await assertFails(write('asha', 'savedPlaces/asha_other1', { ...PLACE, slot: 'other1', name }));
+    await assertFails(setDocumentAs('asha', 'savedPlaces/asha_other1', { ...PLACE, slot: 'other1', name }));
   },
 );

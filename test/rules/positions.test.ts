@@ -4,7 +4,7 @@ import { addDoc, collection, deleteField, doc, serverTimestamp, setDoc, updateDo
 import { encodeFields } from '@/domain/data/timestamps';
 import { MAX_GEO_CELL_LENGTH } from '@/domain/geo/geoCell';
 import { MAX_PING_AGE_MS, MAX_PING_CLOCK_SKEW_MS, PING_RETENTION_MS } from '@/domain/ride/ping';
-import { setUpRulesTest } from '@/test/support/rules';
+import { assertOutcome, setUpRulesTest } from '@/test/support/rules';
 
 const { getFirestoreAs, seedDocuments } = setUpRulesTest();
 
@@ -88,7 +88,7 @@ describe('pings', () => {
     ['cancelled', false],
   ])('of a ride that is %s are allowed: %s', async (status, isAllowed) => {
     await seedDocuments({ 'rides/ride': { ...RIDE, status } });
-    await (isAllowed ? assertSucceeds : assertFails)(createPing('driver', { accuracyM: null }));
+    await assertOutcome(isAllowed, createPing('driver', { accuracyM: null }));
   });
 
   it.each(['rider', 'otherDriver', null])('are denied to %s under either driverId', async (actor) => {

@@ -12,7 +12,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-import { setUpRulesTest } from '@/test/support/rules';
+import { assertOutcome, setUpRulesTest } from '@/test/support/rules';
 
 const { getFirestoreAs, seedDocuments } = setUpRulesTest();
 
@@ -32,9 +32,7 @@ beforeEach(() => seedDocuments({ ...Object.fromEntries(DOCUMENTS), 'users/operat
 describe.each(DOCUMENTS)('%s', (path, fields, readers) => {
   it(`is read only by ${readers.join(', ')}`, async () => {
     for (const actor of ACTORS) {
-      await (readers.includes(actor) ? assertSucceeds : assertFails)(
-        getDoc(doc(getFirestoreAs(actor), path)),
-      );
+      await assertOutcome(readers.includes(actor), getDoc(doc(getFirestoreAs(actor), path)));
     }
   });
 
@@ -63,7 +61,8 @@ it.each([
 
 it("lets only the ride's parties list its pings by rideId", async () => {
   for (const actor of ACTORS) {
-    await (actor === 'rider' || actor === 'driver' ? assertSucceeds : assertFails)(
+    await assertOutcome(
+      actor === 'rider' || actor === 'driver',
       getDocs(query(collection(getFirestoreAs(actor), 'pings'), where('rideId', '==', 'ride'))),
     );
   }

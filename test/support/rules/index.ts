@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
-import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import {
+  assertFails,
+  assertSucceeds,
+  initializeTestEnvironment,
+  type RulesTestEnvironment,
+} from '@firebase/rules-unit-testing';
 import { setLogLevel, type Firestore } from 'firebase/firestore';
 
 import { getEmulatorAdmin } from '@/dev/backend/admin';
 import { encodeFields } from '@/domain/data/timestamps';
+
+export function assertOutcome(isAllowed: boolean, request: Promise<unknown>) {
+  return isAllowed ? assertSucceeds(request) : assertFails(request);
+}
 
 /** Loads firestore.rules into an emulator project of the calling test file's own, emptied before each test. */
 export function setUpRulesTest() {
