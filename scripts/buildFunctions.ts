@@ -1,7 +1,7 @@
 import { buildSync } from 'esbuild';
 
-import { getFunctionsBuildOptions } from './functionsBuildOptions';
-import { buildTownList } from './places/buildTownList';
+import { getFunctionsBuildOptions } from '@/scripts/functionsBuildOptions';
+import { buildTownList } from '@/scripts/places/buildTownList';
 
 buildTownList();
 buildSync(getFunctionsBuildOptions('functions/src/index.ts', 'functions/lib/index.js'));

@@ -1,6 +1,5 @@
 import { auditData } from '@/functions/src/operations/audit/auditData';
-
-import { connectProject } from './connectProject';
+import { connectProject } from '@/scripts/connectProject';
 
 async function main(): Promise<void> {
   const { projectId, firestore } = connectProject();

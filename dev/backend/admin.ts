@@ -2,9 +2,8 @@ import { getApps, initializeApp, type App } from 'firebase-admin/app';
 import { getAuth, type Auth } from 'firebase-admin/auth';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
+import { setEmulatorEnvironment } from '@/dev/backend/environment';
 import { DEV_PROJECT_ID } from '@/dev/ports';
-
-import { setEmulatorEnvironment } from './environment';
 
 /** Returns Admin SDK clients for the emulators at PORT_OFFSET. They bypass the security rules. */
 export function getEmulatorAdmin(projectId = DEV_PROJECT_ID): { app: App; auth: Auth; firestore: Firestore } {

@@ -3,13 +3,12 @@ import path from 'node:path';
 
 import * as esbuild from 'esbuild';
 
+import { REPOSITORY_ROOT } from '@/dev/backend/environment';
 import { registerCleanup } from '@/dev/cli/supervisor';
 import { IMPORTED_PLACES_FILE } from '@/functions/src/gateways/geo/placeFiles';
 import { getFunctionsBuildOptions } from '@/scripts/functionsBuildOptions';
 import { buildTownList } from '@/scripts/places/buildTownList';
 import { DEFAULT_DATA_DIRECTORY } from '@/scripts/places/writePlaceList';
-
-import { REPOSITORY_ROOT } from './environment';
 
 const BUNDLE_PATH = path.join(REPOSITORY_ROOT, 'dev/functions/lib/index.js');
 

@@ -2,12 +2,16 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import {
+  getLocalPorts,
+  getPortOffset,
+  REPOSITORY_ROOT,
+  setEmulatorEnvironment,
+} from '@/dev/backend/environment';
 import { assertBackendPrerequisites, assertPortsAvailable } from '@/dev/cli/prerequisites';
 import { registerCleanup, startProcess } from '@/dev/cli/supervisor';
 import { DEV_PROJECT_ID, LOOPBACK_HOST } from '@/dev/ports';
 import baseConfig from '@/firebase.dev.json';
-
-import { getLocalPorts, getPortOffset, REPOSITORY_ROOT, setEmulatorEnvironment } from './environment';
 
 export const ALL_EMULATORS = ['auth', 'firestore', 'functions'] as const;
 export type EmulatorName = (typeof ALL_EMULATORS)[number];

@@ -1,4 +1,4 @@
-import { getFunctionUrl } from './environment';
+import { getFunctionUrl } from '@/dev/backend/environment';
 
 /** Posts `data` in the envelope that callables and task functions expect. */
 export function postToFunction(functionName: string, data: unknown, idToken?: string): Promise<Response> {

@@ -1,17 +1,16 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { getEmulatorAdmin } from '@/dev/backend/admin';
+import { buildDevFunctions } from '@/dev/backend/buildDevFunctions';
+import { ALL_EMULATORS, startEmulators } from '@/dev/backend/emulators';
+import { startScheduler, startTaskDispatcher } from '@/dev/backend/taskDispatcher';
+import { warmUpFunctions } from '@/dev/backend/warmUpFunctions';
 import { assertPortsAvailable } from '@/dev/cli/prerequisites';
 import { registerCleanup } from '@/dev/cli/supervisor';
 import { DEV_SMS_COLLECTION, type DevSmsMessage } from '@/dev/collections';
 import { startCheckoutServer } from '@/dev/payments/checkoutServer';
 import { LOOPBACK_HOST } from '@/dev/ports';
 import { DEFAULT_FARE_RULES } from '@/domain/money/fares';
-
-import { getEmulatorAdmin } from './admin';
-import { buildDevFunctions } from './buildDevFunctions';
-import { ALL_EMULATORS, startEmulators } from './emulators';
-import { startScheduler, startTaskDispatcher } from './taskDispatcher';
-import { warmUpFunctions } from './warmUpFunctions';
 
 interface BackendOptions {
   host?: string;

@@ -3,10 +3,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { postToFunction } from '@/dev/backend/postToFunction';
 import { DEV_TASK_COLLECTION } from '@/dev/collections';
 import type { Task } from '@/functions/src/gateways/types';
-
-import { postToFunction } from './postToFunction';
 
 const MAX_ATTEMPT_COUNT = 5;
 const RETRY_DELAY_MS = 1_000;

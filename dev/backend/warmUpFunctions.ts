@@ -1,7 +1,6 @@
+import { createUnsignedIdToken } from '@/dev/backend/createUnsignedIdToken';
+import { postToFunction } from '@/dev/backend/postToFunction';
 import { getCallableName, type OperationInput, type OperationName } from '@/domain/api/operations';
-
-import { createUnsignedIdToken } from './createUnsignedIdToken';
-import { postToFunction } from './postToFunction';
 
 const UNUSED_ID = 'warm-up';
 // The Functions emulator accepts an unsigned ID token, so the warm-up leaves no Auth user behind.

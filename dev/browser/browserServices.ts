@@ -3,6 +3,10 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { connectEmulators, DEV_FIREBASE_OPTIONS } from '@/dev/app/emulatorConnection';
 import { createForegroundTracking } from '@/dev/app/foregroundTracking';
 import { browserFileSharing } from '@/dev/browser/browserFileSharing';
+import { createBrowserPush } from '@/dev/browser/browserPush';
+import { browserSystem } from '@/dev/browser/browserSystem';
+import { browserPower, createBrowserOfferAlert } from '@/dev/browser/driverServices';
+import { leafletMapComponents } from '@/dev/browser/map';
 import type { Ports } from '@/dev/ports';
 import type { AppServices } from '@/services/appServices';
 import { createBackendClient, type BackendClient } from '@/services/backend/client';
@@ -11,11 +15,7 @@ import type { LocationService } from '@/services/device/location';
 import { deviceNetwork } from '@/services/device/network';
 import { devicePhotoPicker } from '@/services/device/photoPicker';
 
-import { createBrowserPush } from './browserPush';
-import { browserSystem } from './browserSystem';
-import { browserPower, createBrowserOfferAlert } from './driverServices';
 import './inputs.css';
-import { leafletMapComponents } from './map';
 
 export function createBrowserBackend(ports: Ports): BackendClient {
   const connection = createFirebaseConnection(DEV_FIREBASE_OPTIONS, browserLocalPersistence);

@@ -1,9 +1,8 @@
 import { registerApp } from '@/app/registerApp';
 import { createSimulatedLocation } from '@/dev/app/simulatedLocation';
+import { createBrowserBackend, createBrowserServices } from '@/dev/browser/browserServices';
+import { mountDevPanel } from '@/dev/browser/panel/mountDevPanel';
 import { derivePorts } from '@/dev/ports';
-
-import { createBrowserBackend, createBrowserServices } from './browserServices';
-import { mountDevPanel } from './panel/mountDevPanel';
 
 const ports = derivePorts('browserApp', Number(window.location.port));
 const backend = createBrowserBackend(ports);

@@ -3,9 +3,8 @@ import { networkInterfaces } from 'node:os';
 import waitOn from 'wait-on';
 
 import { getLocalPorts, getLocalUrl } from '@/dev/backend/environment';
+import { startProcess } from '@/dev/cli/supervisor';
 import { LOOPBACK_HOST } from '@/dev/ports';
-
-import { startProcess } from './supervisor';
 
 const EXPO_ENVIRONMENT = { EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
 const ROUTINE_LINES = [

@@ -1,6 +1,5 @@
 import { startBackend } from '@/dev/backend/startBackend';
-
-import { runSupervised, waitForShutdown } from './supervisor';
+import { runSupervised, waitForShutdown } from '@/dev/cli/supervisor';
 
 runSupervised(async () => {
   await startBackend({ isInteractive: true });

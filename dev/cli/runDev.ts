@@ -3,13 +3,12 @@ import { parseArgs } from 'node:util';
 import { assertEmulatorsCanStart, ALL_EMULATORS } from '@/dev/backend/emulators';
 import { getLocalUrl } from '@/dev/backend/environment';
 import { startBackend } from '@/dev/backend/startBackend';
+import { findLanAddress, startBrowserApp, startPhoneApp } from '@/dev/cli/appServers';
+import { assertPortsAvailable } from '@/dev/cli/prerequisites';
+import { runSupervised, startProcess, waitForShutdown } from '@/dev/cli/supervisor';
 import { LOOPBACK_HOST } from '@/dev/ports';
 import { TEST_LOGINS } from '@/dev/seed/testLogins';
 import { formatPhoneNumber } from '@/domain/account/phone';
-
-import { findLanAddress, startBrowserApp, startPhoneApp } from './appServers';
-import { assertPortsAvailable } from './prerequisites';
-import { runSupervised, startProcess, waitForShutdown } from './supervisor';
 
 const ALL_INTERFACES_HOST = '0.0.0.0';
 

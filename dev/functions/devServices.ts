@@ -2,12 +2,11 @@ import type { App } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { getFunctionUrl } from '@/dev/backend/environment';
+import { createFakeSmsGateway, createFakeTaskScheduler, fakeCallMasking } from '@/dev/functions/fakeGateways';
 import { fakePaymentGateway } from '@/dev/payments/fakePaymentGateway';
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import type { ServerServices } from '@/functions/src/context';
 import { createBundledGeoService } from '@/functions/src/gateways/geo/bundledGeoService';
-
-import { createFakeSmsGateway, createFakeTaskScheduler, fakeCallMasking } from './fakeGateways';
 
 export function createDevServices(app: App, dataDirectory: string): ServerServices {
   const firestore = getFirestore(app);

@@ -3,10 +3,9 @@ import path from 'node:path';
 import { onRequest } from 'firebase-functions/https';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
 
+import { createDevServices } from '@/dev/functions/devServices';
 import { FUNCTIONS_REGION } from '@/domain/api/operations';
 import { createFunctions } from '@/functions/src/entrypoints/createFunctions';
-
-import { createDevServices } from './devServices';
 
 // The bundle runs from dev/functions/lib.
 const DATA_DIRECTORY = path.resolve(__dirname, '../../../functions/data');

@@ -3,14 +3,13 @@ import { createServer, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 
 import { getFunctionUrl, getLocalPorts } from '@/dev/backend/environment';
+import { parseCheckoutUrl, signFakeCallback } from '@/dev/payments/fakePaymentGateway';
 import { LOOPBACK_HOST } from '@/dev/ports';
 import { formatRupees } from '@/domain/money/rupees';
 import { SIGNATURE_HEADER } from '@/functions/src/gateways/signedRequest';
 import type { PaymentResult } from '@/functions/src/gateways/types';
 import { html } from '@/functions/src/pages/html';
 import { PAGE_HEADERS, renderPage, type PublicPage } from '@/functions/src/pages/renderPage';
-
-import { parseCheckoutUrl, signFakeCallback } from './fakePaymentGateway';
 
 const CHECKOUT_FORM = html`<p>This is the test checkout. No real money moves.</p>
   <form method="post"><button name="outcome" value="success">Pay</button></form>

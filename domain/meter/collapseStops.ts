@@ -1,6 +1,12 @@
+import {
+  getSeparationM,
+  getSpeedMps,
+  getTurnAngle,
+  listSteps,
+  type Fix,
+  type Vector,
+} from '@/domain/meter/track';
 import { calculateMedian, calculateSum } from '@/domain/statistics';
-
-import { getSeparationM, getSpeedMps, getTurnAngle, listSteps, type Fix, type Vector } from './track';
 
 const STOP_RADIUS_M = 55;
 /** Applies where the heading is steady or the speed is high, since a U-turn or a loop through a forecourt also stays in a small area. */

@@ -1,6 +1,5 @@
 import { estimateRoadDistanceM } from '@/domain/geo/estimateRoute';
-
-import { getTurnAngle, isGap, type Step } from './track';
+import { getTurnAngle, isGap, type Step } from '@/domain/meter/track';
 
 /** The fraction by which the road across a gap exceeds the straight line, if the track turns by 1 radian or more at its ends. */
 const MAX_GAP_DETOUR = 0.15;

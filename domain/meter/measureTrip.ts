@@ -1,10 +1,8 @@
 import type { Point, PositionSample } from '@/domain/geo/point';
-import { calculateMedian, calculateSum } from '@/domain/statistics';
-
-import { collapseStops } from './collapseStops';
-import { measureStepM } from './measureStep';
-import { removeOutliers } from './removeOutliers';
-import { smoothTrack } from './smoothTrack';
+import { collapseStops } from '@/domain/meter/collapseStops';
+import { measureStepM } from '@/domain/meter/measureStep';
+import { removeOutliers } from '@/domain/meter/removeOutliers';
+import { smoothTrack } from '@/domain/meter/smoothTrack';
 import {
   createFixes,
   createProjection,
@@ -13,7 +11,8 @@ import {
   selectUsableSamples,
   splitAtSteps,
   type Fix,
-} from './track';
+} from '@/domain/meter/track';
+import { calculateMedian, calculateSum } from '@/domain/statistics';
 
 const MAX_PATH_POINT_COUNT = 100;
 

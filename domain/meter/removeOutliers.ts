@@ -1,5 +1,3 @@
-import { calculateMedian, calculateQuantile } from '@/domain/statistics';
-
 import {
   createStep,
   getSeparationM,
@@ -10,7 +8,8 @@ import {
   NOMINAL_INTERVAL_S,
   type Fix,
   type Step,
-} from './track';
+} from '@/domain/meter/track';
+import { calculateMedian, calculateQuantile } from '@/domain/statistics';
 
 /** A step is a jump if its speed exceeds SPEED_MARGIN_MPS + SPEED_FACTOR × the speed of the steps around it. */
 const SPEED_MARGIN_MPS = 15;

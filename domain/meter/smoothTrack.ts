@@ -1,6 +1,5 @@
+import { createStep, type Fix } from '@/domain/meter/track';
 import { calculateMedian } from '@/domain/statistics';
-
-import { createStep, type Fix } from './track';
 
 /** The process noise of the constant-velocity model, in m²/s³. */
 const ACCELERATION_NOISE = 1;

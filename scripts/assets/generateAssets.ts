@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { Resvg } from '@resvg/resvg-js';
 
-import { LOGO_DRAWINGS } from './logoDrawings';
-import { MARKER_DRAWINGS } from './markerDrawings';
-import { createOfferSound } from './offerSound';
+import { LOGO_DRAWINGS } from '@/scripts/assets/logoDrawings';
+import { MARKER_DRAWINGS } from '@/scripts/assets/markerDrawings';
+import { createOfferSound } from '@/scripts/assets/offerSound';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets');
 const MARKER_SCALES = [1, 2, 3];

@@ -3,8 +3,7 @@ import path from 'node:path';
 
 import { BUNDLED_PLACES_DIRECTORY } from '@/functions/src/gateways/geo/placeFiles';
 import type { PlaceRecord } from '@/functions/src/gateways/geo/placeList';
-
-import { DEFAULT_DATA_DIRECTORY, writePlaceList } from './writePlaceList';
+import { DEFAULT_DATA_DIRECTORY, writePlaceList } from '@/scripts/places/writePlaceList';
 
 const GEONAMES_CREDIT = 'GeoNames (CC BY 4.0)';
 

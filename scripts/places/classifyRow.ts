@@ -1,6 +1,5 @@
 import { PLACE_KINDS, type PlaceKind } from '@/functions/src/gateways/geo/placeKinds';
-
-import { getColumnValue, normalizeColumnName, type PlaceRow } from './placeRow';
+import { getColumnValue, normalizeColumnName, type PlaceRow } from '@/scripts/places/placeRow';
 
 /** Other category names and OpenStreetMap tag values for each kind. */
 const KIND_ALIASES: Partial<Record<PlaceKind, string>> = {

@@ -3,9 +3,8 @@ import { NEAR_LABEL_PREFIX } from '@/domain/places/placeLabels';
 import { MAX_LABEL_LENGTH } from '@/domain/validation';
 import type { PlaceKind } from '@/functions/src/gateways/geo/placeKinds';
 import { getNameKey, type PlaceRecord } from '@/functions/src/gateways/geo/placeList';
-
-import { classifyRow } from './classifyRow';
-import { getColumnValue, type PlaceRow } from './placeRow';
+import { classifyRow } from '@/scripts/places/classifyRow';
+import { getColumnValue, type PlaceRow } from '@/scripts/places/placeRow';
 
 const MAX_NAME_LENGTH = MAX_LABEL_LENGTH - NEAR_LABEL_PREFIX.length;
 const COORDINATE_DECIMAL_COUNT = 5;

@@ -4,9 +4,8 @@ import path from 'node:path';
 import Papa from 'papaparse';
 
 import type { PlaceKind } from '@/functions/src/gateways/geo/placeKinds';
-
-import { cleanText, normalizeColumnName, type PlaceRow } from './placeRow';
-import { readTextFile } from './readTextFile';
+import { cleanText, normalizeColumnName, type PlaceRow } from '@/scripts/places/placeRow';
+import { readTextFile } from '@/scripts/places/readTextFile';
 
 /** Files that are read together with the stops file in the same directory. */
 export const GTFS_COMPANION_FILES = { translations: 'translations.txt', attributions: 'attributions.txt' };

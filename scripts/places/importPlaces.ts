@@ -6,12 +6,11 @@ import {
   readPlaceList,
 } from '@/functions/src/gateways/geo/placeFiles';
 import type { PlaceKind } from '@/functions/src/gateways/geo/placeKinds';
-
-import { GTFS_COMPANION_FILES } from './gtfsFeed';
-import { PlaceCollection } from './placeCollection';
-import { ImportError } from './placeRow';
-import { formatSkipCounts, readPlaceFile, type PlaceFile } from './readPlaceFile';
-import { writePlaceList } from './writePlaceList';
+import { GTFS_COMPANION_FILES } from '@/scripts/places/gtfsFeed';
+import { PlaceCollection } from '@/scripts/places/placeCollection';
+import { ImportError } from '@/scripts/places/placeRow';
+import { formatSkipCounts, readPlaceFile, type PlaceFile } from '@/scripts/places/readPlaceFile';
+import { writePlaceList } from '@/scripts/places/writePlaceList';
 
 export interface ImportOptions {
   dataDirectory: string;

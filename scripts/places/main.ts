@@ -1,12 +1,11 @@
 import { parseArgs } from 'node:util';
 
 import { PLACE_KINDS } from '@/functions/src/gateways/geo/placeKinds';
-
-import { resolveArgumentPath } from '../resolveArgumentPath';
-import { parsePlaceKind } from './classifyRow';
-import { importPlaces } from './importPlaces';
-import { ImportError } from './placeRow';
-import { DEFAULT_DATA_DIRECTORY } from './writePlaceList';
+import { parsePlaceKind } from '@/scripts/places/classifyRow';
+import { importPlaces } from '@/scripts/places/importPlaces';
+import { ImportError } from '@/scripts/places/placeRow';
+import { DEFAULT_DATA_DIRECTORY } from '@/scripts/places/writePlaceList';
+import { resolveArgumentPath } from '@/scripts/resolveArgumentPath';
 
 const USAGE = `Usage: npm run places:import -- [OPTION…] FILE…
 

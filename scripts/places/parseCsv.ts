@@ -1,6 +1,12 @@
 import Papa from 'papaparse';
 
-import { cleanText, COLUMN_ALIASES, ImportError, normalizeColumnName, type PlaceRow } from './placeRow';
+import {
+  cleanText,
+  COLUMN_ALIASES,
+  ImportError,
+  normalizeColumnName,
+  type PlaceRow,
+} from '@/scripts/places/placeRow';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE_NUMBER = 50;

@@ -1,4 +1,4 @@
-import { cleanText, ImportError, normalizeColumnName, type PlaceRow } from './placeRow';
+import { cleanText, ImportError, normalizeColumnName, type PlaceRow } from '@/scripts/places/placeRow';
 
 type Position = [lng: number | string, lat: number | string];
 

@@ -1,12 +1,11 @@
 import type { PlaceKind } from '@/functions/src/gateways/geo/placeKinds';
 import type { PlaceList, PlaceRecord } from '@/functions/src/gateways/geo/placeList';
-
-import { convertRow, type SkipCause } from './convertRow';
-import { describeGtfsStops, readGtfsCredits } from './gtfsFeed';
-import { parseCsv } from './parseCsv';
-import { parseGeoJson } from './parseGeoJson';
-import { ImportError, type PlaceRow } from './placeRow';
-import { readTextFile } from './readTextFile';
+import { convertRow, type SkipCause } from '@/scripts/places/convertRow';
+import { describeGtfsStops, readGtfsCredits } from '@/scripts/places/gtfsFeed';
+import { parseCsv } from '@/scripts/places/parseCsv';
+import { parseGeoJson } from '@/scripts/places/parseGeoJson';
+import { ImportError, type PlaceRow } from '@/scripts/places/placeRow';
+import { readTextFile } from '@/scripts/places/readTextFile';
 
 const OSM_CREDIT = '© OpenStreetMap contributors (ODbL)';
 const PROGRESS_ROW_INTERVAL = 20_000;

@@ -1,7 +1,7 @@
 import { isUtf8 } from 'node:buffer';
 import { readFileSync, statSync } from 'node:fs';
 
-import { ImportError } from './placeRow';
+import { ImportError } from '@/scripts/places/placeRow';
 
 const BYTES_PER_MB = 1_000_000;
 export const MAX_FILE_BYTES = 100 * BYTES_PER_MB;

@@ -3,11 +3,10 @@ import { memo, useEffect, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 
 import { MARKER_APPEARANCES } from '@/constants/mapMarkers';
+import { useLeafletMap } from '@/dev/browser/map/LeafletMapContext';
 import { MARKER_DRAWINGS } from '@/scripts/assets/markerDrawings';
 import { useMarkerTransition } from '@/services/device/map/useMarkerTransition';
 import type { MapMarkerProps } from '@/types/map';
-
-import { useLeafletMap } from './LeafletMapContext';
 
 /** Leaflet adds a marker's y position in pixels to its z-index offset. */
 const Z_INDEX_STEP = 10_000;

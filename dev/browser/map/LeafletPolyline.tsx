@@ -1,9 +1,8 @@
 import { polyline } from 'leaflet';
 import { useEffect } from 'react';
 
+import { useLeafletMap } from '@/dev/browser/map/LeafletMapContext';
 import type { MapPolylineProps } from '@/types/map';
-
-import { useLeafletMap } from './LeafletMapContext';
 
 export function LeafletPolyline({ points, color, width, isDashed }: MapPolylineProps): null {
   const map = useLeafletMap();

@@ -9,12 +9,11 @@ import {
   type ReactElement,
 } from 'react';
 
+import { applyCamera, getPaddedCenter } from '@/dev/browser/map/camera';
+import { LeafletMapContext } from '@/dev/browser/map/LeafletMapContext';
+import { addPlaceLabels } from '@/dev/browser/map/placeLabels';
+import { StreetLayer } from '@/dev/browser/map/StreetLayer';
 import type { MapSurfaceProps } from '@/types/map';
-
-import { applyCamera, getPaddedCenter } from './camera';
-import { LeafletMapContext } from './LeafletMapContext';
-import { addPlaceLabels } from './placeLabels';
-import { StreetLayer } from './StreetLayer';
 
 export function LeafletSurface({
   camera,

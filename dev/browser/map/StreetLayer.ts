@@ -1,9 +1,8 @@
 import { GridLayer, point, type Coords } from 'leaflet';
 
 import type { MapColors } from '@/constants/theme';
-
-import { listDistricts, type District } from './districts';
-import { createAreaOutlines, PATTERN_ORIGIN, PATTERN_ZOOM } from './landscape';
+import { listDistricts, type District } from '@/dev/browser/map/districts';
+import { createAreaOutlines, PATTERN_ORIGIN, PATTERN_ZOOM } from '@/dev/browser/map/landscape';
 
 const TILE_SIZE = 256;
 

@@ -1,6 +1,6 @@
 import { point, type Point } from 'leaflet';
 
-import { createRandomSource, type RandomSource } from './random';
+import { createRandomSource, type RandomSource } from '@/dev/browser/map/random';
 
 // The street pattern is a distorted lattice of main roads. Each lattice cell is a district with a street
 // grid of its own. Lengths are in pattern units of about one metre.

@@ -1,8 +1,7 @@
 import { CRS, type LatLngLiteral, type Point } from 'leaflet';
 
+import { createRandomSource } from '@/dev/browser/map/random';
 import placeList from '@/functions/data/places/bengaluru.json';
-
-import { createRandomSource } from './random';
 
 /** The zoom level at which one pattern unit is one pixel. */
 export const PATTERN_ZOOM = 17;

@@ -15,13 +15,12 @@ import {
 import { createRoot } from 'react-dom/client';
 
 import { DEV_FIREBASE_OPTIONS } from '@/dev/app/emulatorConnection';
+import { DevPanel } from '@/dev/browser/panel/DevPanel';
 import { DEV_SMS_COLLECTION, type DevSmsMessage } from '@/dev/collections';
 import { LOOPBACK_HOST, type Ports } from '@/dev/ports';
 import { decodeSnapshot } from '@/domain/data/timestamps';
 import type { BackendClient } from '@/services/backend/client';
 import { showToast } from '@/services/toast';
-
-import { DevPanel } from './DevPanel';
 
 const MESSAGE_COUNT = 4;
 

@@ -4,18 +4,17 @@ import path from 'node:path';
 import type { PointDescription } from '@/domain/api/placeOperations';
 import { estimateRoute, routeSettingsSchema, type RouteSettings } from '@/domain/geo/estimateRoute';
 import { isInIndia, type Point } from '@/domain/geo/point';
-
 import {
   buildAreaIndex,
   buildLandmarkIndex,
   describePoint,
   findLocalityName,
   getLocalityLabel,
-} from './describePoint';
-import type { GeoService } from './geoService';
-import { loadAreas, loadPlaces } from './placeFiles';
-import { buildPlaceIndex } from './search/placeIndex';
-import { searchPlaceIndex } from './search/searchPlaceIndex';
+} from '@/functions/src/gateways/geo/describePoint';
+import type { GeoService } from '@/functions/src/gateways/geo/geoService';
+import { loadAreas, loadPlaces } from '@/functions/src/gateways/geo/placeFiles';
+import { buildPlaceIndex } from '@/functions/src/gateways/geo/search/placeIndex';
+import { searchPlaceIndex } from '@/functions/src/gateways/geo/search/searchPlaceIndex';
 
 function memoize<Value>(createValue: () => Value): () => Value {
   let value: Value | undefined;

@@ -1,10 +1,9 @@
 import type { PointDescription } from '@/domain/api/placeOperations';
 import type { Point } from '@/domain/geo/point';
 import { NEAR_LABEL_PREFIX } from '@/domain/places/placeLabels';
-
-import { isAreaKind, PLACE_KINDS, type PlaceKind } from './placeKinds';
-import type { PlaceRecord } from './placeList';
-import { ProximityIndex } from './proximityIndex';
+import { isAreaKind, PLACE_KINDS, type PlaceKind } from '@/functions/src/gateways/geo/placeKinds';
+import type { PlaceRecord } from '@/functions/src/gateways/geo/placeList';
+import { ProximityIndex } from '@/functions/src/gateways/geo/proximityIndex';
 
 /** How far a curated landmark lends its name to a point. Other places reach a fraction of this. */
 const LANDMARK_RADIUS_M = 600;

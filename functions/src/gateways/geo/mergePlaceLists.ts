@@ -1,7 +1,11 @@
 import { calculateDistanceM } from '@/domain/geo/point';
-
-import { isAreaKind } from './placeKinds';
-import { getNameKey, listNames, type PlaceList, type PlaceRecord } from './placeList';
+import { isAreaKind } from '@/functions/src/gateways/geo/placeKinds';
+import {
+  getNameKey,
+  listNames,
+  type PlaceList,
+  type PlaceRecord,
+} from '@/functions/src/gateways/geo/placeList';
 
 const MAX_AREA_OFFSET_M = 2000;
 const MAX_LANDMARK_OFFSET_M = 800;

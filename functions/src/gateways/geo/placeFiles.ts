@@ -2,9 +2,9 @@ import { existsSync } from 'node:fs';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { mergePlaceLists } from './mergePlaceLists';
-import { isAreaKind } from './placeKinds';
-import type { PlaceList, PlaceRecord } from './placeList';
+import { mergePlaceLists } from '@/functions/src/gateways/geo/mergePlaceLists';
+import { isAreaKind } from '@/functions/src/gateways/geo/placeKinds';
+import type { PlaceList, PlaceRecord } from '@/functions/src/gateways/geo/placeList';
 
 /** Paths relative to the data directory. */
 export const BUNDLED_PLACES_DIRECTORY = 'places';

@@ -1,6 +1,5 @@
 import type { Point } from '@/domain/geo/point';
-
-import { isAreaKind, type PlaceKind } from './placeKinds';
+import { isAreaKind, type PlaceKind } from '@/functions/src/gateways/geo/placeKinds';
 
 export interface PlaceRecord extends Point {
   name: string;

@@ -1,6 +1,5 @@
 import { calculateDistanceM, type Point } from '@/domain/geo/point';
-
-import type { PlaceRecord } from './placeList';
+import type { PlaceRecord } from '@/functions/src/gateways/geo/placeList';
 
 const MIN_METRES_PER_LATITUDE_DEGREE = 110_000;
 

@@ -1,7 +1,12 @@
-import { getConsonantKey, getPhoneticKey } from './phoneticKeys';
-import { findHomophones, isCommonWord, type IndexedWord, type PlaceIndex } from './placeIndex';
-import { isNumber } from './tokenize';
-import { listSynonyms, parseLetterNames } from './wordLists';
+import { getConsonantKey, getPhoneticKey } from '@/functions/src/gateways/geo/search/phoneticKeys';
+import {
+  findHomophones,
+  isCommonWord,
+  type IndexedWord,
+  type PlaceIndex,
+} from '@/functions/src/gateways/geo/search/placeIndex';
+import { isNumber } from '@/functions/src/gateways/geo/search/tokenize';
+import { listSynonyms, parseLetterNames } from '@/functions/src/gateways/geo/search/wordLists';
 
 /** The highest similarity that each kind of match can reach. An identical spelling has 1. */
 const SIMILARITY = {

@@ -1,9 +1,13 @@
 import { calculateSum } from '@/domain/statistics';
-
-import { findSimilarWords } from './findSimilarWords';
-import type { MatchTable } from './matchTable';
-import { calculateWordWeight, getNumberedPhraseKey, type IndexedWord, type PlaceIndex } from './placeIndex';
-import { isNumber } from './tokenize';
+import { findSimilarWords } from '@/functions/src/gateways/geo/search/findSimilarWords';
+import type { MatchTable } from '@/functions/src/gateways/geo/search/matchTable';
+import {
+  calculateWordWeight,
+  getNumberedPhraseKey,
+  type IndexedWord,
+  type PlaceIndex,
+} from '@/functions/src/gateways/geo/search/placeIndex';
+import { isNumber } from '@/functions/src/gateways/geo/search/tokenize';
 
 const MAX_JOINED_TOKEN_COUNT = 3;
 const JOINED_FACTOR = 0.98;

@@ -1,11 +1,11 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { PLACE_KINDS } from '../placeKinds';
-import { isWellKnown, listNames, type PlaceRecord } from '../placeList';
-import { MatchTable } from './matchTable';
-import { getConsonantKey, getPhoneticKey } from './phoneticKeys';
-import { hasIndicScript, isNumber, tokenize } from './tokenize';
-import { STOP_WORDS } from './wordLists';
+import { PLACE_KINDS } from '@/functions/src/gateways/geo/placeKinds';
+import { isWellKnown, listNames, type PlaceRecord } from '@/functions/src/gateways/geo/placeList';
+import { MatchTable } from '@/functions/src/gateways/geo/search/matchTable';
+import { getConsonantKey, getPhoneticKey } from '@/functions/src/gateways/geo/search/phoneticKeys';
+import { hasIndicScript, isNumber, tokenize } from '@/functions/src/gateways/geo/search/tokenize';
+import { STOP_WORDS } from '@/functions/src/gateways/geo/search/wordLists';
 
 /** Word positions are stored as bits of a 16-bit mask. */
 const MAX_NAME_WORD_COUNT = 16;

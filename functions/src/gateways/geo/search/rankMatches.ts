@@ -1,12 +1,15 @@
 import { calculateDistanceM, type Point } from '@/domain/geo/point';
 import { MAX_TRIP_DISTANCE_M } from '@/domain/ride/tripLimits';
-
-import { PLACE_KINDS } from '../placeKinds';
-import { isWellKnown, type PlaceRecord } from '../placeList';
-import { getLatitudeOffsetM } from '../proximityIndex';
-import { CONTEXT_FACTOR, sumTokenWeights, type QueryMatches } from './matchNames';
-import type { Match, MatchTable } from './matchTable';
-import type { IndexedName, PlaceIndex } from './placeIndex';
+import { PLACE_KINDS } from '@/functions/src/gateways/geo/placeKinds';
+import { isWellKnown, type PlaceRecord } from '@/functions/src/gateways/geo/placeList';
+import { getLatitudeOffsetM } from '@/functions/src/gateways/geo/proximityIndex';
+import {
+  CONTEXT_FACTOR,
+  sumTokenWeights,
+  type QueryMatches,
+} from '@/functions/src/gateways/geo/search/matchNames';
+import type { Match, MatchTable } from '@/functions/src/gateways/geo/search/matchTable';
+import type { IndexedName, PlaceIndex } from '@/functions/src/gateways/geo/search/placeIndex';
 
 /** Terms of the rank, relative to a match of the whole query, which counts 1. */
 const NAME_COVERAGE_WEIGHT = 0.22;

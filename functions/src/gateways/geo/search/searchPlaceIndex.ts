@@ -1,13 +1,12 @@
 import { calculateDistanceM, type Point } from '@/domain/geo/point';
-
-import { isAreaKind } from '../placeKinds';
-import { listNames, type PlaceRecord } from '../placeList';
-import { matchNames } from './matchNames';
-import { getConsonantKey, getPhoneticKey } from './phoneticKeys';
-import type { PlaceIndex } from './placeIndex';
-import { rankMatches, type RankedPlace } from './rankMatches';
-import { splitCompoundWord } from './splitCompoundWord';
-import { hasIndicScript, tokenize } from './tokenize';
+import { isAreaKind } from '@/functions/src/gateways/geo/placeKinds';
+import { listNames, type PlaceRecord } from '@/functions/src/gateways/geo/placeList';
+import { matchNames } from '@/functions/src/gateways/geo/search/matchNames';
+import { getConsonantKey, getPhoneticKey } from '@/functions/src/gateways/geo/search/phoneticKeys';
+import type { PlaceIndex } from '@/functions/src/gateways/geo/search/placeIndex';
+import { rankMatches, type RankedPlace } from '@/functions/src/gateways/geo/search/rankMatches';
+import { splitCompoundWord } from '@/functions/src/gateways/geo/search/splitCompoundWord';
+import { hasIndicScript, tokenize } from '@/functions/src/gateways/geo/search/tokenize';
 
 const MAX_RESULT_COUNT = 8;
 /** These limits bound the work for any query. */

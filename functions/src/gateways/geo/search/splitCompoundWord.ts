@@ -1,5 +1,9 @@
-import { findHomophones, isCommonWord, type PlaceIndex } from './placeIndex';
-import { isNumber } from './tokenize';
+import {
+  findHomophones,
+  isCommonWord,
+  type PlaceIndex,
+} from '@/functions/src/gateways/geo/search/placeIndex';
+import { isNumber } from '@/functions/src/gateways/geo/search/tokenize';
 
 const MIN_COMPOUND_LENGTH = 5;
 const MIN_PART_LENGTH = 2;

@@ -1,4 +1,4 @@
-import { getPhoneticKey } from './phoneticKeys';
+import { getPhoneticKey } from '@/functions/src/gateways/geo/search/phoneticKeys';
 
 /** Words that connect or pad the parts of an address and identify nothing. */
 export const STOP_WORDS: ReadonlySet<string> = new Set(
