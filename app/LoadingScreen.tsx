@@ -8,11 +8,11 @@ import { useLoadingState } from '@/hooks/connection/useLoadingState';
 
 export function LoadingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { status, isRetrying, retryLoading } = useLoadingState();
+  const { status, isRetrying, retryLoading, dismissRide } = useLoadingState();
   const retryProps = { isRetrying, onRetry: retryLoading };
 
   return (
-    <Screen testID="loading-screen">
+    <Screen onBack={dismissRide} testID="loading-screen">
       {status === 'loading' && <SkeletonList />}
       {status === 'error' && <ErrorState {...retryProps} />}
       {status === 'offline' && (

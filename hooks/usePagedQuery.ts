@@ -4,8 +4,10 @@ import { useMemo, useState } from 'react';
 import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import { createPage, type QuerySpec } from '@/domain/data/query';
 import { useIsConnected } from '@/hooks/useSession';
+import { useAppDispatch } from '@/hooks/useStore';
 import type { ListenerState } from '@/store/api/defineListener';
 import { pagesApi } from '@/store/api/pagesApi';
+import { resyncListeners } from '@/store/api/resyncListeners';
 
 /** Matches the props of PagedList. */
 export interface PagedQuery<Item> {
@@ -28,6 +30,7 @@ export function usePagedQuery<Name extends CollectionName>(
   spec: QuerySpec<Name>,
   firstPage: ListenerState<DocumentOf<Name>[]> | undefined,
 ): PagedQuery<DocumentOf<Name>> {
+  const dispatch = useAppDispatch();
   const isConnected = useIsConnected();
   const [isExpanded, setIsExpanded] = useState(false);
   const firstItems = firstPage?.value;
@@ -53,7 +56,6 @@ export function usePagedQuery<Name extends CollectionName>(
     hasMore: olderPages ? older.hasNextPage : startAfter !== null,
     isLoadingMore: older.isFetching,
     onLoadMore: () => (isExpanded ? void older.fetchNextPage() : setIsExpanded(true)),
-    // The listener of the first page restarts by itself.
-    onRetry: () => void (older.isError && older.refetch()),
+    onRetry: () => void (older.isError ? older.refetch() : dispatch(resyncListeners())),
   };
 }

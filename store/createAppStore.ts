@@ -8,6 +8,7 @@ import { startBookingEffects } from '@/store/effects/bookingEffects';
 import { startChatEffects } from '@/store/effects/chatEffects';
 import { startConnectionEffects } from '@/store/effects/connectionEffects';
 import { startDriverEffects } from '@/store/effects/driverEffects';
+import { startHistoryEffects } from '@/store/effects/historyEffects';
 import { startLanguageEffects } from '@/store/effects/languageEffects';
 import { startNotificationEffects } from '@/store/effects/notificationEffects';
 import { startOutboxEffects } from '@/store/effects/outboxEffects';
@@ -33,6 +34,7 @@ export function createAppStore(services: AppServices): AppStore {
   startBookingEffects(startListening);
   startChatEffects(startListening);
   startDriverEffects(startListening);
+  startHistoryEffects(startListening);
   startNotificationEffects(startListening);
   startOutboxEffects(startListening);
   startPaymentEffects(startListening);

@@ -9,11 +9,13 @@ import { driverTripSlice } from '@/store/slices/driverTripSlice';
 import { outboxAttemptSlice } from '@/store/slices/outboxAttemptSlice';
 import { outboxSlice } from '@/store/slices/outboxSlice';
 import { rideFlowSlice } from '@/store/slices/rideFlowSlice';
+import { rideHistorySlice } from '@/store/slices/rideHistorySlice';
 import { riderLocationSlice } from '@/store/slices/riderLocationSlice';
 import { sessionSlice, uidChanged } from '@/store/slices/sessionSlice';
 import { signInSlice } from '@/store/slices/signInSlice';
 import { snapshotsSlice } from '@/store/slices/snapshotsSlice';
 import { sosSlice } from '@/store/slices/sosSlice';
+import { topUpSlice } from '@/store/slices/topUpSlice';
 import { trackingSlice } from '@/store/slices/trackingSlice';
 
 const combinedReducer = combineSlices({
@@ -26,11 +28,13 @@ const combinedReducer = combineSlices({
   outbox: outboxSlice.reducer,
   outboxAttempt: outboxAttemptSlice.reducer,
   rideFlow: rideFlowSlice.reducer,
+  rideHistory: rideHistorySlice.reducer,
   riderLocation: riderLocationSlice.reducer,
   session: sessionSlice.reducer,
   signIn: signInSlice.reducer,
   snapshots: snapshotsSlice.reducer,
   sos: sosSlice.reducer,
+  topUp: topUpSlice.reducer,
   tracking: trackingSlice.reducer,
 });
 

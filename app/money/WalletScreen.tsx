@@ -29,6 +29,7 @@ export function WalletScreen(): ReactElement {
           <>
             <BalanceCard
               balance={balance}
+              isError={statement.isError}
               isPaymentAvailable={isPaymentAvailable}
               onAddMoney={openAddMoney}
             />

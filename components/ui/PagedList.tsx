@@ -55,7 +55,11 @@ export function PagedList<Item>({
 
   function renderPlaceholder(): ReactElement {
     if (isLoading) return <SkeletonList />;
-    return isError ? <ErrorState message={errorMessage} onRetry={onRetry} /> : <EmptyState {...emptyState} />;
+    return isError ? (
+      <ErrorState message={errorMessage} onRetry={onRetry} isCompact={emptyState.isCompact} />
+    ) : (
+      <EmptyState {...emptyState} />
+    );
   }
 
   function renderFooter(): ReactElement | null {

@@ -1,6 +1,8 @@
-import { PAGE_SIZE } from '@/domain/data/query';
 import type { Point } from '@/domain/geo/point';
 import { getDrop, getPickup, type Ride } from '@/domain/ride/ride';
+
+/** About 600 KB at most, inside Android's 2 MB limit for one AsyncStorage value. */
+export const MAX_STORED_RIDE_COUNT = 100;
 
 export type HistoryStatus = 'active' | 'completed' | 'unpaid' | 'cancelled' | 'no_driver';
 
@@ -9,9 +11,9 @@ export function getHistoryStatus({ status, paymentStatus }: Ride): HistoryStatus
   return status === 'cancelled' || status === 'no_driver' ? status : 'active';
 }
 
-/** Returns what the ride cost the rider, or null if it cost nothing. */
+/** Returns the ride's total or its outstanding fee. A paid fee is already in the total of a later ride. */
 export function getChargedAmount({ amountDue, cancelFee, cancelFeeStatus }: Ride): number | null {
-  return amountDue ?? (cancelFee > 0 && cancelFeeStatus !== 'waived' ? cancelFee : null);
+  return amountDue ?? (cancelFeeStatus === 'due' ? cancelFee : null);
 }
 
 /** Returns the route driven, or a straight line if none was recorded. */
@@ -36,9 +38,10 @@ export function reverseRideStops(ride: Ride): Ride {
   };
 }
 
-/** Returns the first page of history with `ride` added or replaced. */
-export function mergeRideIntoHistory(firstPage: readonly Ride[], ride: Ride): Ride[] {
-  return [ride, ...firstPage.filter(({ id }) => id !== ride.id)]
+/** Returns the newest rides of both lists. A ride in `receivedRides` replaces its stored copy. */
+export function mergeRidesIntoHistory(storedRides: readonly Ride[], receivedRides: readonly Ride[]): Ride[] {
+  const receivedIds = new Set(receivedRides.map(({ id }) => id));
+  return [...receivedRides, ...storedRides.filter(({ id }) => !receivedIds.has(id))]
     .sort((first, second) => second.requestedAt - first.requestedAt)
-    .slice(0, PAGE_SIZE);
+    .slice(0, MAX_STORED_RIDE_COUNT);
 }

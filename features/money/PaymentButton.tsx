@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import type { BilledRide } from '@/domain/money/ridePayment';
+import { getPaymentStage, type BilledRide } from '@/domain/money/ridePayment';
 import type { PaymentMethod } from '@/domain/money/types';
 
 interface PaymentButtonProps {
@@ -30,7 +30,9 @@ export function PaymentButton({
     if (action === 'finish')
       return t(rating === ride.rating ? 'payment.viewReceipt' : 'payment.submitRating');
     if (action === 'addMoney') return t('wallet.addMoney');
-    if (method === 'upi' && ride.paymentOrderId) return t('payment.retryUpi');
+    const stage = getPaymentStage(ride);
+    if (method === 'upi' && stage === 'upiPending') return t('wallet.reopenCheckout');
+    if (method === 'upi' && stage === 'upiFailed') return t('payment.retryUpi');
     return t(`payment.payWith.${method}`, { amount: ride.amountDue });
   }
 

@@ -12,11 +12,17 @@ import { formatRupees } from '@/domain/money/rupees';
 
 interface BalanceCardProps {
   balance: number | undefined;
+  isError: boolean;
   isPaymentAvailable: boolean;
   onAddMoney: () => void;
 }
 
-export function BalanceCard({ balance, isPaymentAvailable, onAddMoney }: BalanceCardProps): ReactElement {
+export function BalanceCard({
+  balance,
+  isError,
+  isPaymentAvailable,
+  onAddMoney,
+}: BalanceCardProps): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -25,11 +31,11 @@ export function BalanceCard({ balance, isPaymentAvailable, onAddMoney }: Balance
         <Text variant="label" tone="muted">
           {t('wallet.balance')}
         </Text>
-        {balance === undefined ? (
+        {balance === undefined && !isError ? (
           <Skeleton width="40%" height={typography.display.lineHeight} />
         ) : (
           <Text variant="display" testID="wallet-balance">
-            {formatRupees(balance)}
+            {balance === undefined ? '—' : formatRupees(balance)}
           </Text>
         )}
         <Text variant="small" tone="muted">

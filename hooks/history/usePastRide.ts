@@ -3,6 +3,7 @@ import { useIsConnected } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { historyApi } from '@/store/api/historyApi';
 import { resyncListeners } from '@/store/api/resyncListeners';
+import { selectStoredRides } from '@/store/slices/rideHistorySlice';
 import { selectUid } from '@/store/slices/sessionSlice';
 import { selectSnapshot } from '@/store/slices/snapshotsSlice';
 
@@ -20,7 +21,7 @@ export function usePastRide(rideId: string): PastRideModel {
   const { currentData } = historyApi.useWatchPastRideQuery(rideId);
   const storedRide = useAppSelector(
     (state) =>
-      selectSnapshot(state, 'rideHistory', selectUid(state))?.find(({ id }) => id === rideId) ??
+      selectStoredRides(state, selectUid(state))?.find(({ id }) => id === rideId) ??
       selectSnapshot(state, 'ride', rideId),
   );
 

@@ -4,7 +4,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { isOutcomeUnknown } from '@/domain/api/errors';
 import { PAISE_PER_RUPEE, parseRupees } from '@/domain/money/rupees';
@@ -14,8 +13,9 @@ import { useOpenCheckout } from '@/hooks/money/useOpenCheckout';
 import { useWalletBalance } from '@/hooks/money/useWalletBalance';
 import { useCommand } from '@/hooks/useCommand';
 import { useIsConnected } from '@/hooks/useSession';
-import { showToast } from '@/services/toast';
+import { useAppDispatch } from '@/hooks/useStore';
 import { moneyApi } from '@/store/api/moneyApi';
+import { topUpStarted } from '@/store/slices/topUpSlice';
 
 interface TopUpAttempt {
   txnId: string;
@@ -40,7 +40,7 @@ function formatAmountText(amount: number | undefined): string {
 }
 
 export function useAddMoney(suggestedAmount: number | undefined): AddMoneyModel {
-  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isConnected = useIsConnected();
   const isPaymentAvailable = useIsPaymentAvailable();
@@ -57,17 +57,12 @@ export function useAddMoney(suggestedAmount: number | undefined): AddMoneyModel 
   const txn = moneyApi.useWatchWalletTxnQuery(attempt?.isStored ? attempt.txnId : skipToken).currentData
     ?.value;
   const txnStatus = txn?.status;
-  const txnAmount = txn?.amount ?? 0;
   // Submitting the same amount again repeats the command, so it cannot open a second order.
   const openAttempt = attempt?.amount === amount && txnStatus !== 'failed' ? attempt : null;
 
   useEffect(() => {
-    if (txnStatus === 'failed') showToast('error', t('wallet.topUpFailed'));
-    if (txnStatus === 'success') {
-      showToast('success', t('wallet.topUpSucceeded', { amount: txnAmount }));
-      navigation.goBack();
-    }
-  }, [txnStatus, txnAmount, navigation, t]);
+    if (txnStatus === 'success') navigation.goBack();
+  }, [txnStatus, navigation]);
 
   async function startTopUp(): Promise<void> {
     if (amount === null) return;
@@ -75,6 +70,7 @@ export function useAddMoney(suggestedAmount: number | undefined): AddMoneyModel 
     const { result, error } = await createTopUp.run(input);
     if (result) setAttempt({ ...input, isStored: true });
     else setAttempt(isOutcomeUnknown(error) ? (openAttempt ?? { ...input, isStored: false }) : null);
+    if (result) dispatch(topUpStarted(input.txnId));
     if (result?.gatewayCheckoutUrl) openCheckout(result.gatewayCheckoutUrl);
   }
 

@@ -2,6 +2,7 @@ import type { Ride } from '@/domain/ride/ride';
 import { queryRideHistory } from '@/services/backend/queries/historyQueries';
 import { baseApi } from '@/store/api/baseApi';
 import { defineListener } from '@/store/api/defineListener';
+import { ridesReceived } from '@/store/slices/rideHistorySlice';
 
 export const historyApi = baseApi.injectEndpoints({
   endpoints: (build) => ({
@@ -13,7 +14,7 @@ export const historyApi = baseApi.injectEndpoints({
     watchRideHistory: build.query(
       defineListener<Ride[]>(
         (backend, uid, observer) => backend.watchQuery(queryRideHistory(uid), observer),
-        'rideHistory',
+        (riderId, rides) => ridesReceived({ riderId, rides }),
       ),
     ),
   }),

@@ -51,9 +51,11 @@ const SLICE_PARSERS: Partial<Record<keyof RootState, SliceParser>> = {
       (entry) => entry?.id && isValid(OUTBOX_PAYLOAD_SCHEMAS, entry.kind, entry.payload),
     ),
   rideFlow: createObjectParser('rideFlow'),
+  rideHistory: createObjectParser('rideHistory'),
   signIn: createObjectParser('signIn'),
   snapshots: createRecordParser((name, entry) => isValid(SNAPSHOT_SCHEMAS, name, entry?.value)),
   sos: createObjectParser('sos'),
+  topUp: createObjectParser('topUp'),
 };
 
 export const PERSISTED_SLICE_NAMES = Object.keys(SLICE_PARSERS);

@@ -79,6 +79,10 @@ export const SLICE_SCHEMAS = {
     end: object({ endedAt: numberSchema }).nullable(),
   }),
   rideFlow: object({ rideId: stringSchema.min(1).nullable() }),
+  rideHistory: object({
+    riderId: stringSchema.nullable(),
+    rides: createListSchema({ id: 'string', status: 'string', vehicleType: 'string', requestedAt: 'number' }),
+  }),
   signIn: object({
     phoneDraft: stringSchema,
     codeRequest: object({ phone: stringSchema, sentAt: numberSchema }).nullable(),
@@ -93,6 +97,7 @@ export const SLICE_SCHEMAS = {
     }).nullable(),
     regNumber: stringSchema,
   }),
+  topUp: object({ txnId: stringSchema.min(1).nullable() }),
 };
 
 export const SNAPSHOT_SCHEMAS: Record<SnapshotName, Schema> = {
@@ -138,12 +143,6 @@ export const SNAPSHOT_SCHEMAS: Record<SnapshotName, Schema> = {
     carriedCancelFees: amountsSchema,
     endedAt: numberSchema.nullable(),
   }).nullable(),
-  rideHistory: createListSchema({
-    id: 'string',
-    status: 'string',
-    vehicleType: 'string',
-    requestedAt: 'number',
-  }),
   rideOtp: object({ otp: stringSchema }).nullable(),
   savedPlaces: placesSchema,
   user: object({

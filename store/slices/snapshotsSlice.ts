@@ -22,7 +22,6 @@ export interface Snapshots {
   pendingOffer: Offer | null;
   recentPlaces: RecentPlace[];
   ride: Ride | null;
-  rideHistory: Ride[];
   rideOtp: RideOtp | null;
   savedPlaces: SavedPlace[];
   user: User | null;

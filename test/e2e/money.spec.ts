@@ -34,7 +34,7 @@ test('a failed UPI payment is retried, and another is switched to cash', async (
   await getButton(page, 'Try UPI again').click();
   await expect(page.getByText('Waiting for your UPI payment')).toBeVisible();
   await page.reload();
-  await payThroughCheckout(page, 'Try UPI again', 'Pay');
+  await payThroughCheckout(page, 'Open payment again', 'Pay');
   await expect(page.getByTestId('amount-card')).toContainText('Paid by UPI');
   await captureScreen(page, 'payment-paid');
   await rateRide(page);
