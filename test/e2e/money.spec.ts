@@ -145,7 +145,7 @@ test('Earnings separates cash from what is owed, and pages through trips', async
   await captureScreen(page, 'earnings-unconfirmed');
   await screen.getByRole('button', { name: 'Not paid' }).click();
   await getButton(page, 'Report not paid').click();
-  await screen.getByTestId('ledger-entry').getByRole('button').click();
+  await screen.getByTestId('ledger-entry').getByRole('button', { name: 'Not paid' }).click();
   await getButton(page, 'Yes, I got it').click();
   await expect(screen.getByTestId('earnings-week')).toContainText('Cash collected₹120');
   expect(await server.getDocument('rides', rideId)).toMatchObject({ paymentStatus: 'paid' });

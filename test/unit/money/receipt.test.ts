@@ -12,6 +12,8 @@ const RIDE = {
   actualDistanceM: 5000,
   actualDurationS: 900,
   completedAt: 0,
+  pickupLabel: 'MG Road',
+  dropLabel: 'Indiranagar',
   vehicleType: 'auto',
   driver: { name: 'Ravi Kumar', regNumber: 'KA01AB1234' },
 } as BilledRide;
