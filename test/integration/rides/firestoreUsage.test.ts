@@ -1,8 +1,7 @@
 import { RIDE_PING_INTERVAL_MS } from '@/domain/ride/ping';
 import { takeRide } from '@/test/support/money';
 import { connectClient, createTestServer, DROP, getPointNearPickup, PICKUP } from '@/test/support/server';
-import { countRuleLookups } from '@/test/support/server/countRuleLookups';
-import { measureFirestoreUsage } from '@/test/support/server/measureFirestoreUsage';
+import { measureFirestoreUsage, RULE_LOOKUPS_PER_PING } from '@/test/support/server/measureFirestoreUsage';
 
 const RIDE_ID = 'ride';
 const BOOKING = {
@@ -121,7 +120,7 @@ it('bills a ride of 225 pings at most 2.3 times one write and one read for each 
 
   // The emulator reports neither rule lookups nor listener reads, so they are derived. Each server write
   // is counted as reaching one listener: a ride reaches two, but several other documents reach none.
-  const clientOperationCount = pingCount * (2 + countRuleLookups('pings')) + serverUsage.writeCount;
+  const clientOperationCount = pingCount * (2 + RULE_LOOKUPS_PER_PING) + serverUsage.writeCount;
   const operationCount = clientOperationCount + serverUsage.readCount + serverUsage.writeCount;
   expect(operationCount / (2 * pingCount)).toBeLessThanOrEqual(2.3);
 });

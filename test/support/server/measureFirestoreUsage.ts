@@ -11,6 +11,8 @@ import {
 type Method = (this: unknown, ...parameters: unknown[]) => unknown;
 type Interceptor = (callOriginal: () => unknown, parameters: unknown[]) => unknown;
 
+/** The rule that creates a ping reads its ride. The emulator does not report such lookups. */
+export const RULE_LOOKUPS_PER_PING = 1;
 const INDEX_ENTRIES_PER_READ = 1_000;
 
 // firebase-admin exports AggregateQuery only as a type. Building a query opens no connection.
