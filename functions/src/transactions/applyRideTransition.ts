@@ -48,7 +48,7 @@ async function releaseParties(transaction: Transaction, { id, riderId, driverId 
 
 /**
  * The only writer of a stored ride's status. Sets the times and deadline of `status`, which `fields` can
- * override, and keeps each party's `activeRideId` true. Returns the updated ride.
+ * override, and updates each party's `activeRideId`. Returns the updated ride.
  */
 export async function applyRideTransition(
   context: ServerContext,

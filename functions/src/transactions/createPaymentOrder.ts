@@ -12,7 +12,7 @@ export function requirePaymentGateway({ paymentGateway }: ServerContext): Paymen
   return paymentGateway;
 }
 
-/** Stores an order before the gateway hears of it, so that every callback finds its order. */
+/** Stores an order before it is sent to the gateway, so that every callback finds its order. */
 export async function createPaymentOrder(
   context: ServerContext,
   transaction: Transaction,

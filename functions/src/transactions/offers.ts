@@ -53,7 +53,7 @@ function createOffer(
 
 /**
  * The task's id depends only on the ride's state, so scheduling it again has no effect. A repeated command
- * or task does schedule it again, because its first run can have died between the commit and this effect.
+ * or task does schedule it again, because its first run can have crashed between the commit and this effect.
  */
 export function scheduleMatchingStep(context: ServerContext, transaction: Transaction, ride: Ride): void {
   const runAt = getNextStepTime(ride, context.clock.now(), context.durations.searchRetryIntervalMs);

@@ -15,6 +15,7 @@ import {
   type TestServer,
   type TestUser,
 } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 import { seedRideHistory } from '@/test/support/server/seedRideHistory';
 
 let server: TestServer;
@@ -96,9 +97,7 @@ describe('the scheduled deletion', () => {
         () => false,
       );
       spy.mockRestore();
-      await expect(rider.call('createProfile', { name: 'Asha', role: 'rider' })).rejects.toMatchObject({
-        code: 'unauthenticated',
-      });
+      await expectRefusal(rider.call('createProfile', { name: 'Asha', role: 'rider' }), 'unauthenticated');
     }
 
     expect(runCount).toBeGreaterThan(3);

@@ -1,5 +1,6 @@
 import { pickVehicle } from '@/domain/account/vehicle';
 import { createTestServer, type TestServer, type TestUser } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 const VEHICLE = {
   vehicleType: 'auto',
@@ -68,9 +69,10 @@ describe('updateVehicle', () => {
       online: false,
     });
     await registerDriver(regNumber);
-    await expect(driver.call('updateVehicle', { vehicle: { ...VEHICLE, regNumber } })).rejects.toMatchObject({
-      code: 'registration_taken',
-    });
+    await expectRefusal(
+      driver.call('updateVehicle', { vehicle: { ...VEHICLE, regNumber } }),
+      'registration_taken',
+    );
   });
 
   it('keeps the approval when nothing changes, and the registration when the licence does', async () => {
@@ -82,7 +84,7 @@ describe('updateVehicle', () => {
     expect(await getProfile(driver)).toMatchObject({ status: 'approved', online: true });
     await driver.call('updateVehicle', { vehicle: { ...vehicle, licenceNo: VEHICLE.licenceNo } });
     expect((await getProfile(driver)).status).toBe('pending');
-    await expect(registerDriver(vehicle.regNumber)).rejects.toMatchObject({ code: 'registration_taken' });
+    await expectRefusal(registerDriver(vehicle.regNumber), 'registration_taken');
   });
 
   it('does not lift a suspension', async () => {
@@ -93,17 +95,11 @@ describe('updateVehicle', () => {
 
   it('refuses a rider, and a driver who holds an offer or a ride', async () => {
     const [rider, driver] = [await server.createRider(), await server.createDriver()];
-    await expect(rider.call('updateVehicle', { vehicle: VEHICLE })).rejects.toMatchObject({
-      code: 'forbidden',
-    });
+    await expectRefusal(rider.call('updateVehicle', { vehicle: VEHICLE }), 'forbidden');
     const rideId = await server.bookRide(rider);
-    await expect(driver.call('updateVehicle', { vehicle: VEHICLE })).rejects.toMatchObject({
-      code: 'vehicle_in_use',
-    });
+    await expectRefusal(driver.call('updateVehicle', { vehicle: VEHICLE }), 'vehicle_in_use');
     await server.advanceRide(rideId, driver, 'accepted');
-    await expect(driver.call('updateVehicle', { vehicle: VEHICLE })).rejects.toMatchObject({
-      code: 'vehicle_in_use',
-    });
+    await expectRefusal(driver.call('updateVehicle', { vehicle: VEHICLE }), 'vehicle_in_use');
   });
 });
 
@@ -123,9 +119,7 @@ describe('setDriverPhoto', () => {
   it('refuses another format and an oversized JPEG', async () => {
     const driver = await server.createDriver();
     for (const jpegBase64 of ['', btoa('<svg/>'), `/9j/${'A'.repeat(200_000)}`]) {
-      await expect(driver.call('setDriverPhoto', { jpegBase64 })).rejects.toMatchObject({
-        code: 'invalid_input',
-      });
+      await expectRefusal(driver.call('setDriverPhoto', { jpegBase64 }), 'invalid_input');
     }
   });
 });

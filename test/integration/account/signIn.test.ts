@@ -6,6 +6,7 @@ import { getRateLimitKey } from '@/functions/src/transactions/rateLimits';
 import { createWrongCode } from '@/test/support/createWrongCode';
 import { scanDatabase } from '@/test/support/deletion/scanDatabase';
 import { createTestServer, type TestServer } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 const PHONE = '+919876543210';
 let server: TestServer;
@@ -24,7 +25,7 @@ async function requestCode(phone = PHONE) {
 
 async function failVerification(code: string, attemptCount: number) {
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
-    await expect(verifyCode(createWrongCode(code))).rejects.toMatchObject({ code: 'invalid_code' });
+    await expectRefusal(verifyCode(createWrongCode(code)), 'invalid_code');
   }
 }
 
@@ -44,13 +45,13 @@ describe('sign-in codes', () => {
 
   it('accepts a code once, for its own number, for 5 min', async () => {
     const code = await requestCode();
-    await expect(verifyCode(code, '+919876543211')).rejects.toMatchObject({ code: 'code_expired' });
+    await expectRefusal(verifyCode(code, '+919876543211'), 'code_expired');
     server.clock.advance(299_999);
     await verifyCode(code);
-    await expect(verifyCode(code)).rejects.toMatchObject({ code: 'code_expired' });
+    await expectRefusal(verifyCode(code), 'code_expired');
     const nextCode = await requestCode();
     server.clock.advance(300_000);
-    await expect(verifyCode(nextCode)).rejects.toMatchObject({ code: 'code_expired' });
+    await expectRefusal(verifyCode(nextCode), 'code_expired');
   });
 
   it('accepts a code after 4 failures and voids it after 5', async () => {
@@ -59,7 +60,7 @@ describe('sign-in codes', () => {
     await verifyCode(code);
     const nextCode = await requestCode();
     await failVerification(nextCode, 5);
-    await expect(verifyCode(nextCode)).rejects.toMatchObject({ code: 'code_locked' });
+    await expectRefusal(verifyCode(nextCode), 'code_locked');
   });
 
   it('answers no more than 5 guesses when the last ones are concurrent', async () => {
@@ -73,7 +74,7 @@ describe('sign-in codes', () => {
 
   it('reports a gateway failure as a refusal', async () => {
     server = createTestServer({ smsGateway: { sendMessage: () => Promise.reject(new Error('HTTP 503')) } });
-    await expect(requestCode()).rejects.toMatchObject({ code: 'sms_failed' });
+    await expectRefusal(requestCode(), 'sms_failed');
   });
 });
 
@@ -94,7 +95,7 @@ describe('sign-in limits', () => {
 
   it('limits guesses across resent codes', async () => {
     for (let codeIndex = 0; codeIndex < 4; codeIndex += 1) await failVerification(await requestCode(), 5);
-    await expect(verifyCode(await requestCode())).rejects.toMatchObject({ code: 'rate_limited' });
+    await expectRefusal(verifyCode(await requestCode()), 'rate_limited');
     server.clock.advance(millisecondsInHour);
     await expect(verifyCode(await requestCode())).resolves.toHaveProperty('token');
   });
@@ -130,7 +131,7 @@ describe('the public deletion page', () => {
       'Invalid code',
     );
     await postForm({ phone: PHONE });
-    await expect(verifyCode(getLatestCode())).rejects.toMatchObject({ code: 'invalid_code' });
+    await expectRefusal(verifyCode(getLatestCode()), 'invalid_code');
   });
 
   it('deletes an Auth user who has no profile at once', async () => {

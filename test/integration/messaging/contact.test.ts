@@ -5,6 +5,7 @@ import { RATE_LIMITS } from '@/domain/rateLimits';
 import type { ServerServices } from '@/functions/src/context';
 import { queryMessages } from '@/services/backend/queries/messagingQueries';
 import { connectClient, createTestServer } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 async function createAcceptedRide(overrides?: Partial<ServerServices>) {
   const server = createTestServer(overrides);
@@ -29,14 +30,13 @@ describe('createCallSession', () => {
   it('refuses a stranger, an ended ride and a ride without a driver', async () => {
     const { server, rider, driver, rideId } = await createAcceptedRide();
     const stranger = await server.createRider();
-    await expect(stranger.call('createCallSession', { rideId })).rejects.toMatchObject({ code: 'not_found' });
-    await expect(
+    await expectRefusal(stranger.call('createCallSession', { rideId }), 'not_found');
+    await expectRefusal(
       stranger.call('createCallSession', { rideId: await server.bookRide(stranger) }),
-    ).rejects.toMatchObject({ code: 'invalid_ride_status' });
+      'invalid_ride_status',
+    );
     await server.advanceRide(rideId, driver, 'completed');
-    await expect(rider.call('createCallSession', { rideId })).rejects.toMatchObject({
-      code: 'invalid_ride_status',
-    });
+    await expectRefusal(rider.call('createCallSession', { rideId }), 'invalid_ride_status');
     expect(server.callRequests).toEqual([]);
   });
 
@@ -44,7 +44,7 @@ describe('createCallSession', () => {
     const { server, rider, driver, rideId } = await createAcceptedRide();
     const { maxCount, windowMs } = RATE_LIMITS.callsPerRideParty;
     for (let count = 0; count < maxCount; count += 1) await rider.call('createCallSession', { rideId });
-    await expect(rider.call('createCallSession', { rideId })).rejects.toMatchObject({ code: 'rate_limited' });
+    await expectRefusal(rider.call('createCallSession', { rideId }), 'rate_limited');
     await driver.call('createCallSession', { rideId });
     server.clock.advance(windowMs);
     await rider.call('createCallSession', { rideId });

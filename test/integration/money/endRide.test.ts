@@ -7,6 +7,7 @@ import { getBalance, getOwedAmount, topUpWallet } from '@/test/support/money';
 import { SAMPLE_AUTO_RULE } from '@/test/support/money/fareRules';
 import { setUpMoneyTest } from '@/test/support/money/setUpMoneyTest';
 import { DROP_POINT, getPointNearPickup, PICKUP_POINT } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 const createScenario = setUpMoneyTest(SAMPLE_AUTO_RULE);
 
@@ -132,9 +133,7 @@ describe('endRide', () => {
     await driveTrack(createTrack(6000, 18));
 
     expect(await endRide()).toMatchObject({ status: 'completed', paymentStatus: 'unpaid' });
-    await expect(rider.call('payRide', { rideId, paymentMethod: 'wallet' })).rejects.toMatchObject({
-      code: 'insufficient_balance',
-    });
+    await expectRefusal(rider.call('payRide', { rideId, paymentMethod: 'wallet' }), 'insufficient_balance');
     expect(await getBalance(server, rider)).toBe(11_999);
 
     await topUpWallet(server, rider, 1000);
@@ -156,11 +155,9 @@ describe('endRide', () => {
     const { server, rider, driver } = await createScenario();
     const rideId = await server.bookRide(rider);
     await server.advanceRide(rideId, driver, 'arrived');
-    await expect(driver.call('endRide', { rideId })).rejects.toMatchObject({ code: 'invalid_ride_status' });
+    await expectRefusal(driver.call('endRide', { rideId }), 'invalid_ride_status');
     await server.advanceRide(rideId, driver, 'started');
-    await expect(rider.call('endRide', { rideId })).rejects.toMatchObject({ code: 'forbidden' });
-    await expect(driver.call('confirmCashPayment', { rideId })).rejects.toMatchObject({
-      code: 'invalid_ride_status',
-    });
+    await expectRefusal(rider.call('endRide', { rideId }), 'forbidden');
+    await expectRefusal(driver.call('confirmCashPayment', { rideId }), 'invalid_ride_status');
   });
 });

@@ -12,6 +12,7 @@ import {
   topUpWallet,
 } from '@/test/support/money';
 import { setUpMoneyTest } from '@/test/support/money/setUpMoneyTest';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 const createScenario = setUpMoneyTest();
 
@@ -46,9 +47,7 @@ describe('a ₹120 UPI ride', () => {
 
   it('switches to cash, and a later success goes to the wallet once', async () => {
     const { server, rider, driver, rideId, order, getRide } = await startUpiPayment();
-    await expect(driver.call('confirmCashPayment', { rideId })).rejects.toMatchObject({
-      code: 'cash_not_due',
-    });
+    await expectRefusal(driver.call('confirmCashPayment', { rideId }), 'cash_not_due');
     await rider.call('payRide', { rideId, paymentMethod: 'cash' });
     expect(shouldCollectCash(await getRide())).toBe(true);
     await driver.call('confirmCashPayment', { rideId });
@@ -64,9 +63,7 @@ describe('a ₹120 UPI ride', () => {
     await rider.call('payRide', { rideId, paymentMethod: 'cash' });
     await sendCallback(server, order, 'success');
     expect(shouldCollectCash(await getRide())).toBe(false);
-    await expect(driver.call('confirmCashPayment', { rideId })).rejects.toMatchObject({
-      code: 'ride_already_paid',
-    });
+    await expectRefusal(driver.call('confirmCashPayment', { rideId }), 'ride_already_paid');
   });
 
   it.each([true, false])(
@@ -114,15 +111,13 @@ describe('a ₹120 cash ride', () => {
   it('is paid only by the driver, and can be rated afterwards', async () => {
     const { server, rider, driver } = await createScenario();
     const { rideId } = await takeRide(server, rider, driver, 'cash');
-    await expect(rider.call('confirmCashPayment', { rideId })).rejects.toMatchObject({ code: 'forbidden' });
+    await expectRefusal(rider.call('confirmCashPayment', { rideId }), 'forbidden');
     await driver.call('confirmCashPayment', { rideId });
     await driver.call('confirmCashPayment', { rideId });
     await rider.call('payRide', { rideId, paymentMethod: 'cash' });
     await rider.call('rateRide', { rideId, rating: 4 });
 
-    await expect(driver.call('disputeCashPayment', { rideId })).rejects.toMatchObject({
-      code: 'ride_already_paid',
-    });
+    await expectRefusal(driver.call('disputeCashPayment', { rideId }), 'ride_already_paid');
     expect(await server.getDocument('rides', rideId)).toMatchObject({ paymentStatus: 'paid', rating: 4 });
     expect(await server.getDocument('driverBalances', driver.uid)).toMatchObject({
       owedAmount: 0,
@@ -134,7 +129,7 @@ describe('a ₹120 cash ride', () => {
     const { server, rider, driver } = await createScenario();
     const { rideId } = await takeRide(server, rider, driver, 'cash');
     await takeRide(server, rider, driver, 'cash');
-    await expect(server.bookRide(rider)).rejects.toMatchObject({ code: 'unpaid_ride' });
+    await expectRefusal(server.bookRide(rider), 'unpaid_ride');
     await driver.call('confirmCashPayment', { rideId });
     await server.bookRide(rider);
   });
@@ -194,9 +189,7 @@ describe('a ₹120 cash ride', () => {
 it('refuses a wallet booking below the estimate', async () => {
   const { server, rider } = await createScenario();
   await topUpWallet(server, rider, 11_999);
-  await expect(server.bookRide(rider, { paymentMethod: 'wallet' })).rejects.toMatchObject({
-    code: 'insufficient_balance',
-  });
+  await expectRefusal(server.bookRide(rider, { paymentMethod: 'wallet' }), 'insufficient_balance');
 });
 
 it('accepts cash and refuses UPI and top-ups without a gateway', async () => {

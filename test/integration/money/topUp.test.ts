@@ -5,6 +5,7 @@ import { processPaymentCallback } from '@/functions/src/operations/money/process
 import { getRateLimitKey } from '@/functions/src/transactions/rateLimits';
 import { getBalance, getOrder, sendCallback, startTopUp } from '@/test/support/money';
 import { setUpMoneyTest } from '@/test/support/money/setUpMoneyTest';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 const createScenario = setUpMoneyTest();
 
@@ -84,7 +85,7 @@ describe('createTopUp', () => {
     const [, counterId] = getRateLimitKey('paymentOrdersPerUser', rider.uid);
     await server.mergeDocument('rateLimits', counterId, { count: 99, purgeAt: server.clock.now() + 1000 });
     await startTopUp(rider, 1000);
-    await expect(startTopUp(rider, 1000)).rejects.toMatchObject({ code: 'rate_limited' });
+    await expectRefusal(startTopUp(rider, 1000), 'rate_limited');
   });
 
   it('fails the transaction when the gateway does not create the order', async () => {
@@ -92,7 +93,7 @@ describe('createTopUp', () => {
     const { server, rider } = await createScenario({
       paymentGateway: { ...fakePaymentGateway, createOrder },
     });
-    await expect(startTopUp(rider, 1000)).rejects.toMatchObject({ code: 'payment_gateway_failed' });
+    await expectRefusal(startTopUp(rider, 1000), 'payment_gateway_failed');
     expect(await server.listDocuments('walletTxns')).toMatchObject([{ status: 'failed' }]);
   });
 });

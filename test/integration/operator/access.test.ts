@@ -11,7 +11,7 @@ const OPERATOR_OPERATION_NAMES = (Object.keys(OPERATIONS) as OperationName[]).fi
   (name) => OPERATIONS[name].access === 'operator',
 );
 
-/** Input is validated after access, so `invalid_input` shows that the caller was let in. */
+/** Input is validated after access, so `invalid_input` shows that the caller was authorised. */
 async function expectEveryOperationToFail(call: TestUser['call'], code: string) {
   for (const name of OPERATOR_OPERATION_NAMES) {
     const error = await call(name, { unknownField: 1 } as never).catch((reason: unknown) => reason);

@@ -1,9 +1,9 @@
 import { pickVehicle } from '@/domain/account/vehicle';
 import { DEFAULT_FARE_RULES } from '@/domain/money/fares';
-import { expectRefusal } from '@/test/support/money/defineCommand';
 import { SAMPLE_AUTO_RULE } from '@/test/support/money/fareRules';
 import { listAuditActions, REASON } from '@/test/support/operator';
 import { createTestServer, DROP, getPointNearPickup, PICKUP } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 async function createScenario() {
   const server = createTestServer();

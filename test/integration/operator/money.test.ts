@@ -9,9 +9,9 @@ import {
   takeRide,
   topUpWallet,
 } from '@/test/support/money';
-import { expectRefusal } from '@/test/support/money/defineCommand';
 import { setUpMoneyTest } from '@/test/support/money/setUpMoneyTest';
 import { cancelWithFee, listAuditActions, REASON as reason } from '@/test/support/operator';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 // Every ride costs ₹120 and the cancellation fee is ₹10.
 const createMoneyScenario = setUpMoneyTest();

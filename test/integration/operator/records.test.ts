@@ -1,18 +1,18 @@
+import { millisecondsInHour } from 'date-fns/constants';
+
 import { getIndiaDayStart } from '@/domain/indiaTime';
 import { calculateMatchPercent } from '@/domain/operator/records';
 import { takeRide, topUpWallet } from '@/test/support/money';
-import { expectRefusal } from '@/test/support/money/defineCommand';
 import { FLAT_AUTO_RULE } from '@/test/support/money/fareRules';
 import { fetchAllPages, listAuditActions, REASON } from '@/test/support/operator';
 import { createTestServer } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 import { measureFirestoreUsage } from '@/test/support/server/measureFirestoreUsage';
 import { seedRideHistory } from '@/test/support/server/seedRideHistory';
 
-const HOUR_MS = 3_600_000;
-
 async function createScenario() {
   const server = createTestServer();
-  server.clock.set(getIndiaDayStart(server.clock.now()) + 23 * HOUR_MS);
+  server.clock.set(getIndiaDayStart(server.clock.now()) + 23 * millisecondsInHour);
   await server.mergeDocument('fareRules', 'auto', FLAT_AUTO_RULE);
   const [operator, rider, driver] = await Promise.all([
     server.createOperator(),
@@ -58,7 +58,7 @@ it('summarises an IST day', async () => {
     payouts: { count: 1, amount: 900 },
   });
   expect(calculateMatchPercent(summary)).toBe(67);
-  server.clock.advance(HOUR_MS);
+  server.clock.advance(millisecondsInHour);
   expect(await operator.call('getDaySummary', { daysAgo: 1 })).toEqual(summary);
   expect(calculateMatchPercent(await operator.call('getDaySummary', { daysAgo: 0 }))).toBeNull();
 });

@@ -1,6 +1,7 @@
+import { SAMPLE_AUTO_RULE } from '@/test/support/money/fareRules';
 import { createTestServer, DROP, getPointNearPickup, PICKUP, PICKUP_POINT } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
-const AUTO_RULE = { baseFare: 3000, perKm: 1200, perMin: 100, minFare: 4000, cancelFee: 400 };
 const BOOKING = {
   rideId: 'ride',
   pickup: PICKUP,
@@ -12,7 +13,7 @@ const BOOKING = {
 
 async function setUpRider(overrides: Parameters<typeof createTestServer>[0] = {}) {
   const server = createTestServer(overrides);
-  await server.mergeDocument('fareRules', 'auto', AUTO_RULE);
+  await server.mergeDocument('fareRules', 'auto', SAMPLE_AUTO_RULE);
   return { server, rider: await server.createRider() };
 }
 
@@ -36,9 +37,7 @@ describe('estimateFares', () => {
     const drop = { ...DROP, localityLabel: 'Bengaluru' };
     await rider.call('getNearbyDrivers', PICKUP);
     await rider.call('estimateFares', { pickup: PICKUP, drop });
-    await expect(rider.call('getNearbyDrivers', { ...PICKUP, radiusM: 1 } as never)).rejects.toMatchObject({
-      code: 'invalid_input',
-    });
+    await expectRefusal(rider.call('getNearbyDrivers', { ...PICKUP, radiusM: 1 } as never), 'invalid_input');
     await rider.call('bookRide', { ...BOOKING, drop });
     expect(await server.getDocument('rides', 'ride')).toMatchObject({ dropLabel: DROP.label });
   });
@@ -80,7 +79,7 @@ describe('bookRide', () => {
       riderId: rider.uid,
       riderFirstName: 'Asha',
       estFare: 10_500,
-      fareRule: AUTO_RULE,
+      fareRule: SAMPLE_AUTO_RULE,
       pickupNote: 'Gate 2',
       paymentStatus: 'unpaid',
       deadlineAt: server.clock.now() + 90_000,
@@ -128,14 +127,13 @@ describe('bookRide', () => {
   it('refuses a low wallet, unavailable UPI and a pending deletion, and makes no offer', async () => {
     const { server, rider } = await setUpRider({ paymentGateway: null });
     await server.createDriver();
-    await expect(rider.call('bookRide', { ...BOOKING, paymentMethod: 'wallet' })).rejects.toMatchObject({
-      code: 'insufficient_balance',
-    });
-    await expect(rider.call('bookRide', { ...BOOKING, paymentMethod: 'upi' })).rejects.toMatchObject({
-      code: 'payment_unavailable',
-    });
+    await expectRefusal(
+      rider.call('bookRide', { ...BOOKING, paymentMethod: 'wallet' }),
+      'insufficient_balance',
+    );
+    await expectRefusal(rider.call('bookRide', { ...BOOKING, paymentMethod: 'upi' }), 'payment_unavailable');
     await server.mergeDocument('users', rider.uid, { deletionRequestedAt: server.clock.now() });
-    await expect(rider.call('bookRide', BOOKING)).rejects.toMatchObject({ code: 'deletion_pending' });
+    await expectRefusal(rider.call('bookRide', BOOKING), 'deletion_pending');
     expect(await server.listDocuments('rides')).toEqual([]);
     expect(await server.listDocuments('offers')).toEqual([]);
   });
@@ -153,13 +151,9 @@ describe('bookRide', () => {
 
   it("refuses another rider's rideId, and a user with no profile", async () => {
     const { server, rider } = await setUpRider();
-    await expect((await server.createUser()).call('bookRide', BOOKING)).rejects.toMatchObject({
-      code: 'profile_required',
-    });
+    await expectRefusal((await server.createUser()).call('bookRide', BOOKING), 'profile_required');
     await rider.call('bookRide', BOOKING);
-    await expect((await server.createRider()).call('bookRide', BOOKING)).rejects.toMatchObject({
-      code: 'forbidden',
-    });
+    await expectRefusal((await server.createRider()).call('bookRide', BOOKING), 'forbidden');
   });
 
   it("ends the rider's overdue search when its tasks were lost", async () => {

@@ -7,6 +7,7 @@ import {
   type TestServer,
   type TestUser,
 } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 let server: TestServer;
 let rider: TestUser;
@@ -159,7 +160,7 @@ describe('acceptOffer', () => {
     expect(await server.listDocuments('notifications')).toMatchObject([
       { userId: rider.uid, messageKey: 'driverAssigned' },
     ]);
-    await expect(driver.call('declineOffer', input)).rejects.toMatchObject({ code: 'invalid_ride_status' });
+    await expectRefusal(driver.call('declineOffer', input), 'invalid_ride_status');
   });
 
   it.each([
@@ -187,13 +188,13 @@ describe('acceptOffer', () => {
     const otherDriver = await createDriverAt(200);
     const rideId = await server.bookRide(rider);
     const input = { offerId: (await server.getPendingOffer(driver)).id };
-    await expect(otherDriver.call('acceptOffer', input)).rejects.toMatchObject({ code: 'not_found' });
-    await expect(otherDriver.call('declineOffer', input)).rejects.toMatchObject({ code: 'not_found' });
+    await expectRefusal(otherDriver.call('acceptOffer', input), 'not_found');
+    await expectRefusal(otherDriver.call('declineOffer', input), 'not_found');
     await server.mergeDocument('driverProfiles', driver.uid, { status: 'suspended' });
-    await expect(driver.call('acceptOffer', input)).rejects.toMatchObject({ code: 'driver_not_approved' });
+    await expectRefusal(driver.call('acceptOffer', input), 'driver_not_approved');
     await server.mergeDocument('driverProfiles', driver.uid, { status: 'approved' });
     await rider.call('cancelRide', { rideId });
-    await expect(driver.call('acceptOffer', input)).rejects.toMatchObject({ code: 'offer_unavailable' });
+    await expectRefusal(driver.call('acceptOffer', input), 'offer_unavailable');
     expect((await server.getDocument('driverProfiles', driver.uid)).activeOfferId).toBeNull();
   });
 });
@@ -217,7 +218,7 @@ describe('unreliable tasks', () => {
     const second = await createDriverAt(200);
     const rideId = await server.bookRide(rider);
     server.clock.advance(17_000);
-    await expect(first.call('advanceSearch', { rideId })).rejects.toMatchObject({ code: 'not_found' });
+    await expectRefusal(first.call('advanceSearch', { rideId }), 'not_found');
     await rider.call('advanceSearch', { rideId });
     expect(await listPendingOffers()).toMatchObject([{ driverId: second.uid }]);
   });

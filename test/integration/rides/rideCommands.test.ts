@@ -1,5 +1,6 @@
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import { createTestServer, PICKUP_POINT, type TestServer, type TestUser } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 const { freeCancelPeriodMs, pickupTimeoutMs, tripTimeoutMs } = DEFAULT_DURATIONS;
 
@@ -60,9 +61,7 @@ describe('markArrived and startRide', () => {
   it('give the same refusal for a correct and a wrong OTP before arrival', async () => {
     await server.advanceRide(rideId, driver, 'accepted');
     for (const guess of [otp, createWrongOtp()]) {
-      await expect(driver.call('startRide', { rideId, otp: guess })).rejects.toMatchObject({
-        code: 'invalid_ride_status',
-      });
+      await expectRefusal(driver.call('startRide', { rideId, otp: guess }), 'invalid_ride_status');
     }
   });
 
@@ -158,9 +157,7 @@ describe('cancelRide', () => {
   it('refuses both parties once the ride has started', async () => {
     await server.advanceRide(rideId, driver, 'started');
     for (const party of [rider, driver]) {
-      await expect(party.call('cancelRide', { rideId })).rejects.toMatchObject({
-        code: 'invalid_ride_status',
-      });
+      await expectRefusal(party.call('cancelRide', { rideId }), 'invalid_ride_status');
     }
   });
 
@@ -184,13 +181,7 @@ describe('timeouts', () => {
   it.each([
     ['the sweep', () => server.runSweepJobs()],
     ['cancelRide', () => rider.call('cancelRide', { rideId })],
-    [
-      'startRide',
-      () =>
-        expect(driver.call('startRide', { rideId, otp })).rejects.toMatchObject({
-          code: 'invalid_ride_status',
-        }),
-    ],
+    ['startRide', () => expectRefusal(driver.call('startRide', { rideId, otp }), 'invalid_ride_status')],
   ])('cancel a ride that has not started in 45 min, with no fee, through %s', async (_name, runAction) => {
     await server.advanceRide(rideId, driver, 'arrived');
     server.clock.advance(pickupTimeoutMs - 1);
@@ -234,9 +225,7 @@ describe('rateRide', () => {
       await driver.call('confirmCashPayment', { rideId });
       await rider.call('rateRide', { rideId, rating });
       await rider.call('rateRide', { rideId, rating });
-      await expect(rider.call('rateRide', { rideId, rating: 1 })).rejects.toMatchObject({
-        code: 'already_rated',
-      });
+      await expectRefusal(rider.call('rateRide', { rideId, rating: 1 }), 'already_rated');
       expect((await getRide()).rating).toBe(rating);
       rideId = await server.bookRide(rider);
     }
@@ -247,15 +236,11 @@ describe('rateRide', () => {
   });
 
   it('refuses an unfinished ride, the driver and a rating that is not 1 to 5', async () => {
-    await expect(rider.call('rateRide', { rideId, rating: 5 })).rejects.toMatchObject({
-      code: 'invalid_ride_status',
-    });
+    await expectRefusal(rider.call('rateRide', { rideId, rating: 5 }), 'invalid_ride_status');
     await server.advanceRide(rideId, driver, 'completed');
-    await expect(driver.call('rateRide', { rideId, rating: 5 })).rejects.toMatchObject({ code: 'forbidden' });
+    await expectRefusal(driver.call('rateRide', { rideId, rating: 5 }), 'forbidden');
     for (const rating of [0, 6, 4.5]) {
-      await expect(rider.call('rateRide', { rideId, rating })).rejects.toMatchObject({
-        code: 'invalid_input',
-      });
+      await expectRefusal(rider.call('rateRide', { rideId, rating }), 'invalid_input');
     }
   });
 });

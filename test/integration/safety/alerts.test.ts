@@ -4,6 +4,7 @@ import { RATE_LIMITS } from '@/domain/rateLimits';
 import { listSmsStatuses } from '@/domain/safety/sosAlert';
 import type { SmsMessage } from '@/functions/src/gateways/types';
 import { createTestServer } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 import { openSharePage } from '@/test/support/server/openSharePage';
 
 const PHONES = ['+919731100001', '+919731100002'] as const;
@@ -105,11 +106,9 @@ it('tells the other party nothing, and refuses their close even as an operator',
 
   expect(await readSharedData()).toEqual(expectedData);
   expect(listRecipients()).not.toContain(driver.phone);
-  await expect(driver.call('endAlert', { alertId })).rejects.toMatchObject({ code: 'not_found' });
-  await expect(driver.call('closeAlert', { alertId, note: 'Fine' })).rejects.toMatchObject({
-    code: 'forbidden',
-  });
-  await expect(raiseAlert(driver, alertId)).rejects.toMatchObject({ code: 'forbidden' });
+  await expectRefusal(driver.call('endAlert', { alertId }), 'not_found');
+  await expectRefusal(driver.call('closeAlert', { alertId, note: 'Fine' }), 'forbidden');
+  await expectRefusal(raiseAlert(driver, alertId), 'forbidden');
 });
 
 it('follows the sender after the ride, and stays open for the operator once the sender ends it', async () => {
@@ -157,7 +156,7 @@ it('lets only an operator close an alert, with one audit entry', async () => {
   const { id, url } = await raiseAlert();
   const input = { alertId: id, note: 'Home safe' };
 
-  await expect(rider.call('closeAlert', input)).rejects.toMatchObject({ code: 'forbidden' });
+  await expectRefusal(rider.call('closeAlert', input), 'forbidden');
   await operator.call('closeAlert', input);
   await operator.call('closeAlert', input);
 
@@ -173,7 +172,7 @@ it('limits repeated alerts, but accepts a first one after the ride and during a 
   for (let count = 0; count < RATE_LIMITS.alertsPerRideParty.maxCount; count += 1) {
     await driver.call('endAlert', { alertId: (await raiseAlert(driver)).id });
   }
-  await expect(raiseAlert(driver)).rejects.toMatchObject({ code: 'rate_limited' });
+  await expectRefusal(raiseAlert(driver), 'rate_limited');
 
   await server.advanceRide(ride.id, driver, 'completed');
   await rider.call('requestDataDeletion', {});

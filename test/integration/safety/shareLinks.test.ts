@@ -1,6 +1,7 @@
 import { RATE_LIMITS } from '@/domain/rateLimits';
 import { SHARE_GRACE_PERIOD_MS } from '@/domain/safety/shareLink';
 import { createTestServer } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 import { openSharePage } from '@/test/support/server/openSharePage';
 
 async function shareAcceptedRide() {
@@ -90,17 +91,15 @@ it('hides the position when the ride ends, and expires after the grace period', 
   expect(markup).not.toContain('77.61');
   server.clock.advance(1);
   expect((await openSharePage(server, url)).status).toBe(404);
-  await expect(rider.call('createShareLink', { rideId })).rejects.toMatchObject({
-    code: 'invalid_ride_status',
-  });
+  await expectRefusal(rider.call('createShareLink', { rideId }), 'invalid_ride_status');
 });
 
 it('refuses creation and revocation by anyone but the rider', async () => {
   const { server, driver, rideId } = await shareAcceptedRide();
   const otherRider = await server.createRider();
   for (const operation of ['createShareLink', 'revokeShareLink'] as const) {
-    await expect(driver.call(operation, { rideId })).rejects.toMatchObject({ code: 'forbidden' });
-    await expect(otherRider.call(operation, { rideId })).rejects.toMatchObject({ code: 'not_found' });
+    await expectRefusal(driver.call(operation, { rideId }), 'forbidden');
+    await expectRefusal(otherRider.call(operation, { rideId }), 'not_found');
   }
 });
 
@@ -116,5 +115,5 @@ it('limits the number of new links', async () => {
   const replaceLink = () =>
     rider.call('revokeShareLink', { rideId }).then(() => rider.call('createShareLink', { rideId }));
   for (let count = 1; count < RATE_LIMITS.shareLinksPerUser.maxCount; count += 1) await replaceLink();
-  await expect(replaceLink()).rejects.toMatchObject({ code: 'rate_limited' });
+  await expectRefusal(replaceLink(), 'rate_limited');
 });

@@ -4,7 +4,7 @@ import { boolean, constantFrom, integer, nat } from 'fast-check';
 import { calculateFare, DEFAULT_FARE_RULES } from '@/domain/money/fares';
 import { PAYMENT_METHODS, type PaymentMethod } from '@/domain/money/types';
 import { getOrder, sendCallback, startTopUp } from '@/test/support/money';
-import { defineCommand, expectRefusal, selectTarget } from '@/test/support/money/defineCommand';
+import { defineCommand, selectTarget } from '@/test/support/money/defineCommand';
 import {
   getAmountDue,
   settleModelRide,
@@ -14,6 +14,7 @@ import {
 } from '@/test/support/money/model';
 import { OPERATOR_COMMANDS } from '@/test/support/money/operatorCommands';
 import { getPointNearPickup, type TestServer } from '@/test/support/server';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 const ORDER_TIMEOUT_MS = 15 * millisecondsInMinute;
 

@@ -21,7 +21,3 @@ export function selectTarget<Item>(items: Item[], index: number, isOpen: (item: 
   const candidates = index % 4 !== 0 && items.some(isOpen) ? items.filter(isOpen) : items;
   return candidates[Math.floor(index / 4) % candidates.length];
 }
-
-export function expectRefusal(call: Promise<unknown>, code: string) {
-  return expect(call).rejects.toMatchObject({ code });
-}

@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { constantFrom, nat } from 'fast-check';
 
 import { DISPUTE_OUTCOMES } from '@/domain/operator/rideActions';
-import { defineCommand, expectRefusal, selectTarget } from '@/test/support/money/defineCommand';
+import { defineCommand, selectTarget } from '@/test/support/money/defineCommand';
 import { getAmountDue, settleModelRide, type ModelRide, type MoneyModel } from '@/test/support/money/model';
 import { REASON } from '@/test/support/operator';
+import { expectRefusal } from '@/test/support/server/expectRefusal';
 
 const amountKinds = constantFrom('half', 'all', 'excess');
 

@@ -19,7 +19,7 @@ async function replaceCarriedFees(
   carriedCancelFees: CancelFeeDue[],
 ): Promise<void> {
   if (!isBilledRide(ride)) return transaction.update('rides', ride.id, { carriedCancelFees });
-  // The old amountDue may already be in the driver's hand or at the gateway.
+  // The driver or the gateway may already have collected the old amountDue.
   if (getCollectionStatus(ride) !== 'awaiting_online' || ride.paymentStatus === 'pending') {
     throw new OperationError(
       'fee_being_paid',

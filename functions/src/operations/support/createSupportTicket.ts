@@ -1,5 +1,6 @@
 import { OperationError } from '@/domain/api/errors';
 import type { OperationInput } from '@/domain/api/operations';
+import { getPartyRole } from '@/domain/ride/ride';
 import type { UserContext } from '@/functions/src/context';
 import { consumeRateLimit, getRateLimitKey } from '@/functions/src/transactions/rateLimits';
 import { requireRide, requireUser } from '@/functions/src/transactions/requireDocuments';
@@ -30,7 +31,7 @@ export async function createSupportTicket(
     transaction.set('supportTickets', {
       id: ticketId,
       userId: uid,
-      role: ride?.riderId === uid ? 'rider' : user.role,
+      role: ride ? getPartyRole(ride, uid) : user.role,
       rideId,
       pickupLocality: ride?.pickupLocality ?? null,
       dropLocality: ride?.dropLocality ?? null,
