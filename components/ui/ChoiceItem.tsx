@@ -96,7 +96,13 @@ const useStyles = createThemedStyles(({ colors, spacing, radii, sizes }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  tiles: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  tiles: {
+    flex: 1,
+    justifyContent: 'flex-start',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   segments: {
     flex: 1,
     flexDirection: 'row',
