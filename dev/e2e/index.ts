@@ -2,6 +2,7 @@ import { registerApp } from '@/app/registerApp';
 import { createBrowserBackend, createBrowserServices } from '@/dev/browser/browserServices';
 import { browserSystem } from '@/dev/browser/browserSystem';
 import { addAndroidPrompts } from '@/dev/e2e/androidPrompts';
+import { addBackendFaults } from '@/dev/e2e/backendFaults';
 import { sharePositionWatch } from '@/dev/e2e/sharePositionWatch';
 import { derivePorts, LOOPBACK_HOST } from '@/dev/ports';
 import { deviceLocation } from '@/services/device/location';
@@ -22,7 +23,7 @@ const backend = createBrowserBackend(derivePorts('e2eApp', Number(window.locatio
 window.signInWithToken = (customToken) => backend.signIn(customToken);
 
 const services = {
-  ...createBrowserServices(backend, sharePositionWatch(deviceLocation)),
+  ...createBrowserServices(addBackendFaults(backend), sharePositionWatch(deviceLocation)),
   system: recordingSystem,
 };
 registerApp(window.location.search === '?androidPrompts' ? addAndroidPrompts(services) : services);
