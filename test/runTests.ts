@@ -46,14 +46,15 @@ runSupervised(async () => {
     }).catch(recordFailure);
   }
 
-  async function runPlaywright() {
+  async function runPlaywright(project?: 'real-time' | 'journeys') {
     if (!isSelected('e2e')) return;
     await runProcess({
-      name: 'Playwright',
+      name: `Playwright (${project ?? 'e2e'})`,
       command: [
         'playwright',
         'test',
         ...selectPaths('e2e'),
+        ...(project ? [`--project=${project}`, '--pass-with-no-tests'] : []),
         ...(values.title ? ['--grep', values.title] : []),
       ],
       env: values.screenshots ? { SCREENSHOT_DIRECTORY: 'screenshots' } : {},
@@ -67,8 +68,13 @@ runSupervised(async () => {
   if (isSelected('e2e')) await Promise.all([startBackend({ isInteractive: false }), serveE2eApp()]);
   else if (isSelected('integration')) await startEmulators({ names: ['auth', 'firestore'] });
   else if (isSelected('rules')) await startEmulators({ names: ['firestore'] });
-  await runJest('rules', 'integration');
-  await runPlaywright();
+  if (isSelected('integration')) {
+    await Promise.all([runJest('rules', 'integration'), runPlaywright('real-time')]);
+    await runPlaywright('journeys');
+  } else {
+    await runJest('rules');
+    await runPlaywright();
+  }
 
   if (failures.length > 0) throw new Error(failures.join('\n'));
 });

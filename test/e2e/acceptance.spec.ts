@@ -46,7 +46,7 @@ test('3. Fare estimate', async ({ server, openApp }) => {
   await expect(page.getByTestId('fare-option-auto')).toContainText('₹105');
 });
 
-test('4. Matching and 5. Offer expiry', async ({ server, openApp }) => {
+test('4. Matching and 5. Offer expiry', { tag: '@real-time' }, async ({ server, openApp }) => {
   test.slow();
   const driver = await server.createDriver({ vehicleType: 'bike', online: false });
   const driverPage = await openApp(driver, { position: getPointNearPickup(1000) });

@@ -12,6 +12,7 @@ import {
   PICKUP_POINT,
   setOffline,
   setPosition,
+  SMALL_VIEWPORT,
   test,
 } from '@/test/support/e2e';
 import {
@@ -26,7 +27,6 @@ import {
   startRide,
 } from '@/test/support/e2e/driverSteps';
 
-const SMALL_VIEWPORT = { width: 320, height: 568 };
 const CLOCK_ERROR_MS = 600_000;
 
 /** Moves the phone, and waits until it has stored a ping from there. */
@@ -187,63 +187,64 @@ test('Drive says why no offer can come', async ({ server, openApp }) => {
   await expectAvailability('Account suspended', 'suspended');
 });
 
-test('a trip that ends without signal costs the same as with signal, within a rupee', async ({
-  server,
-  openApp,
-}) => {
-  const fareRule = { baseFare: 4000, perKm: 1800, perMin: 100, minFare: 4000, cancelFee: 300 };
-  await server.mergeDocument('fareRules', 'auto', { vehicleType: 'auto', ...fareRule });
-  const prepareTrip = async () => {
-    const page = await openApp(await server.createDriver({ online: false }));
-    await goOnline(page);
-    const rideId = await server.bookRide(await server.createRider());
-    await acceptOffer(page);
-    await arriveAtPickup(page);
-    return { page, rideId, otp: (await server.getDocument('rideOtps', rideId)).otp };
-  };
-  const online = await prepareTrip();
-  const offline = await prepareTrip();
-  const trips = [online, offline];
-  let point = PICKUP_POINT;
-  const driveBoth = async (headings: number[]) => {
-    for (const heading of headings) {
-      point = movePoint(point, 70, heading);
-      await Promise.all(trips.map(({ page }) => driveTo(page, point)));
-    }
-  };
+test(
+  'a trip that ends without signal costs the same as with signal, within a rupee',
+  { tag: '@real-time' },
+  async ({ server, openApp }) => {
+    const fareRule = { baseFare: 4000, perKm: 1800, perMin: 100, minFare: 4000, cancelFee: 300 };
+    await server.mergeDocument('fareRules', 'auto', { vehicleType: 'auto', ...fareRule });
+    const prepareTrip = async () => {
+      const page = await openApp(await server.createDriver({ online: false }));
+      await goOnline(page);
+      const rideId = await server.bookRide(await server.createRider());
+      await acceptOffer(page);
+      await arriveAtPickup(page);
+      return { page, rideId, otp: (await server.getDocument('rideOtps', rideId)).otp };
+    };
+    const online = await prepareTrip();
+    const offline = await prepareTrip();
+    const trips = [online, offline];
+    let point = PICKUP_POINT;
+    const driveBoth = async (headings: number[]) => {
+      for (const heading of headings) {
+        point = movePoint(point, 70, heading);
+        await Promise.all(trips.map(({ page }) => driveTo(page, point)));
+      }
+    };
 
-  await Promise.all(trips.map(({ page, otp }) => startRide(page, otp)));
-  await driveBoth([90, 90, 90, 90]);
-  await setOffline(offline.page, true);
-  // The second half turns back, so a straight line across it would be 280 m too short.
-  await driveBoth([0, 0, 90, 180, 180]);
-  await captureScreen(offline.page, 'driver-trip-drop');
-  const [, provisionalFare] = await Promise.all(trips.map(({ page }) => endRide(page)));
+    await Promise.all(trips.map(({ page, otp }) => startRide(page, otp)));
+    await driveBoth([90, 90, 90, 90]);
+    await setOffline(offline.page, true);
+    // The second half turns back, so a straight line across it would be 280 m too short.
+    await driveBoth([0, 0, 90, 180, 180]);
+    await captureScreen(offline.page, 'driver-trip-drop');
+    const [, provisionalFare] = await Promise.all(trips.map(({ page }) => endRide(page)));
 
-  await expect(offline.page.getByTestId('collection-card')).toContainText(/Collect cash.*Provisional fare/);
-  await captureScreen(offline.page, 'driver-collect-provisional');
-  await collectCash(offline.page);
-  await dismissTrip(offline.page);
-  await expect(offline.page.getByText('Your last ride is saved on this phone.')).toBeVisible();
-  expect(await server.getDocument('rides', offline.rideId)).toMatchObject({ status: 'started' });
+    await expect(offline.page.getByTestId('collection-card')).toContainText(/Collect cash.*Provisional fare/);
+    await captureScreen(offline.page, 'driver-collect-provisional');
+    await collectCash(offline.page);
+    await dismissTrip(offline.page);
+    await expect(offline.page.getByText('Your last ride is saved on this phone.')).toBeVisible();
+    expect(await server.getDocument('rides', offline.rideId)).toMatchObject({ status: 'started' });
 
-  await getButton(online.page, 'Not paid').click();
-  await getButton(online.page, 'Report not paid').click();
-  await expect(online.page.getByText('Marked as not paid')).toBeVisible();
-  await captureScreen(online.page, 'driver-collect-disputed');
+    await getButton(online.page, 'Not paid').click();
+    await getButton(online.page, 'Report not paid').click();
+    await expect(online.page.getByText('Marked as not paid')).toBeVisible();
+    await captureScreen(online.page, 'driver-collect-disputed');
 
-  // The app is killed without signal, and relaunched with it.
-  await offline.page.goto('about:blank');
-  await setOffline(offline.page, false);
-  await offline.page.goto('/');
-  await expect
-    .poll(() => server.getDocument('rides', offline.rideId))
-    .toMatchObject({ paymentStatus: 'paid' });
-  await expect(offline.page.getByTestId('today-summary')).toContainText(`1 trip${provisionalFare}`);
+    // The app is killed without signal, and relaunched with it.
+    await offline.page.goto('about:blank');
+    await setOffline(offline.page, false);
+    await offline.page.goto('/');
+    await expect
+      .poll(() => server.getDocument('rides', offline.rideId))
+      .toMatchObject({ paymentStatus: 'paid' });
+    await expect(offline.page.getByTestId('today-summary')).toContainText(`1 trip${provisionalFare}`);
 
-  const onlineRide = await server.getDocument('rides', online.rideId);
-  const offlineRide = await server.getDocument('rides', offline.rideId);
-  expect(offlineRide.actualDistanceM).toBeGreaterThan(500);
-  expect(formatRupees(offlineRide.amountDue!)).toBe(provisionalFare);
-  expect(Math.abs(offlineRide.amountDue! - onlineRide.amountDue!)).toBeLessThanOrEqual(100);
-});
+    const onlineRide = await server.getDocument('rides', online.rideId);
+    const offlineRide = await server.getDocument('rides', offline.rideId);
+    expect(offlineRide.actualDistanceM).toBeGreaterThan(500);
+    expect(formatRupees(offlineRide.amountDue!)).toBe(provisionalFare);
+    expect(Math.abs(offlineRide.amountDue! - onlineRide.amountDue!)).toBeLessThanOrEqual(100);
+  },
+);

@@ -1,11 +1,9 @@
 import * as hi from '@/locales/hi';
 import * as kn from '@/locales/kn';
-import { captureScreen, expect, test } from '@/test/support/e2e';
+import { captureScreen, expect, SMALL_VIEWPORT, test } from '@/test/support/e2e';
 import { getButton } from '@/test/support/e2e/driverSteps';
 import { listMessageTexts, waitForStoredText } from '@/test/support/e2e/messagingSteps';
 import { readOtp } from '@/test/support/e2e/riderSteps';
-
-const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 test('a driver in Kannada and a rider in Hindi complete a ride on small phones', async ({
   browser,

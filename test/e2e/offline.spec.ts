@@ -153,25 +153,29 @@ test('the driver reloads and goes offline in every ride state', async ({ server,
   await expectStepAfterReload(cancelled);
 });
 
-test('the app opens on its stored trip while the server is unreachable', async ({ server, openApp }) => {
-  const [rider, driver] = [await server.createRider(), await server.createDriver()];
-  const rideId = await server.bookRide(rider);
-  await server.advanceRide(rideId, driver, 'accepted');
-  const { otp } = await server.getDocument('rideOtps', rideId);
-  const page = await openApp(rider);
-  await waitForStoredText(page, 'snapshots', `"otp":"${otp}"`);
+test(
+  'the app opens on its stored trip while the server is unreachable',
+  { tag: '@real-time' },
+  async ({ server, openApp }) => {
+    const [rider, driver] = [await server.createRider(), await server.createDriver()];
+    const rideId = await server.bookRide(rider);
+    await server.advanceRide(rideId, driver, 'accepted');
+    const { otp } = await server.getDocument('rideOtps', rideId);
+    const page = await openApp(rider);
+    await waitForStoredText(page, 'snapshots', `"otp":"${otp}"`);
 
-  await reloadWithoutServer(page);
-  await expect(page.getByTestId('ride-otp')).toHaveText(otp);
-  await expect(page.getByTestId('offline-banner')).toContainText('Cannot reach Tipahi');
-  await captureScreen(page, 'trip-offline');
+    await reloadWithoutServer(page);
+    await expect(page.getByTestId('ride-otp')).toHaveText(otp);
+    await expect(page.getByTestId('offline-banner')).toContainText('Cannot reach Tipahi');
+    await captureScreen(page, 'trip-offline');
 
-  await page.addInitScript(() => localStorage.setItem('tipahi.v1.snapshots', '{"user":'));
-  await page.reload();
-  await expect(page.getByText('Waiting for a connection')).toBeVisible();
-  await captureScreen(page, 'loading-offline');
-  await getButton(page, 'Try again').click();
-  await page.unroute(isBackendUrl);
-  await expect(page.getByTestId('ride-otp')).toHaveText(otp);
-  await expect(page.getByTestId('offline-banner')).toBeHidden();
-});
+    await page.addInitScript(() => localStorage.setItem('tipahi.v1.snapshots', '{"user":'));
+    await page.reload();
+    await expect(page.getByText('Waiting for a connection')).toBeVisible();
+    await captureScreen(page, 'loading-offline');
+    await getButton(page, 'Try again').click();
+    await page.unroute(isBackendUrl);
+    await expect(page.getByTestId('ride-otp')).toHaveText(otp);
+    await expect(page.getByTestId('offline-banner')).toBeHidden();
+  },
+);

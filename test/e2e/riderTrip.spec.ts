@@ -1,5 +1,5 @@
 import { MAX_OTP_FAILURE_COUNT } from '@/domain/ride/ride';
-import { captureScreen, expect, getPointNearPickup, test } from '@/test/support/e2e';
+import { captureScreen, expect, getPointNearPickup, SMALL_VIEWPORT, test } from '@/test/support/e2e';
 import { cancelRide, readOtp } from '@/test/support/e2e/riderSteps';
 
 test('searches again after a timeout and a driver cancellation, then follows the trip', async ({
@@ -54,7 +54,7 @@ test('searches again after a timeout and a driver cancellation, then follows the
   await sendPing(40, Date.now());
   await expect(page.getByText('Meet them at the pickup')).toBeVisible();
   await captureScreen(page, 'rider-trip-arrived');
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await expect(page.getByTestId('ride-otp')).toBeInViewport({ ratio: 1 });
 
   await server.advanceRide(rideId, driver, 'started');
@@ -97,7 +97,7 @@ test('cancels a locked ride free, and asks again when a fee starts', async ({ se
   await expect(page.getByTestId('ride-outcome')).toContainText(`A cancellation fee of ${feeText}`);
   await page.getByRole('button', { name: 'Change ride' }).click();
   await expect(page.getByTestId('fare-option-cab')).toBeChecked();
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await expect(page.getByText(`Plus ${feeText} for an earlier cancellation`)).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('book-ride')).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'fare-select-carried-fee');

@@ -46,46 +46,46 @@ async function openConsole(page: Page) {
   await expect(page.getByTestId('operator-overview')).toBeVisible();
 }
 
-test('a signed-out browser follows a shared ride until revocation or expiry', async ({
-  server,
-  openApp,
-  page: viewer,
-}) => {
-  const [rider, driver] = [await server.createRider(), await server.createDriver()];
-  const rideId = await server.bookRide(rider, { pickup: { ...PICKUP, label: '<b>Gate</b> 2, MG Road' } });
-  const ride = await server.advanceRide(rideId, driver, 'accepted');
-  const page = await openApp(rider);
+test(
+  'a signed-out browser follows a shared ride until revocation or expiry',
+  { tag: '@real-time' },
+  async ({ server, openApp, page: viewer }) => {
+    const [rider, driver] = [await server.createRider(), await server.createDriver()];
+    const rideId = await server.bookRide(rider, { pickup: { ...PICKUP, label: '<b>Gate</b> 2, MG Road' } });
+    const ride = await server.advanceRide(rideId, driver, 'accepted');
+    const page = await openApp(rider);
 
-  await viewer.goto(await shareTrip(page));
-  await expect(viewer.getByText('Driver on the way to the pickup')).toBeVisible();
-  await expect(viewer.getByText(ride.driver!.regNumber)).toBeVisible();
-  await expect(viewer.getByText('<b>Gate</b> 2, MG Road')).toBeVisible();
-  const point = getPointNearPickup(400);
-  await server.advanceRide(rideId, driver, 'started');
-  await server.mergeDocument('pings', 'ping', { ...point, rideId, at: Date.now() });
-  await captureScreen(page, 'rider-trip-shared');
-  await expect(viewer.getByRole('link', { name: 'Open in maps' })).toBeVisible({ timeout: 30_000 });
-  await expect(viewer.getByRole('main')).toContainText(
-    new RegExp(`Arrives in about.*${point.lat.toFixed(5)}`, 's'),
-  );
-  await viewer.getByRole('link', { name: 'Pause updates' }).click();
-  await expect(viewer.getByRole('link', { name: 'Resume updates' })).toBeVisible();
-  expect((await viewer.reload())!.headers()).not.toHaveProperty('refresh');
-  await captureScreen(viewer, 'share-page');
+    await viewer.goto(await shareTrip(page));
+    await expect(viewer.getByText('Driver on the way to the pickup')).toBeVisible();
+    await expect(viewer.getByText(ride.driver!.regNumber)).toBeVisible();
+    await expect(viewer.getByText('<b>Gate</b> 2, MG Road')).toBeVisible();
+    const point = getPointNearPickup(400);
+    await server.advanceRide(rideId, driver, 'started');
+    await server.mergeDocument('pings', 'ping', { ...point, rideId, at: Date.now() });
+    await captureScreen(page, 'rider-trip-shared');
+    await expect(viewer.getByRole('link', { name: 'Open in maps' })).toBeVisible({ timeout: 30_000 });
+    await expect(viewer.getByRole('main')).toContainText(
+      new RegExp(`Arrives in about.*${point.lat.toFixed(5)}`, 's'),
+    );
+    await viewer.getByRole('link', { name: 'Pause updates' }).click();
+    await expect(viewer.getByRole('link', { name: 'Resume updates' })).toBeVisible();
+    expect((await viewer.reload())!.headers()).not.toHaveProperty('refresh');
+    await captureScreen(viewer, 'share-page');
 
-  await getButton(page, 'Trip shared').click();
-  await expect(getButton(page, 'Stop sharing')).toBeVisible();
-  await captureScreen(page, 'share-dialog');
-  await getButton(page, 'Stop sharing').click();
-  await expect(page.getByText('The link no longer works')).toBeVisible();
-  expect((await viewer.reload())!.status()).toBe(404);
+    await getButton(page, 'Trip shared').click();
+    await expect(getButton(page, 'Stop sharing')).toBeVisible();
+    await captureScreen(page, 'share-dialog');
+    await getButton(page, 'Stop sharing').click();
+    await expect(page.getByText('The link no longer works')).toBeVisible();
+    expect((await viewer.reload())!.status()).toBe(404);
 
-  expect((await viewer.goto(await shareTrip(page)))!.status()).toBe(200);
-  await server.advanceRide(rideId, driver, 'completed');
-  await server.mergeDocument('rides', rideId, { endedAt: Date.now() - SHARE_GRACE_PERIOD_MS });
-  await viewer.reload();
-  await expect(viewer.getByRole('heading')).toHaveText('This link no longer works');
-});
+    expect((await viewer.goto(await shareTrip(page)))!.status()).toBe(200);
+    await server.advanceRide(rideId, driver, 'completed');
+    await server.mergeDocument('rides', rideId, { endedAt: Date.now() - SHARE_GRACE_PERIOD_MS });
+    await viewer.reload();
+    await expect(viewer.getByRole('heading')).toHaveText('This link no longer works');
+  },
+);
 
 test('a rider’s SOS without data opens a text, is sent on reconnection and outlasts the ride', async ({
   server,

@@ -1,5 +1,13 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { saveScreenshots } from './saveScreenshots';
+
+declare global {
+  interface Window {
+    axe?: typeof axe;
+  }
+}
 
 const MIN_TARGET_SIZE = 44;
 const TARGET_ROLES = ['button', 'link', 'tab', 'switch', 'radio', 'checkbox', 'menuitem', 'slider'];
@@ -8,19 +16,12 @@ const TARGET_SELECTOR = [
   ...TARGET_ROLES.map((role) => `[role=${role}]`),
 ].join();
 
-const SCREENSHOT_VARIANTS = [
-  { suffix: '', width: 390, height: 844, colorScheme: 'light' },
-  { suffix: '.dark', width: 390, height: 844, colorScheme: 'dark' },
-  { suffix: '.small', width: 320, height: 568, colorScheme: 'light' },
-] as const;
-const LAYOUT_SETTLE_MS = 500;
-
 async function findAccessibilityViolations(page: Page) {
-  // Legacy mode analyses in the page itself instead of opening a second one; the app has no frames.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
+  // Evaluating the source costs more than an analysis, so each document does it once.
+  if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ content: axe.source });
+  const violations = await page.evaluate(
+    async () => (await window.axe!.run({ resultTypes: ['violations'], preload: false })).violations,
+  );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
@@ -41,23 +42,9 @@ function findSmallTargets(page: Page) {
   );
 }
 
-async function saveScreenshots(page: Page, pathPrefix: string) {
-  const originalViewport = page.viewportSize()!;
-  if (originalViewport.width > originalViewport.height)
-    await page.screenshot({ path: `${pathPrefix}.wide.png` });
-  for (const { suffix, width, height, colorScheme } of SCREENSHOT_VARIANTS) {
-    await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(LAYOUT_SETTLE_MS);
-    await page.screenshot({ path: `${pathPrefix}${suffix}.png` });
-  }
-  await page.setViewportSize(originalViewport);
-}
-
 /**
  * Checks the current screen for serious accessibility violations and for touch targets under 44 points.
- * A finding fails the test without stopping it. Under `npm run screenshots` it also saves
- * screenshots/`name`.png, `name`.dark.png and `name`.small.png, and from a landscape page `name`.wide.png.
+ * A finding fails the test without stopping it. Under `npm run screenshots` it also saves the screen as `name`.
  */
 export async function captureScreen(page: Page, name: string) {
   await page.evaluate(() => document.fonts.ready);
