@@ -9,6 +9,7 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { typography } from '@/constants/theme';
 import { formatRupees } from '@/domain/money/rupees';
+import { styles } from '@/features/wallet/BalanceCard.styles';
 
 interface BalanceCardProps {
   balance: number | undefined;
@@ -32,7 +33,9 @@ export function BalanceCard({
           {t('wallet.balance')}
         </Text>
         {balance === undefined && !isError ? (
-          <Skeleton width="40%" height={typography.display.lineHeight} />
+          <View style={styles.skeletonLine}>
+            <Skeleton width="40%" height={typography.display.fontSize} />
+          </View>
         ) : (
           <Text variant="display" testID="wallet-balance">
             {balance === undefined ? '—' : formatRupees(balance)}

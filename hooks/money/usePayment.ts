@@ -8,6 +8,7 @@ import { useIsPaymentAvailable } from '@/hooks/money/useIsPaymentAvailable';
 import { useOpenCheckout } from '@/hooks/money/useOpenCheckout';
 import { useWalletBalance } from '@/hooks/money/useWalletBalance';
 import { useCommand } from '@/hooks/useCommand';
+import { useServices } from '@/hooks/useServices';
 import { useIsConnected } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectCurrentRide } from '@/store/selectors/session';
@@ -41,6 +42,7 @@ interface Selection {
 export function usePayment(): PaymentModel | null {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const { system } = useServices();
   const ride = useAppSelector(selectCurrentRide);
   const balance = useWalletBalance();
   const isConnected = useIsConnected();
@@ -66,6 +68,7 @@ export function usePayment(): PaymentModel | null {
   const actions = {
     async pay() {
       const { result } = await payRide.run({ rideId, paymentMethod: method });
+      system.playHaptic(result ? 'success' : 'error');
       if (result?.gatewayCheckoutUrl) openCheckout(result.gatewayCheckoutUrl);
     },
     addMoney: () =>
