@@ -5,7 +5,7 @@ import { PHOTO_SIZE_PX } from '@/domain/account/driverPhoto';
 import { getIndiaWeekStart } from '@/domain/indiaTime';
 import { postLedgerEntry } from '@/functions/src/transactions/postLedgerEntry';
 import { captureScreen, expect, getPointNearPickup, test } from '@/test/support/e2e';
-import { openTab } from '@/test/support/e2e/accountSteps';
+import { getField, openTab } from '@/test/support/e2e/accountSteps';
 import { acceptOffer, collectCash, dismissTrip, getButton, goOnline } from '@/test/support/e2e/driverSteps';
 import type { E2eServer } from '@/test/support/e2e/e2eServer';
 import { recordNotifications } from '@/test/support/e2e/messagingSteps';
@@ -68,6 +68,10 @@ async function seedWeekOfTrips(server: E2eServer) {
 }
 
 test('a ride with everyday data and a driver photo, for the README', async ({ server, openApp, page }) => {
+  const signInPage = await openApp();
+  await getField(signInPage, 'Mobile number').fill('98765 43210');
+  await captureScreen(signInPage, 'showcase-sign-in');
+
   const rider = await server.createRider({ balance: 42_000 });
   const driver = await server.createDriver({ name: 'Manjunath Gowda', online: false });
   await driver.call('setDriverPhoto', { jpegBase64: await renderPortrait(page) });
