@@ -64,6 +64,17 @@ it('shows a signed-in rider the Google map', async () => {
   expect(screen.UNSAFE_getByType(MapView).props.provider).toBe('google');
 });
 
+it('opens the privacy policy from Account', async () => {
+  const openUrl = jest.fn().mockResolvedValue(undefined);
+  const privacyPolicyUrl = 'https://tipahi.example/privacy';
+  renderApp(RIDER.id, { privacyPolicyUrl, system: { ...productionServices.system, openUrl } });
+
+  fireEvent.press(await screen.findByText('Account'));
+  fireEvent.press(await screen.findByText('Privacy policy'));
+
+  expect(openUrl).toHaveBeenCalledWith(privacyPolicyUrl);
+});
+
 it('reports a render error, and recovers on retry', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const error = new Error('the map failed');
