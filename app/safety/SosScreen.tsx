@@ -29,6 +29,7 @@ export function SosScreen({ navigation, route }: RootScreenProps<'Sos'>): ReactE
       title={t('safety.sos.title')}
       onBack={navigation.goBack}
       testID="sos"
+      scrollKey={phase}
       footer={
         <>
           {phase === 'ready' && (

@@ -8,6 +8,8 @@ import { useScreenInsets } from './useScreenInsets';
 interface ScreenProps extends ScreenHeaderProps {
   /** Set to false when the child scrolls itself (PagedList). The body then has no padding or gap. */
   isScrollable?: boolean;
+  /** A change remounts the scrolling body, which returns it to the top. */
+  scrollKey?: string;
   /** Pinned under the body and above the keyboard. Holds the screen's main button. */
   footer?: ReactNode;
   children: ReactNode;
@@ -17,6 +19,7 @@ interface ScreenProps extends ScreenHeaderProps {
 /** The root of a screen without a map: safe areas, header, keyboard avoidance and a centred column. */
 export function Screen({
   isScrollable = true,
+  scrollKey,
   footer,
   children,
   testID,
@@ -42,6 +45,7 @@ export function Screen({
         <ScreenHeader {...headerProps} />
         {isScrollable ? (
           <ScrollView
+            key={scrollKey}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             style={styles.body}
