@@ -33,6 +33,10 @@ export function formatFareLines(t: TFunction, ride: BilledRide): ReceiptLine[] {
   }));
 }
 
+export function formatRefundLines(t: TFunction, { refundedAmount }: BilledRide): ReceiptLine[] {
+  return refundedAmount > 0 ? [{ label: t('receipt.refunded'), value: formatRupees(refundedAmount) }] : [];
+}
+
 export function formatFareNotes(t: TFunction, ride: BilledRide): string[] {
   const explanation = t(`receipt.explanations.${explainFare(ride)}`, {
     estFare: ride.estFare,
@@ -41,8 +45,6 @@ export function formatFareNotes(t: TFunction, ride: BilledRide): string[] {
   });
   const notes: string[] = [explanation];
   if (ride.gapDistanceM > 0) notes.push(t('receipt.gapNote', { distanceM: ride.gapDistanceM }));
-  if (ride.refundedAmount > 0)
-    notes.push(t('notificationMessages.rideRefunded.body', { amount: ride.refundedAmount }));
   return notes;
 }
 
@@ -78,6 +80,7 @@ export function formatReceiptText(t: TFunction, ride: BilledRide): string {
     formatLines([
       ...formatFareLines(t, ride),
       { label: t('receipt.total'), value: formatRupees(ride.amountDue) },
+      ...formatRefundLines(t, ride),
     ]),
     [formatPaymentStatus(t, ride), ...formatFareNotes(t, ride)],
   ];

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { isBilledRide } from '@/domain/money/ridePayment';
 import { formatRupees } from '@/domain/money/rupees';
 import type { Ride } from '@/domain/ride/ride';
-import { formatFareLines, formatFareNotes } from '@/locales/formatReceipt';
+import { formatFareLines, formatFareNotes, formatRefundLines } from '@/locales/formatReceipt';
 
 interface FareBreakdownProps {
   ride: Ride;
@@ -35,6 +35,9 @@ export function FareBreakdown({ ride, hasNotes = true }: FareBreakdownProps): Re
           value={formatRupees(ride.amountDue)}
           testID="fare-total"
         />
+        {formatRefundLines(t, ride).map((line) => (
+          <DetailRow key={line.label} {...line} valueTone="success" />
+        ))}
         {hasNotes &&
           formatFareNotes(t, ride).map((note) => (
             <Text key={note} variant="small" tone="muted">

@@ -11,6 +11,7 @@ export const receipt = {
   driver: 'Driver',
   rideId: 'Ride ID',
   fareTitle: 'Fare details',
+  refunded: 'Refunded to wallet',
   total: 'Total',
   lines: {
     base: 'Base fare',

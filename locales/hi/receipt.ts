@@ -11,6 +11,7 @@ export const receipt = {
   driver: 'ड्राइवर',
   rideId: 'राइड ID',
   fareTitle: 'किराए का हिसाब',
+  refunded: 'वॉलेट में रिफ़ंड',
   total: 'कुल',
   lines: {
     base: 'बेस किराया',

@@ -11,6 +11,7 @@ export const receipt = {
   driver: 'ಡ್ರೈವರ್',
   rideId: 'ರೈಡ್ ID',
   fareTitle: 'ಬಾಡಿಗೆ ಲೆಕ್ಕ',
+  refunded: 'ವಾಲೆಟ್‌ಗೆ ರೀಫಂಡ್',
   total: 'ಒಟ್ಟು',
   lines: {
     base: 'ಬೇಸ್ ಬಾಡಿಗೆ',

@@ -24,7 +24,7 @@ it('shows the registration as it is on the plate', () => {
 
 it('notes a refund only if there is one', () => {
   expect(formatReceiptText(i18n.t, RIDE)).not.toContain('refunded');
-  expect(formatReceiptText(i18n.t, { ...RIDE, refundedAmount: 2000 })).toContain('refunded ₹20');
+  expect(formatReceiptText(i18n.t, { ...RIDE, refundedAmount: 2000 })).toContain('Refunded to wallet: ₹20');
 });
 
 it.each([
