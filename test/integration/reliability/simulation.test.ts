@@ -26,7 +26,8 @@ it(
 
 it('produces identical rides when a seed is replayed', async () => {
   const replayOptions = { seed: 7, driverCount: 3, rideCount: 4 };
-  const [first, second] = await Promise.all([simulateCity(replayOptions), simulateCity(replayOptions)]);
+  const first = await simulateCity(replayOptions);
+  const second = await simulateCity(replayOptions);
   expect(first.failures).toEqual([]);
   expect(second.digest).toBe(first.digest);
 });

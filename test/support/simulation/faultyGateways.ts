@@ -3,7 +3,11 @@ import type { ServerServices } from '@/functions/src/context';
 import type { Task } from '@/functions/src/gateways/types';
 
 import { createFaultSource, type FaultCounts, type FaultSource } from './faults';
-import { createProcess, type Scheduler } from './scheduler';
+import type { Process, Scheduler } from './scheduler';
+
+const MAX_TASK_ATTEMPT_COUNT = 5;
+
+class InjectedError extends Error {}
 
 export function createFaultyGateways(
   seed: number,
@@ -24,22 +28,31 @@ export function createFaultyGateways(
     return [random.drawFault('taskEarly') ? -random.drawInteger(1, 50) : 0, ...repeatDelays];
   }
 
+  /** Retries as the queue does. Any error that was not injected ends the simulation. */
+  async function* deliverWithRetries(task: Task): Process {
+    for (let attemptIndex = 0; attemptIndex < MAX_TASK_ATTEMPT_COUNT; attemptIndex += 1) {
+      try {
+        return await deliverTask(task);
+      } catch (error) {
+        if (!(error instanceof InjectedError)) throw error;
+      }
+      yield 1_000 * 2 ** attemptIndex;
+    }
+  }
+
   return {
     taskScheduler: {
       async scheduleTask({ id, task, runAt }) {
         if (scheduledIds.has(id)) return;
         scheduledIds.add(id);
         for (const delayMs of drawTaskDelays(task.name === 'advanceMatching' ? matchingRandom : smsRandom)) {
-          scheduler.startProcess(
-            createProcess(() => deliverTask(task)),
-            runAt - scheduler.now() + delayMs,
-          );
+          scheduler.startProcess(deliverWithRetries(task), runAt - scheduler.now() + delayMs);
         }
       },
     },
     smsGateway: {
       async sendMessage() {
-        if (smsRandom.drawFault('gatewayFailed')) throw new Error('injected SMS gateway failure');
+        if (smsRandom.drawFault('gatewayFailed')) throw new InjectedError('injected SMS gateway failure');
       },
     },
     paymentGateway: {
@@ -47,7 +60,8 @@ export function createFaultyGateways(
       async createOrder(order) {
         if (paymentRandom.drawFault('gatewaySlow'))
           await scheduler.runFor(paymentRandom.drawInteger(1_000, 10_000));
-        if (paymentRandom.drawFault('gatewayFailed')) throw new Error('injected payment gateway failure');
+        if (paymentRandom.drawFault('gatewayFailed'))
+          throw new InjectedError('injected payment gateway failure');
         return fakePaymentGateway.createOrder(order);
       },
     },
