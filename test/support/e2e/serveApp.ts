@@ -28,7 +28,6 @@ function calculateSourceFingerprint() {
     ...sourcePaths,
     'dev/ports.ts',
     'functions/data/places/bengaluru.json',
-    'dev/foregroundTracking.ts',
     'app.json',
     'package-lock.json',
   ]) {
