@@ -1,5 +1,6 @@
 import { DEFAULT_FARE_RULES } from '@/domain/money/fares';
 import { captureScreen, DROP, expect, getPointNearPickup, setOffline, test } from '@/test/support/e2e';
+import { waitForStoredText } from '@/test/support/e2e/messagingSteps';
 import { chooseDrop, chooseSuggestion } from '@/test/support/e2e/riderSteps';
 
 test('searches, pins a pickup and books, with a relaunch on each screen', async ({ server, openApp }) => {
@@ -17,6 +18,7 @@ test('searches, pins a pickup and books, with a relaunch on each screen', async 
     await searchField.fill('zzqqxx');
     await expect(page.getByText('No places found')).toBeVisible();
     await captureScreen(page, 'search-empty');
+    await waitForStoredText(page, 'booking', 'PlaceSearch');
     await page.reload();
     await searchField.fill('  koramangla ');
     await expect(page.getByTestId('place-credits')).toContainText('GeoNames');
@@ -30,6 +32,7 @@ test('searches, pins a pickup and books, with a relaunch on each screen', async 
     await page.getByRole('button', { name: 'Choose on map' }).click();
     await expect(page.getByTestId('pin-label')).toHaveText(/^Near /);
     await captureScreen(page, 'place-pin');
+    await waitForStoredText(page, 'booking', 'PlacePin');
     await page.reload();
     await expect(page.getByTestId('pin-label')).toHaveText(/^Near /);
     await page.mouse.move(195, 200);
@@ -47,6 +50,7 @@ test('searches, pins a pickup and books, with a relaunch on each screen', async 
     await captureScreen(page, 'pickup-note');
     await page.getByRole('button', { name: 'Save' }).click();
     await captureScreen(page, 'fare-select');
+    await waitForStoredText(page, 'booking', 'Gate 2');
     await page.reload();
     await page.getByRole('button', { name: /^Book Cab/ }).click();
   });

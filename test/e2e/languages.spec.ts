@@ -1,6 +1,7 @@
 import * as hi from '@/locales/hi';
 import * as kn from '@/locales/kn';
 import { captureScreen, expect, SMALL_VIEWPORT, test } from '@/test/support/e2e';
+import { signIn } from '@/test/support/e2e/accountSteps';
 import { getButton } from '@/test/support/e2e/driverSteps';
 import { listMessageTexts, waitForStoredText } from '@/test/support/e2e/messagingSteps';
 import { readOtp } from '@/test/support/e2e/riderSteps';
@@ -18,8 +19,7 @@ test('a driver in Kannada and a rider in Hindi complete a ride on small phones',
     await driverPage.getByRole('radio', { name: 'हिन्दी' }).click();
     await expect(getButton(driverPage, hi.signIn.sendCode)).toBeVisible();
     await captureScreen(driverPage, 'hi-sign-in');
-    const customToken = await server.context.auth.createCustomToken(driver.uid);
-    await driverPage.evaluate((token) => window.signInWithToken(token), customToken);
+    await signIn(driverPage, server, driver);
 
     await driverPage.getByRole('tab', { name: hi.account.title }).click();
     await driverPage.getByRole('radio', { name: 'ಕನ್ನಡ' }).click();

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { getIndiaWeekStart } from '@/domain/indiaTime';
 import { postLedgerEntry } from '@/functions/src/transactions/postLedgerEntry';
 import { captureScreen, expect, getSystemRequests, setOffline, test } from '@/test/support/e2e';
-import { getField, openTab } from '@/test/support/e2e/accountSteps';
+import { getField, openTab, signIn } from '@/test/support/e2e/accountSteps';
 import { collectCash, getButton, goOnline } from '@/test/support/e2e/driverSteps';
 import { openAddMoney, payThroughCheckout, rateRide } from '@/test/support/e2e/moneySteps';
 import { chooseDrop } from '@/test/support/e2e/riderSteps';
@@ -169,10 +169,7 @@ test('UPI and Add money are shown as unavailable without a gateway', async ({ se
     const { result } = await response.json();
     return route.fulfill({ response, json: { result: { ...result, isPaymentAvailable: false } } });
   });
-  await page.evaluate(
-    (token) => window.signInWithToken(token),
-    await server.context.auth.createCustomToken(rider.uid),
-  );
+  await signIn(page, server, rider);
 
   await openTab(page, 'Wallet');
   await expect(page.getByText('Adding money is unavailable')).toBeVisible();

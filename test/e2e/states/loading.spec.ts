@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { BackendFault } from '@/dev/e2e/bridge';
 import { captureScreen, expect, test } from '@/test/support/e2e';
-import { openTab } from '@/test/support/e2e/accountSteps';
+import { openTab, signIn } from '@/test/support/e2e/accountSteps';
 import { getButton } from '@/test/support/e2e/driverSteps';
 import type { E2eServer } from '@/test/support/e2e/e2eServer';
 import { openChat, waitForStoredText } from '@/test/support/e2e/messagingSteps';
@@ -18,8 +18,7 @@ function setBackendFault(page: Page, fault: BackendFault | undefined) {
 
 async function signInWithFault(page: Page, server: E2eServer, user: TestUser, fault: BackendFault) {
   await setBackendFault(page, fault);
-  const customToken = await server.context.auth.createCustomToken(user.uid);
-  await page.evaluate((token) => window.signInWithToken(token), customToken);
+  await signIn(page, server, user);
 }
 
 for (const [state, kind] of [

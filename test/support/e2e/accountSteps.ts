@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { getButton } from '@/test/support/e2e/driverSteps';
 import type { E2eServer } from '@/test/support/e2e/e2eServer';
+import type { TestUser } from '@/test/support/server/accountFixtures';
 
 export const NEW_PHONE = '+919876543210';
 
@@ -11,6 +12,11 @@ export function getField(page: Page, name: string) {
 
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
+}
+
+export async function signIn(page: Page, server: E2eServer, user: TestUser) {
+  const customToken = await server.context.auth.createCustomToken(user.uid);
+  await page.evaluate((token) => window.signInWithToken(token), customToken);
 }
 
 /** Submits NEW_PHONE on the Phone screen, and returns the code from the SMS. */

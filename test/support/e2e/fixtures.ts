@@ -4,6 +4,7 @@ import type { Point } from '@/domain/geo/point';
 import type { TestUser } from '@/test/support/server/accountFixtures';
 import { PICKUP_POINT } from '@/test/support/server/places';
 
+import { signIn } from './accountSteps';
 import { recordSystemRequests, setPosition } from './device';
 import { clearEmulators, createE2eServer, type E2eServer } from './e2eServer';
 
@@ -39,10 +40,7 @@ export const test = baseTest.extend<Fixtures>({
       if (position) await setPosition(page, position);
       await page.goto('/');
       expect(pageErrors, 'errors while the app loaded').toEqual([]);
-      if (user) {
-        const customToken = await server.context.auth.createCustomToken(user.uid);
-        await page.evaluate((token) => window.signInWithToken(token), customToken);
-      }
+      if (user) await signIn(page, server, user);
       return page;
     });
 
