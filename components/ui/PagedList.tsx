@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItem } from 'react-native';
 
 import { Divider } from './Divider';
@@ -49,7 +48,6 @@ export function PagedList<Item>({
   separator = 'divider',
   ...listProps
 }: PagedListProps<Item>): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   const loadNextPage = hasMore && !isLoading && !isLoadingMore && !isError ? onLoadMore : undefined;
 
