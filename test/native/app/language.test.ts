@@ -1,25 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 
-// This import registers the mocks of the native modules, so it precedes the modules that use them.
-import {
-  createDriverBackend,
-  DEVICE_ID,
-  DRIVER_ID,
-  flushPromises,
-  launchApp,
-  mockLocation,
-  mockNotifications,
-  resetDevice,
-  runTicks,
-} from '@/test/native/driver/driverApp';
-
 import { i18n } from '@/locales';
 import * as hi from '@/locales/hi';
 import * as kn from '@/locales/kn';
 import { languageChosen } from '@/store/slices/deviceSlice';
-import { changeAppState, launchStore } from '@/test/native/offline/launchStore';
+import {
+  changeAppState,
+  DEVICE_ID,
+  flushPromises,
+  mockLocation,
+  mockNotifications,
+  resetDevice,
+  runTicks,
+} from '@/test/support/native/device';
+import { createDriverBackend, DRIVER_ID } from '@/test/support/native/driverBackend';
 import { createFakeBackend } from '@/test/support/native/fakeBackend';
+import { launchApp, launchStore } from '@/test/support/native/launchApp';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 

@@ -11,6 +11,9 @@ import { createDeviceConnection, createProductionServices } from '@/services/pro
 import { createFakeBackend } from '@/test/support/native/fakeBackend';
 import { PICKUP_POINT } from '@/test/support/server/places';
 
+jest.unmock('expo-location');
+jest.unmock('expo-notifications');
+jest.unmock('expo-task-manager');
 jest.useFakeTimers();
 
 const RIDER = {

@@ -1,23 +1,21 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as KeepAwake from 'expo-keep-awake';
 import { FunctionsError } from 'firebase/functions';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { TICK_TIMEOUT_MS } from '@/domain/driver/availability';
 import { i18n } from '@/locales';
 import {
-  createDriverBackend,
   createPermission,
   DEVICE_ID,
-  DRIVER_ID,
-  flushPromises,
-  launchApp,
   mockLocation,
   resetDevice,
-  RIDE_ID,
   runTicks,
   setForegroundPermission,
-} from '@/test/native/driver/driverApp';
+} from '@/test/support/native/device';
+import { createDriverBackend, DRIVER_ID } from '@/test/support/native/driverBackend';
+import { RIDE_ID } from '@/test/support/native/fakeBackend';
+import { advanceTime, pressButton, renderApp } from '@/test/support/native/renderApp';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn().mockResolvedValue(undefined),
@@ -26,23 +24,10 @@ jest.mock('expo-keep-awake', () => ({
 
 const LOCATION_REASON = /Tipahi needs your location to find rides near you/;
 
-async function advanceTime(durationMs = 100) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
-async function renderApp(state: Parameters<typeof createDriverBackend>[0]) {
-  AppState.currentState = 'active';
+async function renderDriverApp(state: Parameters<typeof createDriverBackend>[0]) {
   const fake = createDriverBackend(state);
-  const Root = launchApp(fake);
-  await flushPromises();
-  render(<Root />);
-  await advanceTime();
+  await renderApp(fake);
   return fake;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 beforeEach(resetDevice);
@@ -54,7 +39,7 @@ it.each([
   'refuses to go online when the permission is denied and canAskAgain is %s',
   async (canAskAgain, action) => {
     setForegroundPermission(createPermission('denied', canAskAgain));
-    const { backend } = await renderApp('offline');
+    const { backend } = await renderDriverApp('offline');
 
     await pressButton('Go online');
 
@@ -69,7 +54,7 @@ it('refuses to go online with approximate location only', async () => {
     ...createPermission('granted'),
     [Platform.OS]: { accuracy: Platform.OS === 'android' ? 'coarse' : 'reduced' },
   });
-  const { backend } = await renderApp('offline');
+  const { backend } = await renderDriverApp('offline');
 
   await pressButton('Go online');
 
@@ -81,7 +66,7 @@ it('refuses to go online with approximate location only', async () => {
 it('discloses background location before its prompt, and goes online although it is denied', async () => {
   mockLocation.getBackgroundPermissionsAsync.mockResolvedValue(createPermission('undetermined'));
   mockLocation.requestBackgroundPermissionsAsync.mockResolvedValue(createPermission('denied'));
-  const { backend, mergeDocument, notifyListeners } = await renderApp('offline');
+  const { backend, mergeDocument, notifyListeners } = await renderDriverApp('offline');
 
   await pressButton('Go online');
   expect(screen.getByText(/even when the app is closed or not in use/)).toBeOnTheScreen();
@@ -103,7 +88,7 @@ it('discloses background location before its prompt, and goes online although it
 });
 
 it('tells the driver when updates stop, and restarts them', async () => {
-  await renderApp('onRide');
+  await renderDriverApp('onRide');
 
   await advanceTime(TICK_TIMEOUT_MS);
   expect(screen.getByText(/Location updates stopped/)).toBeOnTheScreen();
@@ -114,7 +99,7 @@ it('tells the driver when updates stop, and restarts them', async () => {
 });
 
 it('asks for a permission that is revoked during a ride, and restarts updates once it is granted', async () => {
-  await renderApp('onRide');
+  await renderDriverApp('onRide');
 
   setForegroundPermission(createPermission('denied'));
   await advanceTime(TICK_TIMEOUT_MS);
@@ -128,7 +113,7 @@ it('asks for a permission that is revoked during a ride, and restarts updates on
 });
 
 it('returns to the trip with a toast when End ride is refused', async () => {
-  const { backend } = await renderApp('onRide');
+  const { backend } = await renderDriverApp('onRide');
   backend.callOperation.mockRejectedValue(new FunctionsError('permission-denied', '', { code: 'forbidden' }));
 
   const activationEvent = Platform.OS === 'ios' ? 'accessibilityTap' : 'accessibilityAction';
@@ -140,7 +125,7 @@ it('returns to the trip with a toast when End ride is refused', async () => {
 });
 
 it('shows at once whether to collect cash', async () => {
-  const { mergeDocument, notifyListeners } = await renderApp('onRide');
+  const { mergeDocument, notifyListeners } = await renderDriverApp('onRide');
 
   mergeDocument('rides', RIDE_ID, { status: 'completed', amountDue: 3600, paymentMethod: 'upi' });
   act(notifyListeners);
@@ -152,7 +137,7 @@ it('shows at once whether to collect cash', async () => {
 });
 
 it('stays on Drive with a toast when the permission request fails', async () => {
-  await renderApp('offline');
+  await renderDriverApp('offline');
   mockLocation.requestForegroundPermissionsAsync.mockRejectedValue(new Error('no activity'));
   await pressButton('Go online');
 
@@ -161,7 +146,7 @@ it('stays on Drive with a toast when the permission request fails', async () => 
 });
 
 it('stays signed in when sign-out is cancelled while the driver is being set offline', async () => {
-  const { backend } = await renderApp('online');
+  const { backend } = await renderDriverApp('online');
   if (Platform.OS === 'android') await pressButton(i18n.t('driver.battery.dismiss'));
   fireEvent.press(screen.getByText('Account'));
   await advanceTime();
@@ -180,7 +165,7 @@ it('stays signed in when sign-out is cancelled while the driver is being set off
 });
 
 it('ignores the failure of an OTP that the driver has since edited', async () => {
-  const { backend, mergeDocument, notifyListeners } = await renderApp('onRide');
+  const { backend, mergeDocument, notifyListeners } = await renderDriverApp('onRide');
   mergeDocument('rides', RIDE_ID, { status: 'arrived', otpFailureCount: 0 });
   act(notifyListeners);
   const error = new FunctionsError('unavailable');

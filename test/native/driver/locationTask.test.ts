@@ -3,20 +3,19 @@ import { AppState, Vibration } from 'react-native';
 
 import type { NewPing } from '@/domain/ride/ping';
 import {
-  createDriverBackend,
   DEVICE_ID,
-  DRIVER_ID,
   flushPromises,
-  launchApp,
   mockLocation,
   mockNotifications,
   resetDevice,
-  RIDE_ID,
   runTicks,
-} from '@/test/native/driver/driverApp';
+} from '@/test/support/native/device';
+import { createDriverBackend, DRIVER_ID } from '@/test/support/native/driverBackend';
+import { RIDE_ID, type FakeBackend } from '@/test/support/native/fakeBackend';
+import { launchApp } from '@/test/support/native/launchApp';
 import { PICKUP_POINT } from '@/test/support/server/places';
 
-async function launchHeadless(fake: ReturnType<typeof createDriverBackend>) {
+async function launchHeadless(fake: FakeBackend) {
   launchApp(fake);
   await flushPromises();
   return fake;
@@ -26,7 +25,7 @@ function getPingTimes(createPings: jest.Mock, startTime: number) {
   return createPings.mock.calls.flatMap(([pings]: [NewPing[]]) => pings.map(({ at }) => at - startTime));
 }
 
-function cancelRideAsRider(mergeDocument: ReturnType<typeof createDriverBackend>['mergeDocument']) {
+function cancelRideAsRider(mergeDocument: FakeBackend['mergeDocument']) {
   mergeDocument('rides', RIDE_ID, { status: 'cancelled', cancelledBy: 'rider', endedAt: Date.now() });
   mergeDocument('notifications', 'cancellation', {
     userId: DRIVER_ID,

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { Composer } from '@/features/chat/Composer';
-import { renderUi } from '@/test/native/ui/renderUi';
+import { renderUi } from '@/test/support/native/renderUi';
 
 jest.useFakeTimers();
 

@@ -6,8 +6,9 @@ import { sendCommand } from '@/store/api/sendCommand';
 import { RECONNECT_INTERVAL_MS, SYNC_TIMEOUT_MS } from '@/store/effects/connectionEffects';
 import { selectUser } from '@/store/selectors/session';
 import { connectivityChanged, selectIsConnected } from '@/store/slices/sessionSlice';
-import { createDriverBackend, flushPromises, resetDevice } from '@/test/native/driver/driverApp';
-import { changeAppState, launchStore } from '@/test/native/offline/launchStore';
+import { changeAppState, flushPromises, resetDevice } from '@/test/support/native/device';
+import { createDriverBackend } from '@/test/support/native/driverBackend';
+import { launchStore } from '@/test/support/native/launchApp';
 
 jest.mock('expo-network');
 

@@ -1,12 +1,14 @@
 import { PAGE_SIZE } from '@/domain/data/query';
 import type { Ride } from '@/domain/ride/ride';
 import { MAX_STORED_RIDE_COUNT } from '@/domain/ride/rideHistory';
-import { createDriverBackend, DRIVER_ID, resetDevice } from '@/test/native/driver/driverApp';
-import { launchStore } from '@/test/native/offline/launchStore';
 import { pagesApi } from '@/store/api/pagesApi';
 import { selectActiveScreen } from '@/store/selectors/activeScreen';
 import { rideOpened } from '@/store/slices/rideFlowSlice';
 import { selectStoredRides } from '@/store/slices/rideHistorySlice';
+import { resetDevice } from '@/test/support/native/device';
+import { createDriverBackend, DRIVER_ID } from '@/test/support/native/driverBackend';
+import type { FakeBackend } from '@/test/support/native/fakeBackend';
+import { launchStore } from '@/test/support/native/launchApp';
 
 const RIDES = Array.from({ length: MAX_STORED_RIDE_COUNT + 1 }, (_, index) => ({
   id: `past-ride-${index}`,
@@ -16,7 +18,7 @@ const RIDES = Array.from({ length: MAX_STORED_RIDE_COUNT + 1 }, (_, index) => ({
   requestedAt: 1_000 - index,
 })) as Ride[];
 
-let fake: ReturnType<typeof createDriverBackend>;
+let fake: FakeBackend;
 
 async function listRidesAfterOfflineLaunch() {
   await jest.advanceTimersByTimeAsync(1_000);

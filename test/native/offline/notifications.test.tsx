@@ -7,20 +7,19 @@ import type { AppNotification } from '@/domain/notification/notification';
 import { MAX_PUSH_AGE_MS } from '@/domain/notification/pushMessage';
 import { OFFER_NOTIFICATION_ID } from '@/services/device/offerAlert';
 import {
-  createDriverBackend,
+  changeAppState,
   createPermission,
-  DRIVER_ID,
   flushPromises,
-  launchApp,
   mockNotifications,
   resetDevice,
-  RIDE_ID,
-} from '@/test/native/driver/driverApp';
-import { changeAppState, launchStore } from '@/test/native/offline/launchStore';
+} from '@/test/support/native/device';
+import { createDriverBackend, DRIVER_ID } from '@/test/support/native/driverBackend';
+import { RIDE_ID, type FakeBackend } from '@/test/support/native/fakeBackend';
+import { launchApp, launchStore } from '@/test/support/native/launchApp';
 
 jest.mock('expo-splash-screen');
 
-let fake: ReturnType<typeof createDriverBackend>;
+let fake: FakeBackend;
 
 async function addNotification(id: string, fields: Partial<AppNotification> = {}) {
   fake.mergeDocument('notifications', id, {

@@ -2,14 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { selectActiveScreen } from '@/store/selectors/activeScreen';
 import storageFormat1 from '@/test/fixtures/storageFormat1.json';
-import {
-  createDriverBackend,
-  DRIVER_ID,
-  mockNotifications,
-  resetDevice,
-} from '@/test/native/driver/driverApp';
-import { launchStore } from '@/test/native/offline/launchStore';
+import { mockNotifications, resetDevice } from '@/test/support/native/device';
+import { createDriverBackend, DRIVER_ID } from '@/test/support/native/driverBackend';
 import { createFakeBackend } from '@/test/support/native/fakeBackend';
+import { launchStore } from '@/test/support/native/launchApp';
 
 // The fixture is the storage of a driver who ended a ride offline. Released phones hold this format: never edit it.
 const KEY_PREFIX = 'tipahi.v1.';
@@ -18,8 +14,8 @@ const STORED_SLICES = Object.fromEntries(
 );
 
 const watchNothing = () => () => {};
-/** A backend whose Auth and listeners never answer. */
-const silentBackend = {
+/** A backend whose Auth and listeners never respond. */
+const unresponsiveBackend = {
   ...createFakeBackend(DRIVER_ID).backend,
   watchUid: watchNothing,
   watchDocument: watchNothing,
@@ -27,7 +23,7 @@ const silentBackend = {
 };
 
 async function restoreState() {
-  return (await launchStore(silentBackend, { hasNetwork: false })).getState();
+  return (await launchStore(unresponsiveBackend, { hasNetwork: false })).getState();
 }
 
 function storeSlice(name: string, slice: unknown) {
@@ -92,7 +88,7 @@ it('drops only the invalid snapshots and outbox entries', async () => {
 
 it.each([null, 'another-user'])('clears the stored user when Auth reports the uid %s', async (uid) => {
   const watchUid = jest.fn();
-  await launchStore({ ...silentBackend, watchUid }, { hasNetwork: false });
+  await launchStore({ ...unresponsiveBackend, watchUid }, { hasNetwork: false });
   watchUid.mock.lastCall[0](uid);
   await jest.advanceTimersByTimeAsync(1_000);
 

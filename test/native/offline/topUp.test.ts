@@ -3,13 +3,15 @@ import Toast from 'react-native-toast-message';
 
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import type { WalletTxn } from '@/domain/money/types';
-import { createDriverBackend, flushPromises, resetDevice } from '@/test/native/driver/driverApp';
-import { changeAppState, launchStore } from '@/test/native/offline/launchStore';
 import { topUpStarted } from '@/store/slices/topUpSlice';
+import { changeAppState, flushPromises, resetDevice } from '@/test/support/native/device';
+import { createDriverBackend } from '@/test/support/native/driverBackend';
+import type { FakeBackend } from '@/test/support/native/fakeBackend';
+import { launchStore } from '@/test/support/native/launchApp';
 
 const TXN_ID = 'txn-1';
 const showToast = jest.spyOn(Toast, 'show');
-let fake: ReturnType<typeof createDriverBackend>;
+let fake: FakeBackend;
 
 async function updateTxn(fields: Partial<WalletTxn>) {
   fake.mergeDocument('walletTxns', TXN_ID, fields);

@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as hi from '@/locales/hi';
-import { resetDevice } from '@/test/native/driver/driverApp';
-import {
-  createRiderBackend,
-  pressButton,
-  renderApp,
-  RIDER_ID,
-  settleRequests,
-} from '@/test/native/rider/riderApp';
+import { resetDevice } from '@/test/support/native/device';
+import { pressButton, renderApp, settleRequests } from '@/test/support/native/renderApp';
+import { createRiderBackend, RIDER_ID } from '@/test/support/native/riderBackend';
 
 const DEVANAGARI_PATTERN = /\p{Script=Devanagari}/u;
 

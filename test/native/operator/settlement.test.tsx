@@ -2,14 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { resetDevice } from '@/test/native/driver/driverApp';
-import {
-  createRiderBackend,
-  pressButton,
-  renderApp,
-  RIDER_ID,
-  settleRequests,
-} from '@/test/native/rider/riderApp';
+import { resetDevice } from '@/test/support/native/device';
+import { pressButton, renderApp, settleRequests } from '@/test/support/native/renderApp';
+import { createRiderBackend, RIDER_ID } from '@/test/support/native/riderBackend';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

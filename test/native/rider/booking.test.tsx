@@ -1,19 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { resetDevice } from '@/test/native/driver/driverApp';
+import { resetDevice } from '@/test/support/native/device';
+import { listInputs, RIDE_ID } from '@/test/support/native/fakeBackend';
 import {
   advanceTime,
-  createBackendWithRide,
-  createRiderBackend,
-  listInputs,
   pressButton,
   renderApp,
   reportPickupPosition,
-  RIDE_ID,
-  RIDER_ID,
   settleRequests,
-} from '@/test/native/rider/riderApp';
+} from '@/test/support/native/renderApp';
+import { createBackendWithRide, createRiderBackend, RIDER_ID } from '@/test/support/native/riderBackend';
 import { DROP } from '@/test/support/server/places';
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { Profiler, type ComponentType } from 'react';
 
-import { resetDevice } from '@/test/native/driver/driverApp';
-import { advanceTime, createBackendWithRide, renderApp, settleRequests } from '@/test/native/rider/riderApp';
+import { resetDevice } from '@/test/support/native/device';
+import { advanceTime, renderApp, settleRequests } from '@/test/support/native/renderApp';
+import { createBackendWithRide } from '@/test/support/native/riderBackend';
 import { getPointNearPickup } from '@/test/support/server/places';
 
 const renderedIds = new Set<string>();

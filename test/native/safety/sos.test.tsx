@@ -2,18 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { deviceSystem } from '@/services/device/system';
-import { mockLocation, resetDevice, runTicks } from '@/test/native/driver/driverApp';
+import { mockLocation, resetDevice, runTicks } from '@/test/support/native/device';
+import { listInputs } from '@/test/support/native/fakeBackend';
 import {
   advanceTime,
-  createBackendWithRide,
-  createRiderBackend,
-  listInputs,
   pressButton,
   renderApp,
   reportPickupPosition,
-  RIDER_ID,
   settleRequests,
-} from '@/test/native/rider/riderApp';
+} from '@/test/support/native/renderApp';
+import { createBackendWithRide, createRiderBackend, RIDER_ID } from '@/test/support/native/riderBackend';
 import { PICKUP } from '@/test/support/server/places';
 
 const DRIVER = {

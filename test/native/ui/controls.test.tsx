@@ -8,8 +8,7 @@ import { HoldButton } from '@/components/ui/HoldButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Text } from '@/components/ui/Text';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
-
-import { renderUi } from './renderUi';
+import { renderUi } from '@/test/support/native/renderUi';
 
 jest.useFakeTimers();
 

@@ -4,8 +4,7 @@ import NativeMapView, { Marker } from 'react-native-maps';
 import { MapView, VehicleMarker } from '@/components/ui/map';
 import { MapScreen } from '@/components/ui/MapScreen';
 import { Sheet } from '@/components/ui/Sheet';
-
-import { renderUi } from './renderUi';
+import { renderUi } from '@/test/support/native/renderUi';
 
 jest.useFakeTimers();
 

@@ -2,6 +2,10 @@ import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import type { QuerySpec } from '@/domain/data/query';
 import type { BackendClient } from '@/services/backend/client';
 
+export const RIDE_ID = 'ride-1';
+
+export type FakeBackend = ReturnType<typeof createFakeBackend>;
+
 /** Returns in-memory replacements for the reads, listeners and position writes of a client signed in as `uid`. */
 export function createFakeBackend(uid: string | null) {
   const collections: { [Name in CollectionName]?: Record<string, DocumentOf<Name>> } = {};
@@ -58,4 +62,8 @@ export function createFakeBackend(uid: string | null) {
     },
     notifyListeners: () => [...listeners].forEach((listener) => listener()),
   };
+}
+
+export function listInputs({ backend }: RiderBackend, operation: string) {
+  return backend.callOperation.mock.calls.filter(([name]) => name === operation).map(([, input]) => input);
 }

@@ -9,6 +9,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// device.ts configures these automatic mocks.
+jest.mock('expo-location');
+jest.mock('expo-notifications');
+jest.mock('expo-task-manager');
 // Importing Sentry starts an interval, which delays Jest's exit.
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 NativeModules.RNMapsAirModule = {};

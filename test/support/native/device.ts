@@ -2,28 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
-import { registerApp } from '@/app/registerApp';
 import { TICK_INTERVAL_MS } from '@/domain/driver/positionSampling';
-import { DEFAULT_FARE_RULES } from '@/domain/money/fares';
-import { createRidePayment } from '@/domain/money/ridePayment';
-import type { FirebaseConnection } from '@/services/backend/connection';
 import { LOCATION_TASK_NAME } from '@/services/device/tracking';
-import { createProductionServices } from '@/services/productionServices';
-import { createFakeBackend } from '@/test/support/native/fakeBackend';
-import { DROP, PICKUP } from '@/test/support/server/places';
-
-jest.mock('expo-location');
-jest.mock('expo-notifications');
-jest.mock('expo-task-manager');
+import { PICKUP } from '@/test/support/server/places';
 
 export const mockLocation = jest.mocked(Location);
 export const mockNotifications = jest.mocked(Notifications);
 
-export const DRIVER_ID = 'driver-1';
 export const DEVICE_ID = 'device-1';
-export const RIDE_ID = 'ride-1';
 
 export function createPermission(status: `${Location.PermissionStatus}`, canAskAgain = true) {
   return {
@@ -61,52 +49,9 @@ export async function resetDevice() {
   await AsyncStorage.setItem('tipahi.v1.device', JSON.stringify({ deviceId: DEVICE_ID }));
 }
 
-export function createDriverBackend(state: 'offline' | 'online' | 'onRide') {
-  const fake = createFakeBackend(DRIVER_ID);
-  fake.mergeDocument('users', DRIVER_ID, {
-    name: 'Ravi Kumar',
-    phone: '+919845000001',
-    language: 'en',
-    role: 'driver',
-    activeRideId: state === 'onRide' ? RIDE_ID : null,
-    unpaidRideIds: [],
-    cancelFeesDue: [],
-  });
-  fake.mergeDocument('driverProfiles', DRIVER_ID, {
-    vehicleType: 'auto',
-    regNumber: 'KA01AB0001',
-    status: 'approved',
-    online: state !== 'offline',
-    activeDeviceId: DEVICE_ID,
-  });
-  fake.mergeDocument('rides', RIDE_ID, {
-    ...createRidePayment('cash'),
-    status: 'started',
-    vehicleType: 'auto',
-    driverId: DRIVER_ID,
-    driver: null,
-    riderId: 'rider-1',
-    riderFirstName: 'Asha',
-    pickupLat: PICKUP.lat,
-    pickupLng: PICKUP.lng,
-    pickupLabel: PICKUP.label,
-    dropLat: DROP.lat,
-    dropLng: DROP.lng,
-    dropLabel: DROP.label,
-    fareRule: DEFAULT_FARE_RULES.auto,
-    estFare: 9000,
-    fareLineItems: [],
-    startedAt: Date.now(),
-    endedAt: null,
-  });
-  return fake;
-}
-
-/** Loads the app with the production device services and renders nothing. Returns the root component. */
-export function launchApp({ backend }: ReturnType<typeof createFakeBackend>) {
-  const services = createProductionServices({} as FirebaseConnection);
-  const network = { watchConnectivity: () => () => {} };
-  return registerApp({ ...services, network, backend: { ...services.backend, ...backend } });
+export function changeAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) listener(state);
 }
 
 /** Runs the location task `tickCount` times at one position, moving the clock without firing timers. */
