@@ -52,9 +52,9 @@ export const driverTripSlice = createSlice({
         }
       })
       .addCase(outboxEntryRefused, (state, { payload: { kind, payload } }) => {
-        if (kind === 'pings' || payload.rideId !== state.rideId) return state;
         if (kind === 'endRide') return { ...state, end: null, isDismissed: false };
-        return kind === 'confirmCashPayment' ? { ...state, isCashCollected: false } : state;
+        const isCashRefused = kind === 'confirmCashPayment' && payload.rideId === state.rideId;
+        return isCashRefused ? { ...state, isCashCollected: false } : state;
       }),
 });
 
