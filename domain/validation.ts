@@ -16,7 +16,7 @@ export function createNormalizedSchema(normalize: (text: string) => string): Str
 }
 
 export function createEnumSchema<Value extends string>(values: readonly Value[]): StringSchema<Value> {
-  return string<Value>().strict().oneOf(values).required() as StringSchema<Value>;
+  return string<Value>().strict().oneOf(values).required();
 }
 
 export function createIntegerSchema(min: number, max: number): NumberSchema<number> {

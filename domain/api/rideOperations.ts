@@ -14,7 +14,6 @@ import {
   createIntegerSchema,
   idSchema,
   optionalIdSchema,
-  MAX_LABEL_LENGTH,
   optionalPointSchema,
   paiseSchema,
   placeSchema,
@@ -44,7 +43,6 @@ export interface FareEstimate extends RouteEstimate {
 const MAX_RIDE_ID_LENGTH = 64;
 
 const offerIdInputSchema = object({ offerId: idSchema }).exact();
-const stopSchema = pointSchema.shape({ label: textSchema.max(MAX_LABEL_LENGTH).nullable() }).required();
 
 export const rideOperations = {
   setDriverOnline: defineOperation(
@@ -54,7 +52,7 @@ export const rideOperations = {
   getNearbyDrivers: defineOperation('signedIn', pointSchema).withResult<{ drivers: NearbyDriver[] }>(),
   estimateFares: defineOperation(
     'signedIn',
-    object({ pickup: stopSchema, drop: stopSchema }).exact(),
+    object({ pickup: pointSchema.required(), drop: pointSchema.required() }).exact(),
   ).withResult<FareEstimate>(),
   bookRide: defineOperation(
     'signedIn',
