@@ -10,6 +10,6 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: Error) => {
-  console.error(error.message);
+  console.error(`The audit did not finish: ${error.message}`);
   process.exitCode = 2;
 });

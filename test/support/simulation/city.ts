@@ -37,7 +37,7 @@ export interface Driver {
   /** The simulated app does not correct it, so the server receives the wrong times. */
   clockSkewMs: number;
   /** The phone sends nothing before this time. */
-  returnTime: number;
+  reconnectTime: number;
 }
 
 export function createCity(options: SimulationOptions, onOffer: (driver: Driver, offerId: string) => void) {

@@ -11,10 +11,10 @@ import { DURATIONS, type City, type Driver } from './city';
 import { sendRequest } from './network';
 import type { Process } from './scheduler';
 
-function drawVanishing({ random, scheduler }: City, driver: Driver) {
-  const hasVanished = random.drawFault('driverVanished');
-  if (hasVanished) driver.returnTime = scheduler.now() + random.drawInteger(200_000, 800_000);
-  return hasVanished;
+function drawDisconnect({ random, scheduler }: City, driver: Driver) {
+  const isDisconnected = random.drawFault('driverDisconnected');
+  if (isDisconnected) driver.reconnectTime = scheduler.now() + random.drawInteger(200_000, 800_000);
+  return isDisconnected;
 }
 
 /** Returns the stored pings. The rules refuse those of a clock that is too far ahead, so this does too. */
@@ -44,7 +44,7 @@ async function writePings({ server, scheduler, random }: City, driver: Driver, r
 async function* pickUpRider(city: City, driver: Driver, rideId: string): Process<boolean> {
   const { random, server } = city;
   yield random.drawInteger(5_000, 30_000);
-  if (drawVanishing(city, driver)) return false;
+  if (drawDisconnect(city, driver)) return false;
   if (!random.drawBoolean(0.03)) {
     if ((yield* sendRequest(city, driver.uid, 'markArrived', { rideId })).error) return false;
     yield random.drawInteger(2_000, 12_000);
@@ -59,22 +59,22 @@ async function* pickUpRider(city: City, driver: Driver, rideId: string): Process
 }
 
 async function* collectCash(city: City, driver: Driver, rideId: string): Process {
-  const giveUpTime = city.scheduler.now() + DURATIONS.cashConfirmationTimeoutMs;
+  const deadline = city.scheduler.now() + DURATIONS.cashConfirmationTimeoutMs;
   do {
     yield city.random.drawInteger(2_000, 10_000);
     const status = getCollectionStatus(city.rides.get(rideId)!);
-    if (status === 'awaiting_cash' && !drawVanishing(city, driver)) {
+    if (status === 'awaiting_cash' && !drawDisconnect(city, driver)) {
       const operation = city.random.drawBoolean(0.08) ? 'disputeCashPayment' : 'confirmCashPayment';
       yield* sendRequest(city, driver.uid, operation, { rideId });
     }
     if (status !== 'awaiting_online') return;
-  } while (city.scheduler.now() < giveUpTime);
+  } while (city.scheduler.now() < deadline);
 }
 
 export async function* answerOffer(city: City, driver: Driver, offerId: string): Process {
   const { random, scheduler, server } = city;
   const rideId = getOfferRideId(offerId);
-  if (scheduler.now() < driver.returnTime || random.drawBoolean(0.05)) return;
+  if (scheduler.now() < driver.reconnectTime || random.drawBoolean(0.05)) return;
   yield random.drawInteger(500, 8_000);
   const operation = random.drawBoolean(0.08) ? 'declineOffer' : 'acceptOffer';
   if ((yield* sendRequest(city, driver.uid, operation, { offerId })).error || operation === 'declineOffer')
@@ -85,7 +85,7 @@ export async function* answerOffer(city: City, driver: Driver, offerId: string):
   const ride = city.rides.get(rideId)!;
   const pingReferences = await writePings(city, driver, ride);
   driver.point = { lat: ride.dropLat, lng: ride.dropLng };
-  if (drawVanishing(city, driver)) return;
+  if (drawDisconnect(city, driver)) return;
   const endedAt = scheduler.now() + driver.clockSkewMs;
   const { error } = yield* sendRequest(city, driver.uid, 'endRide', {
     rideId,
@@ -106,8 +106,8 @@ export async function reportIdlePositions(city: City) {
   const { scheduler, server } = city;
   const batch = server.firestore.batch();
   for (const { id, online, activeRideId } of await server.listDocuments('driverProfiles')) {
-    const { point, returnTime } = city.drivers.get(id)!;
-    if (activeRideId || scheduler.now() < returnTime) continue;
+    const { point, reconnectTime } = city.drivers.get(id)!;
+    if (activeRideId || scheduler.now() < reconnectTime) continue;
     const fields = {
       lastLat: point.lat,
       lastLng: point.lng,

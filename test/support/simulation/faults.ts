@@ -15,7 +15,7 @@ const FAULT_PROBABILITIES = {
   gatewayFailed: 0.15,
   callbackLate: 0.15,
   callbackRepeated: 0.25,
-  driverVanished: 0.04,
+  driverDisconnected: 0.04,
   clockSkewed: 0.25,
 };
 

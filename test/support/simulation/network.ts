@@ -43,22 +43,22 @@ export async function* sendRequest<Name extends OperationName>(
   input: OperationInput<Name>,
 ): Process<Response<Name>> {
   const { random, scheduler } = city;
-  const deliver = () => deliverRequest(city, uid, operation, input);
-  const deliverLater = (minDelayMs: number) =>
-    scheduler.startProcess(createProcess(deliver), random.drawInteger(minDelayMs, 60_000));
+  const deliverCopy = () => deliverRequest(city, uid, operation, input);
+  const scheduleCopy = (minDelayMs: number) =>
+    scheduler.startProcess(createProcess(deliverCopy), random.drawInteger(minDelayMs, 60_000));
 
   for (; ; yield REQUEST_TIMEOUT_MS) {
     if (random.drawFault('requestDropped')) continue;
     if (random.drawFault('requestReordered')) {
       // It arrives after its own retry and after some of the sender's later requests.
-      deliverLater(2 * REQUEST_TIMEOUT_MS);
+      scheduleCopy(2 * REQUEST_TIMEOUT_MS);
       continue;
     }
     yield random.drawFault('requestDelayed')
       ? random.drawInteger(1_000, 15_000)
       : random.drawInteger(30, 300);
-    if (random.drawFault('requestRepeated')) deliverLater(0);
-    const response = await deliver();
+    if (random.drawFault('requestRepeated')) scheduleCopy(0);
+    const response = await deliverCopy();
     if (!random.drawFault('responseLost')) return response;
   }
 }

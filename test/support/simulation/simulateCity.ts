@@ -54,7 +54,7 @@ async function createAccounts(city: City) {
       licenceNo: 'KA012020',
     });
     await server.mergeDocument('driverProfiles', uid, { status: 'approved' });
-    city.drivers.set(uid, { uid, point: city.drawPoint(), clockSkewMs, returnTime: 0 });
+    city.drivers.set(uid, { uid, point: city.drawPoint(), clockSkewMs, reconnectTime: 0 });
   }
   const riderCount = Math.ceil(options.driverCount * RIDERS_PER_DRIVER);
   const riderUids = Array.from({ length: riderCount }, (_, index) => `rider-${index}`);
@@ -149,8 +149,8 @@ export async function simulateCity(options: SimulationOptions) {
   }
 
   // Every deadline passes and every driver returns.
-  const returnTime = Math.max(...[...city.drivers.values()].map((driver) => driver.returnTime));
-  await scheduler.runFor(Math.max(DURATIONS.cashConfirmationTimeoutMs, returnTime - scheduler.now()));
+  const reconnectTime = Math.max(...[...city.drivers.values()].map((driver) => driver.reconnectTime));
+  await scheduler.runFor(Math.max(DURATIONS.cashConfirmationTimeoutMs, reconnectTime - scheduler.now()));
   do await runSweepInterval(city);
   while (!scheduler.isIdle() && failures.length === 0);
   await recordViolations(city, scheduler.now() + DEADLINE_GRACE_MS);
