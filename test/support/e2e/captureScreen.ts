@@ -18,7 +18,7 @@ const TARGET_SELECTOR = [
 
 async function findAccessibilityViolations(page: Page) {
   // Evaluating the source costs more than an analysis, so each document does it once.
-  if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ content: axe.source });
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const violations = await page.evaluate(
     async () => (await window.axe!.run({ resultTypes: ['violations'], preload: false })).violations,
   );
