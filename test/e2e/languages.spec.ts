@@ -1,10 +1,11 @@
-import * as hi from '@/locales/hi';
-import * as kn from '@/locales/kn';
+import { MESSAGES } from '@/locales/messages';
 import { captureScreen, expect, SMALL_VIEWPORT, test } from '@/test/support/e2e';
 import { signIn } from '@/test/support/e2e/accountSteps';
 import { getButton } from '@/test/support/e2e/driverSteps';
 import { listMessageTexts, waitForStoredText } from '@/test/support/e2e/messagingSteps';
 import { readOtp } from '@/test/support/e2e/riderSteps';
+
+const { hi, kn } = MESSAGES;
 
 test('a driver in Kannada and a rider in Hindi complete a ride on small phones', async ({
   browser,

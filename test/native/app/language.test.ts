@@ -2,8 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 
 import { i18n } from '@/locales';
-import * as hi from '@/locales/hi';
-import * as kn from '@/locales/kn';
+import { MESSAGES } from '@/locales/messages';
 import { languageChosen } from '@/store/slices/deviceSlice';
 import {
   changeAppState,
@@ -17,6 +16,8 @@ import {
 import { createDriverBackend, DRIVER_ID } from '@/test/support/native/driverBackend';
 import { createFakeBackend } from '@/test/support/native/fakeBackend';
 import { launchApp, launchStore } from '@/test/support/native/launchApp';
+
+const { hi, kn } = MESSAGES;
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as hi from '@/locales/hi';
+import { MESSAGES } from '@/locales/messages';
 import { resetDevice } from '@/test/support/native/device';
 import { pressButton, renderApp, settleRequests } from '@/test/support/native/renderApp';
 import { createRiderBackend, RIDER_ID } from '@/test/support/native/riderBackend';
+
+const { hi } = MESSAGES;
 
 const DEVANAGARI_PATTERN = /\p{Script=Devanagari}/u;
 
