@@ -43,4 +43,4 @@ for (const [name, format] of Object.entries(FORMATTERS)) {
     format(i18n.getFixedT(language ?? 'en'), value),
   );
 }
-i18n.services.formatter?.add('plate', (regNumber = '') => formatRegNumber(regNumber));
+i18n.services.formatter?.add('plate', (regNumber?: string) => formatRegNumber(regNumber ?? ''));
