@@ -1,4 +1,4 @@
-import { boolean, mixed, number, object, string, type NumberSchema, type StringSchema } from 'yup';
+import { boolean, number, object, string, type NumberSchema, type StringSchema } from 'yup';
 
 // Messages that a form can show are translation keys.
 
@@ -37,12 +37,15 @@ export const rideIdInputSchema = object({ rideId: idSchema }).exact();
 
 export const MAX_LABEL_LENGTH = 200;
 
-/** A pickup, a drop or a search result is a valid point. Its labels are discarded. */
+const labelSchema = textSchema.max(MAX_LABEL_LENGTH);
+
+/** A pickup, a drop or a search result is a valid point. Handlers ignore its labels. */
 export const pointSchema = object({
   lat: number().strict().min(-90).max(90).required(),
   lng: number().strict().min(-180).max(180).required(),
-  label: mixed().strip(),
-  localityLabel: mixed().strip(),
+  label: labelSchema.nullable(),
+  // Holds two names: a locality and its city.
+  localityLabel: textSchema.max(2 * MAX_LABEL_LENGTH).nullable(),
 }).exact();
 export const optionalPointSchema = pointSchema.default(undefined).nullable().optional();
-export const placeSchema = pointSchema.shape({ label: textSchema.max(MAX_LABEL_LENGTH).required() });
+export const placeSchema = pointSchema.shape({ label: labelSchema.required() });
