@@ -6,7 +6,6 @@ import type { RouteEstimate } from '@/domain/geo/estimateRoute';
 import type { Point } from '@/domain/geo/point';
 import { PAYMENT_METHODS } from '@/domain/money/types';
 import { MAX_CANCEL_REASON_LENGTH } from '@/domain/ride/cancelReasons';
-import { SEARCH_RADIUS_M } from '@/domain/ride/matching';
 import { MAX_PICKUP_NOTE_LENGTH, MAX_RATING, OTP_LENGTH } from '@/domain/ride/ride';
 import {
   booleanSchema,
@@ -32,7 +31,6 @@ export interface FareOption {
   fare: number;
   /** Null when no driver of this type is available near the pickup. */
   pickupEtaS: number | null;
-  searchRadiusHintM: number;
 }
 
 export interface FareEstimate extends RouteEstimate {
@@ -66,8 +64,6 @@ export const rideOperations = {
       pickupNote: textSchema.max(MAX_PICKUP_NOTE_LENGTH).nullable(),
       /** The ride that this booking repeats. A driver who cancelled it is not offered this one. */
       previousRideId: optionalIdSchema,
-      /** From `estimateFares`. It lets one query find the nearest driver, and does not change who that is. */
-      searchRadiusHintM: createIntegerSchema(0, SEARCH_RADIUS_M).nullable().optional(),
     }).exact(),
   ),
   /** Runs a matching step that is overdue because its task is late or lost. */

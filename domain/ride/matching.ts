@@ -6,7 +6,6 @@ import type { Ride } from '@/domain/ride/ride';
 
 export const SEARCH_RADIUS_M = 3_000;
 
-const RADIUS_HINT_STEP_M = 100;
 const MAX_EXCLUDED_DRIVER_COUNT = 20;
 const DRIVER_COMPLAINTS: readonly (CancelReason | null)[] = [
   'driver_not_moving',
@@ -16,14 +15,6 @@ const DRIVER_COMPLAINTS: readonly (CancelReason | null)[] = [
 
 export function getDriverPoint({ lastLat, lastLng }: DriverProfile): Point | null {
   return typeof lastLat === 'number' && typeof lastLng === 'number' ? { lat: lastLat, lng: lastLng } : null;
-}
-
-/** Returns a radius that still holds the nearest driver after a small movement, and hides the exact distance. */
-export function getSearchRadiusHintM(nearestDistanceM = SEARCH_RADIUS_M): number {
-  return Math.min(
-    (Math.round(nearestDistanceM / RADIUS_HINT_STEP_M) + 1) * RADIUS_HINT_STEP_M,
-    SEARCH_RADIUS_M,
-  );
 }
 
 export function canReceiveOffer(driver: DriverProfile, now: number, durations: Durations): boolean {

@@ -29,6 +29,8 @@ export interface ServerServices {
 export interface ServerContext extends ServerServices {
   db: Database;
   auth: Auth;
+  /** The areas where this instance last found few drivers. Only `findNearestDrivers` uses it. */
+  sparseAreaKeys: Set<string>;
 }
 
 export interface UserContext extends ServerContext {
@@ -36,5 +38,5 @@ export interface UserContext extends ServerContext {
 }
 
 export function createServerContext(app: App, services: ServerServices): ServerContext {
-  return { ...services, db: new Database(getFirestore(app)), auth: getAuth(app) };
+  return { ...services, db: new Database(getFirestore(app)), auth: getAuth(app), sparseAreaKeys: new Set() };
 }

@@ -96,7 +96,6 @@ export function useFareSelect({ pickupPoint, drop }: DraftStops): FareSelect {
         vehicleType: selectedOption.vehicleType,
         paymentMethod: payment.method,
         quotedFare: selectedOption.fare,
-        searchRadiusHintM: selectedOption.searchRadiusHintM,
         pickupNote: draft.pickupNote || null,
       },
       { handledCodes: 'all' },

@@ -3,7 +3,7 @@ import { AggregateField, GrpcStatus, type Firestore } from 'firebase-admin/fires
 import type { CollectionName, DocumentOf } from '@/domain/data/collections';
 import { createPage, type Page, type QuerySpec } from '@/domain/data/query';
 import { decodeSnapshot } from '@/domain/data/timestamps';
-import { buildQuery, type ServerQuerySpec, type SumQuerySpec } from '@/functions/src/db/buildQuery';
+import { buildQuery, type SumQuerySpec } from '@/functions/src/db/buildQuery';
 import { isClosedTransactionError } from '@/functions/src/db/isTransientError';
 import { Transaction, type DocumentVersion } from '@/functions/src/db/transaction';
 import { logFailure } from '@/functions/src/log';
@@ -62,7 +62,7 @@ export class Database {
   }
 
   async queryWithVersions<Name extends CollectionName>(
-    spec: ServerQuerySpec<Name>,
+    spec: QuerySpec<Name>,
   ): Promise<{ document: DocumentOf<Name>; version: DocumentVersion }[]> {
     const { docs } = await buildQuery(this.firestore, spec).get();
     return docs.map((snapshot) => ({ document: decodeSnapshot(snapshot), version: snapshot.updateTime }));

@@ -25,9 +25,9 @@ describe('estimateFares', () => {
       distanceM: 5000,
       durationS: 900,
       options: [
-        { vehicleType: 'bike', fare: expect.any(Number), pickupEtaS: null, searchRadiusHintM: 3000 },
-        { vehicleType: 'auto', fare: 10_500, pickupEtaS: 225, searchRadiusHintM: 1100 },
-        { vehicleType: 'cab', fare: expect.any(Number), pickupEtaS: null, searchRadiusHintM: 3000 },
+        { vehicleType: 'bike', fare: expect.any(Number), pickupEtaS: null },
+        { vehicleType: 'auto', fare: 10_500, pickupEtaS: 225 },
+        { vehicleType: 'cab', fare: expect.any(Number), pickupEtaS: null },
       ],
     });
   });

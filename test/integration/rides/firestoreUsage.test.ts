@@ -37,13 +37,10 @@ it.each([
   },
 );
 
-it('offers to a distant driver in 2 round trips with the radius hint of estimateFares', async () => {
+it('offers to a distant driver in 2 round trips after another search in a sparse area', async () => {
   const { server, rider, driver } = await setUpParties(2900);
-  const { options } = await rider.call('estimateFares', { pickup: PICKUP, drop: DROP });
-  const { searchRadiusHintM } = options.find(({ vehicleType }) => vehicleType === 'auto')!;
-  const { roundTripCount } = await measureFirestoreUsage(() =>
-    rider.call('bookRide', { ...BOOKING, searchRadiusHintM }),
-  );
+  await rider.call('estimateFares', { pickup: PICKUP, drop: DROP });
+  const { roundTripCount } = await measureFirestoreUsage(() => rider.call('bookRide', BOOKING));
   expect((await server.getPendingOffer(driver)).rideId).toBe(RIDE_ID);
   expect(roundTripCount).toBe(2);
 });

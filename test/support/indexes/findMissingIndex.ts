@@ -14,7 +14,6 @@ export interface IndexConfig {
 export interface QueryShape {
   collection: string;
   where?: [field: string, operator: string, value: unknown][];
-  whereInRanges?: [field: string, ranges: unknown];
   orderBy?: [field: string, direction: 'asc' | 'desc'];
   sumField?: string;
 }
@@ -49,7 +48,7 @@ function hasSingleFieldIndex({ fieldOverrides }: IndexConfig, collection: string
 
 /** Describes the index that production Firestore needs for `query`, or returns null if `config` has it. */
 export function findMissingIndex(config: IndexConfig, query: QueryShape): string | null {
-  const { collection, where = [], whereInRanges, orderBy, sumField } = query;
+  const { collection, where = [], orderBy, sumField } = query;
   const prefix: IndexField[] = where
     .filter(([, operator]) => !RANGE_OPERATORS.includes(operator))
     .map(([fieldPath, operator]) =>
@@ -58,7 +57,6 @@ export function findMissingIndex(config: IndexConfig, query: QueryShape): string
         : { fieldPath, order: 'ASCENDING' },
     );
   const rangePaths = where.filter(([, operator]) => RANGE_OPERATORS.includes(operator)).map(([path]) => path);
-  if (whereInRanges) rangePaths.push(whereInRanges[0]);
   // Firestore sorts by orderBy, then by each other range field in alphabetical order and the same direction.
   const order: Order = orderBy?.[1] === 'desc' ? 'DESCENDING' : 'ASCENDING';
   const sortPaths = new Set([...(orderBy ? [orderBy[0]] : []), ...rangePaths.sort()]);

@@ -8,6 +8,8 @@ import {
   type DocumentReference,
 } from 'firebase-admin/firestore';
 
+import { Database } from '@/functions/src/db/database';
+
 type Method = (this: unknown, ...parameters: unknown[]) => unknown;
 type Interceptor = (callOriginal: () => unknown, parameters: unknown[]) => unknown;
 
@@ -51,6 +53,13 @@ export async function measureFirestoreUsage(action: () => Promise<unknown>) {
     usage.readCount += countReads(result);
     return result;
   };
+  // A driver query has two range fields, so it also pays for its index entries, assumed to be under 1,000.
+  // trackRead has counted that read if the result is empty.
+  const trackIndexScan: Interceptor = async (callOriginal) => {
+    const matches = (await callOriginal()) as unknown[];
+    if (matches.length > 0) usage.readCount += 1;
+    return matches;
+  };
   const trackWrite: Interceptor = (callOriginal, [reference]) => {
     writtenPaths.push((reference as DocumentReference).path);
     return callOriginal();
@@ -66,6 +75,7 @@ export async function measureFirestoreUsage(action: () => Promise<unknown>) {
     interceptMethod(Firestore.prototype, 'getAll', trackRead),
     interceptMethod(Firestore.prototype, 'runTransaction', trackCommit),
     interceptMethod(Query.prototype, 'get', trackRead),
+    interceptMethod(Database.prototype, 'queryWithVersions', trackIndexScan),
     interceptMethod(aggregateQueryPrototype, 'get', trackRead),
     ...['get', 'getAll'].map((name) => interceptMethod(Transaction.prototype, name, trackRead)),
     ...['set', 'update', 'delete'].map((name) => interceptMethod(Transaction.prototype, name, trackWrite)),

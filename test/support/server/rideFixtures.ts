@@ -20,8 +20,8 @@ export function createRideFixtures({ getDocument, listDocuments, mergeDocument }
       ...overrides,
     } as const;
     const { options } = await rider.call('estimateFares', { pickup: input.pickup, drop: input.drop });
-    const { fare, searchRadiusHintM } = options.find(({ vehicleType }) => vehicleType === input.vehicleType)!;
-    await rider.call('bookRide', { quotedFare: fare, searchRadiusHintM, ...input });
+    const { fare } = options.find(({ vehicleType }) => vehicleType === input.vehicleType)!;
+    await rider.call('bookRide', { quotedFare: fare, ...input });
     return input.rideId;
   }
 

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 
 import { movePoint } from '@/dev/simulator/route';
 import { VEHICLE_TYPES } from '@/domain/account/vehicle';
+import type { QuerySpec } from '@/domain/data/query';
 import type { DriverProfile } from '@/domain/driver/driverProfile';
 import { DEFAULT_DURATIONS } from '@/domain/durations';
 import { getGeoCell } from '@/domain/geo/geoCell';
 import { calculateDistanceM, type Point } from '@/domain/geo/point';
-import type { ServerQuerySpec } from '@/functions/src/db/buildQuery';
 import type { Database } from '@/functions/src/db/database';
 import {
   findNearestDrivers,
@@ -17,9 +17,6 @@ const NOW = Date.UTC(2026, 0, 5);
 const CITY_CENTER = { lat: 12.9716, lng: 77.5946 };
 /** About 25 km. */
 const CITY_WIDTH_DEGREES = 0.225;
-// Firestore's limits for a query in disjunctive normal form.
-const MAX_DISJUNCTION_COUNT = 30;
-const MAX_FILTER_COUNT = 100;
 
 function createDriver(index: number, point: Point, fields: Partial<DriverProfile>) {
   return {
@@ -36,26 +33,24 @@ function createDriver(index: number, point: Point, fields: Partial<DriverProfile
   } as DriverProfile;
 }
 
-/** Runs `search` over `drivers` in memory, and counts reads as Firestore bills them: at least one for each query. */
-async function runSearch(drivers: DriverProfile[], search: DriverSearch) {
+/** Runs `search` over `drivers` in memory, and counts reads as Firestore bills them: one more for each query. */
+async function runSearch(drivers: DriverProfile[], search: DriverSearch, sparseAreaKeys = new Set<string>()) {
   let queryCount = 0;
   let readCount = 0;
-  const queryWithVersions = async ({ where = [], whereInRanges }: ServerQuerySpec<'driverProfiles'>) => {
-    const ranges = whereInRanges![1];
-    expect(ranges.length).toBeLessThanOrEqual(MAX_DISJUNCTION_COUNT);
-    expect(ranges.length * (where.length + 2)).toBeLessThan(MAX_FILTER_COUNT);
-    const matches = drivers.filter(
-      (driver) =>
-        ranges.some(([first, last]) => first <= driver.geoCell! && driver.geoCell! <= last) &&
-        where.every(([field, , value]) => driver[field] === value),
+  const queryWithVersions = async ({ where = [] }: QuerySpec<'driverProfiles'>) => {
+    const matches = drivers.filter((driver) =>
+      where.every(([field, operator, value]) => {
+        if (operator === '==') return driver[field] === value;
+        return operator === '>=' ? driver[field]! >= value! : driver[field]! <= value!;
+      }),
     );
     queryCount += 1;
-    readCount += Math.max(1, matches.length);
+    readCount += matches.length + 1;
     return matches.map((document) => ({ document }));
   };
   const db = { queryWithVersions } as unknown as Database;
   const candidates = await findNearestDrivers(
-    { db, clock: { now: () => NOW }, durations: DEFAULT_DURATIONS },
+    { db, clock: { now: () => NOW }, durations: DEFAULT_DURATIONS, sparseAreaKeys },
     search,
   );
   return { distancesM: candidates.map(({ distanceM }) => distanceM), queryCount, readCount };
@@ -110,7 +105,7 @@ it('returns the same drivers as a full scan', async () => {
     vehicleType: fc.constant('auto' as const),
     excludedDriverIds: fc.subarray(['driver0', 'driver1']),
     maxCount: fc.constantFrom(1, 3),
-    initialRadiusM: fc.option(fc.integer({ min: 0, max: 3000 })),
+    initialRadiusM: fc.option(fc.integer({ min: 0, max: 3000 }), { nil: undefined }),
   });
   await fc.assert(
     fc.asyncProperty(
@@ -138,10 +133,11 @@ it('reads fewer than 10 documents on average to find the nearest of 5,000 driver
     createDriver(index, point, { vehicleType: VEHICLE_TYPES[index % 3] }),
   );
   const centers = sampleCityPoints(200, 2);
+  const sparseAreaKeys = new Set<string>();
   let totalReadCount = 0;
   for (const center of centers) {
     const search = { center, vehicleType: 'auto' as const, excludedDriverIds: [] };
-    const { distancesM, readCount } = await runSearch(drivers, search);
+    const { distancesM, readCount } = await runSearch(drivers, search, sparseAreaKeys);
     expect(distancesM).toEqual(scanAllDrivers(drivers, search));
     totalReadCount += readCount;
   }
@@ -162,6 +158,18 @@ it.each([
     isPreferred: ({ driver }) => preferredIds.includes(driver.id),
   });
   expect(distancesM).toEqual([expect.closeTo(expectedDistanceM)]);
+});
+
+it('queries the whole radius at once only while the area is sparse', async () => {
+  const search = { center: CITY_CENTER, vehicleType: 'auto' as const, excludedDriverIds: [] };
+  const drivers = [100, ...Array<number>(20).fill(2900)].map((distanceM, index) =>
+    createDriver(index, movePoint(CITY_CENTER, distanceM, 90), { vehicleType: 'auto' }),
+  );
+  const sparseAreaKeys = new Set<string>();
+  expect(await runSearch(drivers.slice(-1), search, sparseAreaKeys)).toMatchObject({ queryCount: 4 });
+  expect(await runSearch(drivers.slice(-1), search, sparseAreaKeys)).toMatchObject({ queryCount: 1 });
+  expect(await runSearch(drivers, search, sparseAreaKeys)).toMatchObject({ readCount: 22 });
+  expect(await runSearch(drivers, search, sparseAreaKeys)).toMatchObject({ readCount: 2 });
 });
 
 it('bills one read for each retry in an empty area', async () => {

@@ -1,25 +1,30 @@
 import type { VehicleType } from '@/domain/account/vehicle';
 import { defineQuery, type QuerySpec } from '@/domain/data/query';
-import type { GeoCellRange } from '@/domain/geo/geoCell';
-import type { ServerQuerySpec } from '@/functions/src/db/buildQuery';
+import type { BoundingBox } from '@/domain/geo/boundingBox';
+import { getGeoCell } from '@/domain/geo/geoCell';
 
 /** About twice the pings of a trip that runs to its timeout. */
 const MAX_TRIP_PING_COUNT = 10_000;
 
-/** One query covers all of `ranges`, so an empty area is billed as one read. */
+/**
+ * Scans the index over the box's rows of cells, and filters by longitude. With two range fields, a query is
+ * billed one read for each 1,000 index entries, besides its documents.
+ */
 export function queryIdleDrivers(
   vehicleType: VehicleType,
-  ranges: GeoCellRange[],
-): ServerQuerySpec<'driverProfiles'> {
-  return {
-    collection: 'driverProfiles',
+  { minLat, maxLat, minLng, maxLng }: BoundingBox,
+): QuerySpec<'driverProfiles'> {
+  return defineQuery('driverProfiles', {
     where: [
       ['online', '==', true],
       ['activeRideId', '==', null],
       ['vehicleType', '==', vehicleType],
+      ['geoCell', '>=', getGeoCell({ lat: minLat, lng: minLng })],
+      ['geoCell', '<=', getGeoCell({ lat: maxLat, lng: maxLng })],
+      ['lastLng', '>=', minLng],
+      ['lastLng', '<=', maxLng],
     ],
-    whereInRanges: ['geoCell', ranges],
-  };
+  });
 }
 
 /** Newest first. */

@@ -26,7 +26,7 @@ function runMatchingStep(context: ServerContext, rideId: string, declinedOfferId
         vehicleType: ride.vehicleType,
         excludedDriverIds: [...ride.excludedDriverIds, ...ride.offeredDriverIds],
         // Where a step has just found nobody, one query of the whole radius is cheapest.
-        initialRadiusM: ride.offerExpiresAt === null ? SEARCH_RADIUS_M : null,
+        initialRadiusM: ride.offerExpiresAt === null ? SEARCH_RADIUS_M : 0,
       }),
     ]);
     continueSearch(context, transaction, searchingRide, candidate);

@@ -117,12 +117,7 @@ export async function bookRide(context: UserContext, input: Input): Promise<void
   await runMatchingTransaction(context, async (transaction, findCandidate) => {
     const [ride, candidate] = await Promise.all([
       writeBooking(context, transaction, input, route, excludedDriverIds),
-      findCandidate(context.uid, {
-        center: pickup,
-        vehicleType,
-        excludedDriverIds,
-        initialRadiusM: input.searchRadiusHintM,
-      }),
+      findCandidate(context.uid, { center: pickup, vehicleType, excludedDriverIds }),
     ]);
     if (ride) continueSearch(context, transaction, ride, candidate);
   });

@@ -5,7 +5,6 @@ import type { FareEstimate } from '@/domain/api/rideOperations';
 import type { RouteEstimate } from '@/domain/geo/estimateRoute';
 import type { Point } from '@/domain/geo/point';
 import { calculateFare } from '@/domain/money/fares';
-import { getSearchRadiusHintM } from '@/domain/ride/matching';
 import { findTripError, MAX_TRIP_DISTANCE_M, MIN_TRIP_DISTANCE_M } from '@/domain/ride/tripLimits';
 import type { ServerContext, UserContext } from '@/functions/src/context';
 import { findNearestDrivers } from '@/functions/src/operations/matching/findNearestDrivers';
@@ -40,7 +39,6 @@ export async function estimateFares(
         pickupEtaS: nearest
           ? context.geo.estimateRoute(nearest.point, pickup, context.clock.now()).durationS
           : null,
-        searchRadiusHintM: getSearchRadiusHintM(nearest?.distanceM),
       };
     }),
   );
