@@ -103,6 +103,9 @@ for (const [state, kind] of [
     await captureState(page, 'chat');
 
     await setBackendFault(page, undefined);
+    // A recent ride opens from the device's storage, so the notification must name another one.
+    const [notification] = await server.listDocuments('notifications', { messageKey: 'driverAssigned' });
+    await server.mergeDocument('notifications', notification!.id, { rideId: 'older-ride' });
     await rider.call('cancelRide', { rideId });
     await page.getByRole('button', { name: /^Notifications/ }).click();
     await setBackendFault(page, totalFault);
