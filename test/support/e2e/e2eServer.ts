@@ -8,6 +8,9 @@ import { DEV_PROJECT_ID } from '@/dev/ports';
 import { DEFAULT_DATA_DIRECTORY } from '@/scripts/places/writePlaceList';
 import { createServerHarness } from '@/test/support/server/createServerHarness';
 
+/** The screens benchmark leaves about 20,000 documents. */
+const CLEAR_TIMEOUT_MS = 60_000;
+
 export async function clearEmulators() {
   const projectPath = `emulator/v1/projects/${DEV_PROJECT_ID}`;
   for (const url of [
@@ -15,7 +18,9 @@ export async function clearEmulators() {
     `${getLocalUrl('auth')}/${projectPath}/accounts`,
   ]) {
     // The request fails while a task of the previous test holds a lock.
-    await expect.poll(async () => (await fetch(url, { method: 'DELETE' })).status).toBe(200);
+    await expect
+      .poll(async () => (await fetch(url, { method: 'DELETE' })).status, { timeout: CLEAR_TIMEOUT_MS })
+      .toBe(200);
   }
 }
 
