@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -57,16 +57,18 @@ function Sidebar({ selectedSection, onSelect }: SidebarProps): ReactElement {
   );
 }
 
-/** Adds a sidebar when the window fits one beside the content column. */
+/** Adds a sidebar when the available width fits one beside the content column. */
 export function ConsoleLayout({
   children,
   ...sidebarProps
 }: SidebarProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const isWide = useWindowDimensions().width >= SIDEBAR_WIDTH + sizes.contentMaxWidth;
+  const { width: windowWidth } = useWindowDimensions();
+  const [availableWidth, setAvailableWidth] = useState(windowWidth);
+  const isWide = availableWidth >= SIDEBAR_WIDTH + sizes.contentMaxWidth;
 
   return (
-    <View style={styles.layout}>
+    <View style={styles.layout} onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}>
       {isWide && <Sidebar {...sidebarProps} />}
       <View style={[layoutStyles.fill, isWide && styles.wideContent]}>{children}</View>
     </View>

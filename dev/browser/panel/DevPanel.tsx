@@ -25,6 +25,9 @@ export function DevPanel({ messages, onSignIn }: Props): ReactElement {
           <strong>{label}</strong> {formatPhoneNumber(phone)}
         </button>
       ))}
+      <label>
+        <input id="wide-screen" type="checkbox" /> Wide screen, for the operator
+      </label>
 
       <h2>SMS inbox</h2>
       <p>Sign-in codes and simulated riders’ OTPs arrive here.</p>
@@ -38,10 +41,6 @@ export function DevPanel({ messages, onSignIn }: Props): ReactElement {
           </li>
         ))}
       </ul>
-
-      <label>
-        <input id="wide-screen" type="checkbox" /> Wide screen
-      </label>
     </aside>
   );
 }
